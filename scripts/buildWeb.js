@@ -1,0 +1,27 @@
+/** Builds the website into the server's package, compressed ahead of time. */
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { run } from './run.js';
+import { filesUnder, stamp } from './stamp.js';
+
+const OUTPUT = 'server/public';
+const SOURCES = ['index.js', 'app.config.js', 'metro.config.js', 'babel.config.js', 'package-lock.json', 'assets', 'public', 'screens', 'src', 'server/rules'];
+// The top level, 11, saves 8% more and takes twenty times as long.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/** @param {string} file */
+async function compress(file) {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+const inputs = SOURCES.flatMap(filesUnder).filter((file) => !file.endsWith('.test.js'));
+const built = stamp(`${OUTPUT}/.built`, inputs);
+if (!built.isFresh || !process.argv.includes('--if-stale')) {
+  console.log('Building the website.');
+  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT]);
+  await Promise.all(filesUnder(OUTPUT).filter((file) => /\.(js|css|ttf)$/.test(file)).map(compress));
+  built.save();
+}

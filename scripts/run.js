@@ -1,0 +1,20 @@
+import { spawnSync } from 'node:child_process';
+
+const QUIET_TOOLS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/**
+ * Runs a program in the foreground, and ends this script if it fails.
+ * @param {string} program
+ * @param {string[]} args
+ * @param {Record<string, string>} [env]
+ */
+export function run(program, args, env) {
+  const { status, error } = spawnSync(program, args, {
+    stdio: 'inherit',
+    env: { ...process.env, ...QUIET_TOOLS, ...env },
+    // On Windows these two are batch files.
+    shell: process.platform === 'win32' && /^np[mx]$/.test(program),
+  });
+  if (error) console.error(`Could not run ${program}: ${error.message}`);
+  if (status !== 0) process.exit(status ?? 1);
+}

@@ -1,0 +1,6 @@
+/**
+ * @typedef {object} SearchTables
+ * @property {{ id: string, productIds: string[], createdAt: string }} catalogChanges
+ */
+
+export {};

@@ -1,0 +1,16 @@
+/**
+ * The database as the latest migration leaves it.
+ * @typedef {import('./store.js').StoreTables
+ *   & import('./accounts.js').AccountTables
+ *   & import('./notices.js').NoticeTables
+ *   & import('./catalog.js').CatalogTables
+ *   & import('./search.js').SearchTables
+ *   & import('./cart.js').CartTables
+ *   & import('./orders.js').OrderTables
+ *   & import('./sandbox.js').SandboxTables
+ *   & import('./community.js').CommunityTables
+ *   & import('./imports.js').ImportTables
+ *   & import('./fulfilment.js').FulfilmentTables} Tables
+ */
+
+export {};

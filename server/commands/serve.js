@@ -1,0 +1,63 @@
+/** @import { Shop } from '../shop.js' */
+import closeWithGrace from 'close-with-grace';
+import { FEATURES } from '../features/features.js';
+import { buildApp } from '../http/app.js';
+import { createRunner } from '../jobs/runner.js';
+import { Refusal } from '../refusals.js';
+import { isSandbox } from '../settings.js';
+import { openShop } from '../shop.js';
+import { settingsFromEnvironment } from './withShop.js';
+
+const SHUTDOWN_GRACE_MS = 15_000;
+
+export async function serve() {
+  const shop = await openShop(settingsFromEnvironment(), { features: FEATURES });
+  let address;
+  try {
+    address = await startServing(shop);
+  } catch (error) {
+    await shop.close();
+    throw error;
+  }
+  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
+    if (err) shop.log.fatal({ err }, 'Stopping after an unexpected error');
+    await shop.close();
+  });
+  console.log(await welcome(shop, address));
+}
+
+/**
+ * Listens and runs jobs until the shop closes.
+ * @param {Shop} shop
+ * @returns {Promise<string>} The address.
+ */
+export async function startServing(shop) {
+  const { HOST: host, PORT: port } = shop.settings;
+  const app = await buildApp(shop);
+  shop.onClose(() => app.close());
+  const address = await app.listen({ host, port }).catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Refusal(409, 'port_in_use', `Port ${port} is in use. Set PORT to another one.`);
+  });
+  createRunner(shop).start();
+  return address;
+}
+
+/**
+ * @param {Shop} shop
+ * @param {string} address
+ */
+async function welcome({ db, settings }, address) {
+  const command = process.env.npm_lifecycle_event ? 'node server/cli.js' : 'npx craft-shop';
+  const staff = db.selectFrom('users').select('id').where('isStaff', '=', true).limit(1);
+  const products = db.selectFrom('products').select('id').limit(1);
+  return [
+    `The store is open at ${address}`,
+    isSandbox(settings) && 'Payments are tests: pay with card 4242 4242 4242 4242.',
+    !(await staff.executeTakeFirst()) && `Add staff:     ${command} staff add EMAIL`,
+    !(await products.executeTakeFirst()) &&
+      `Add products:  ${command} import FILE.csv, or sign in as staff and open the Staff tab`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

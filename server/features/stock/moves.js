@@ -1,0 +1,42 @@
+/** @import { StockMoveRow } from '../../adapters/database/tables/catalog.js' */
+/** @import { Shop } from '../../shop.js' */
+import { sql } from 'kysely';
+import { newId } from '../../adapters/database/database.js';
+import { conflict } from '../../refusals.js';
+import { timestamp } from '../../shop.js';
+import { noteCatalogChange } from '../search/changes.js';
+
+/** @typedef {{ variantId: string, stockChange?: number, heldChange?: number }} Move */
+
+/**
+ * The one way that an existing variant's stock changes. Throws a `short_stock` conflict, which
+ * undoes the transaction, rather than hold or sell a unit that is not there.
+ * @param {Shop} tx
+ * @param {Move[]} moves
+ * @param {Pick<StockMoveRow, 'reason'> & { orderId?: string, staffId?: string }} cause
+ */
+export async function moveStock(tx, moves, cause) {
+  if (moves.length === 0) return;
+  // Rows are locked in one order everywhere, so two orders cannot deadlock.
+  const rows = moves
+    .map(({ variantId, stockChange = 0, heldChange = 0 }) => ({ variantId, stockChange, heldChange }))
+    .sort((a, b) => (a.variantId < b.variantId ? -1 : 1));
+  const productIds = new Set();
+  for (const { variantId, stockChange, heldChange } of rows) {
+    const moved = await tx.db
+      .updateTable('variants')
+      .set({ stock: sql`stock + ${stockChange}`, held: sql`held + ${heldChange}` })
+      .where('id', '=', variantId)
+      .where(sql`stock - held`, '>=', heldChange - stockChange)
+      .returning('productId')
+      .executeTakeFirst();
+    if (!moved) throw conflict('short_stock', 'There is not enough of that in stock.');
+    productIds.add(moved.productId);
+  }
+  const createdAt = timestamp(tx);
+  await tx.db
+    .insertInto('stockMoves')
+    .values(rows.map((row) => ({ ...row, ...cause, id: newId(), createdAt })))
+    .execute();
+  await noteCatalogChange(tx, [...productIds]);
+}

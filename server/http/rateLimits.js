@@ -1,0 +1,40 @@
+/** @import { Shop } from '../shop.js' */
+import { hash } from 'node:crypto';
+import { sql } from 'kysely';
+import { Refusal } from '../refusals.js';
+import { timestamp } from '../shop.js';
+
+/** @typedef {{ max: number, seconds: number }} RateLimit */
+
+/**
+ * Counts one attempt under `key`, and refuses it past the limit. The count is in the database,
+ * so every process shares it. Call it outside a transaction, which a refusal would roll back.
+ * @param {Shop} shop
+ * @param {string} key
+ * @param {RateLimit} limit
+ */
+export async function spendAttempt(shop, key, { max, seconds }) {
+  if (shop.settings.RATE_LIMITS === 'off') return;
+  const windowEnd = timestamp(shop, seconds);
+  const isOver = sql`"rateLimits"."resetsAt" <= ${timestamp(shop)}`;
+  const { attempts, resetsAt } = await shop.db
+    .insertInto('rateLimits')
+    .values({ key: hash('sha256', key, 'base64url'), attempts: 1, resetsAt: windowEnd })
+    .onConflict((clash) =>
+      clash.column('key').doUpdateSet({
+        attempts: sql`case when ${isOver} then 1 else "rateLimits".attempts + 1 end`,
+        resetsAt: sql`case when ${isOver} then ${windowEnd} else "rateLimits"."resetsAt" end`,
+      }),
+    )
+    .returning(['attempts', 'resetsAt'])
+    .executeTakeFirstOrThrow();
+  if (attempts <= max) return;
+  const minutes = Math.ceil((Date.parse(resetsAt) - shop.now().getTime()) / 60_000);
+  const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+  throw new Refusal(429, 'rate_limited', `Too many tries. Please try again in ${wait}.`);
+}
+
+/** @param {Shop} shop */
+export async function pruneRateLimits(shop) {
+  await shop.db.deleteFrom('rateLimits').where('resetsAt', '<=', timestamp(shop)).execute();
+}
