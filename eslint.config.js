@@ -13,14 +13,34 @@ const LAYERS = [
   { target: ['./src/components', './src/platform'], from: './src/state' },
   { target: ['./src/state', './src/platform'], from: './src/components' },
   { target: ['./screens', './src'], from: './server', except: ['./rules'] },
-  { target: ['./screens', './src'], from: './server/rules/shapes', message: 'Use shapes as types only.' },
+  {
+    target: ['./screens', './src'],
+    from: './server/rules/shapes',
+    message: 'Use shapes as types only.',
+  },
   { target: './server', from: ['./screens', './src'] },
   { target: './server/rules', from: './server', except: ['./rules'] },
   { target: './server/adapters', from: './server/features' },
 ];
 
 const PHONE_GLOBALS = Object.fromEntries(
-  ['__DEV__', 'AbortController', 'Blob', 'cancelAnimationFrame', 'clearInterval', 'clearTimeout', 'console', 'fetch', 'process', 'require', 'requestAnimationFrame', 'setInterval', 'setTimeout', 'URL', 'URLSearchParams'].map((name) => [name, 'readonly']),
+  [
+    '__DEV__',
+    'AbortController',
+    'Blob',
+    'cancelAnimationFrame',
+    'clearInterval',
+    'clearTimeout',
+    'console',
+    'fetch',
+    'process',
+    'require',
+    'requestAnimationFrame',
+    'setInterval',
+    'setTimeout',
+    'URL',
+    'URLSearchParams',
+  ].map((name) => [name, 'readonly']),
 );
 
 const missingInHermes = { message: 'Hermes lacks this, so it would fail on phones.' };
@@ -28,7 +48,15 @@ const HERMES_GAPS = [
   ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property })),
   ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
   { object: 'Array', property: 'fromAsync' },
-  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale', 'supportedValuesOf'].map((property) => ({ object: 'Intl', property })),
+  ...[
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Segmenter',
+    'DisplayNames',
+    'Locale',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
 ].map((gap) => ({ ...gap, ...missingInHermes }));
 
 const WHOLE_LODASH = { name: 'lodash', message: "Import one function, as in 'lodash/debounce'." };
@@ -75,10 +103,18 @@ export default [
     files: ['src/components/**'],
     ignores: ['**/*.test.js'],
     rules: {
-      'no-restricted-imports': ['error', {
-        paths: [WHOLE_LODASH],
-        patterns: [{ group: ['react-redux', '@reduxjs/*', '@react-navigation/*', 'axios'], message: 'Components take props: no store, network or navigation.' }],
-      }],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [WHOLE_LODASH],
+          patterns: [
+            {
+              group: ['react-redux', '@reduxjs/*', '@react-navigation/*', 'axios'],
+              message: 'Components take props: no store, network or navigation.',
+            },
+          ],
+        },
+      ],
     },
   },
   { files: ['**/*.web.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },

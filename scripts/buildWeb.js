@@ -6,7 +6,17 @@ import { run } from './run.js';
 import { filesUnder, stamp } from './stamp.js';
 
 const OUTPUT = 'server/public';
-const SOURCES = ['index.js', 'app.config.js', 'metro.config.js', 'babel.config.js', 'package-lock.json', 'assets', 'public', 'screens', 'src', 'server/rules'];
+const SOURCES = [
+  'index.js',
+  'app.config.js',
+  'babel.config.cjs',
+  'package-lock.json',
+  'assets',
+  'public',
+  'screens',
+  'src',
+  'server/rules',
+];
 // The top level, 11, saves 8% more and takes twenty times as long.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
@@ -22,6 +32,10 @@ const built = stamp(`${OUTPUT}/.built`, inputs);
 if (!built.isFresh || !process.argv.includes('--if-stale')) {
   console.log('Building the website.');
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT]);
-  await Promise.all(filesUnder(OUTPUT).filter((file) => /\.(js|css|ttf)$/.test(file)).map(compress));
+  await Promise.all(
+    filesUnder(OUTPUT)
+      .filter((file) => /\.(js|css|ttf)$/.test(file))
+      .map(compress),
+  );
   built.save();
 }

@@ -5,7 +5,9 @@ import { join } from 'node:path';
 /** @type {(path: string) => string[]} */
 export const filesUnder = (path) =>
   statSync(path).isDirectory()
-    ? readdirSync(path).flatMap((name) => (name === 'node_modules' ? [] : filesUnder(join(path, name))))
+    ? readdirSync(path).flatMap((name) =>
+        name === 'node_modules' ? [] : filesUnder(join(path, name)),
+      )
     : [path];
 
 /**

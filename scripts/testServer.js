@@ -3,7 +3,9 @@ import { run } from './run.js';
 import { filesUnder } from './stamp.js';
 
 const asked = process.argv.slice(2);
-const files = (asked.length > 0 ? asked : ['server']).flatMap(filesUnder).filter((file) => file.endsWith('.test.js'));
+const files = (asked.length > 0 ? asked : ['server'])
+  .flatMap(filesUnder)
+  .filter((file) => file.endsWith('.test.js'));
 const args = ['--test', '--test-reporter=spec', ...files];
 
 console.log('Server tests on SQLite');

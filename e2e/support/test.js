@@ -61,12 +61,13 @@ export async function submitSignIn(page, { user }) {
 /** Opens `path` as an account that is already signed in on this device. */
 export async function openAs(page, { token, user }, path) {
   await page.goto('/api/health');
-  await page.evaluate(
-    (session) => localStorage.setItem('session', JSON.stringify(session)),
-    { token, user },
-  );
+  await page.evaluate((session) => localStorage.setItem('session', JSON.stringify(session)), {
+    token,
+    user,
+  });
   await page.goto(path);
 }
 
 /** Pages further back in a stack stay mounted, so text is looked for among what can be seen. */
-export const seen = (page, text, options) => page.getByText(text, options).filter({ visible: true });
+export const seen = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true });

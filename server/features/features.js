@@ -29,4 +29,34 @@ import { website } from './website/feature.js';
 import { wishlist } from './wishlist/feature.js';
 
 /** The sandbox comes first, so that its guard sees every request. */
-export const FEATURES = [sandbox, system, website, store, audit, accounts, notices, crashReports, images, catalog, stock, search, addresses, tax, promotions, cart, payments, checkout, orders, refunds, wishlist, reviews, threads, stash, restock, imports, fulfilment, reports, backups];
+export const FEATURES = [
+  sandbox,
+  system,
+  website,
+  store,
+  audit,
+  accounts,
+  notices,
+  crashReports,
+  images,
+  catalog,
+  stock,
+  search,
+  addresses,
+  tax,
+  promotions,
+  cart,
+  payments,
+  checkout,
+  orders,
+  refunds,
+  wishlist,
+  reviews,
+  threads,
+  stash,
+  restock,
+  imports,
+  fulfilment,
+  reports,
+  backups,
+];

@@ -4,7 +4,8 @@ import { userOfToken } from '../features/accounts/sessions.js';
 import { Refusal } from '../refusals.js';
 
 /** @param {FastifyRequest} request */
-export const bearerToken = (request) => request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+export const bearerToken = (request) =>
+  request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 
 /**
  * Finds the caller and turns away those whom the route is not for. Runs before the body is read.

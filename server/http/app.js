@@ -101,7 +101,8 @@ function addRoute(app, shop, route) {
       const query = route.query && request.query;
       const body = route.body && request.body;
       refuseUnstorableText([params, query, body]);
-      if (rateLimit) await spendAttempt(shop, `${method} ${path} ${user?.id ?? request.ip}`, rateLimit);
+      if (rateLimit)
+        await spendAttempt(shop, `${method} ${path} ${user?.id ?? request.ip}`, rateLimit);
       reply.header('cache-control', 'no-store');
       const bytes = route.maxBytes && (request.body ?? Buffer.alloc(0));
       const asked = { shop, user, params, query, body, bytes, request, reply };

@@ -4,7 +4,8 @@ import { Refusal } from '../refusals.js';
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|SQLITE_(BUSY|IOERR).*|08...|57P0.|40P01|53300)$/;
 // The pg client gives these no code.
-const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
+const CONNECTION_LOST =
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
 
 /**
  * @param {FastifyError} error

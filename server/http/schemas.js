@@ -3,7 +3,11 @@ import { Ajv } from 'ajv';
 import buildSerializer from 'fast-json-stringify';
 import { malformed } from '../refusals.js';
 
-const options = { useDefaults: true, removeAdditional: /** @type {const} */ ('all'), strict: false };
+const options = {
+  useDefaults: true,
+  removeAdditional: /** @type {const} */ ('all'),
+  strict: false,
+};
 // A query holds only text, so it is converted. A body must have the right types already.
 const queryChecker = new Ajv({ ...options, coerceTypes: true });
 const bodyChecker = new Ajv(options);

@@ -19,7 +19,9 @@ const DEFAULT_CONCURRENCY = 8;
  * @param {Shop} shop
  */
 export function createRunner(shop) {
-  const jobs = new Map(shop.features.flatMap((feature) => feature.jobs ?? []).map((job) => [job.kind, job]));
+  const jobs = new Map(
+    shop.features.flatMap((feature) => feature.jobs ?? []).map((job) => [job.kind, job]),
+  );
   const chores = shop.features.flatMap((feature) => feature.chores ?? []);
   /** @type {Map<string, number>} */
   const busySlots = new Map();
@@ -37,7 +39,8 @@ export function createRunner(shop) {
   }
 
   /** @type {(job: Job<never>, change: number) => void} */
-  const occupy = ({ kind }, change) => void busySlots.set(kind, (busySlots.get(kind) ?? 0) + change);
+  const occupy = ({ kind }, change) =>
+    void busySlots.set(kind, (busySlots.get(kind) ?? 0) + change);
 
   async function startDueJobs() {
     for (const job of jobs.values()) {
@@ -58,7 +61,8 @@ export function createRunner(shop) {
   return {
     /** Runs every job that is due, and those that they queue. */
     async runDueJobs() {
-      for (await startDueJobs(); underWay.size > 0; await startDueJobs()) await Promise.all(underWay);
+      for (await startDueJobs(); underWay.size > 0; await startDueJobs())
+        await Promise.all(underWay);
     },
 
     async runChores() {
@@ -68,7 +72,9 @@ export function createRunner(shop) {
     /** Keeps working until the shop closes, which waits for what is under way. */
     start() {
       const polling = repeat(() => track(startDueJobs()), POLL_MS);
-      const timers = chores.map((chore) => repeat(() => track(chore.run(shop)), chore.everySeconds * 1000));
+      const timers = chores.map((chore) =>
+        repeat(() => track(chore.run(shop)), chore.everySeconds * 1000),
+      );
       wake = polling.hurry;
       shop.events.on('jobQueued', wake);
       shop.onClose(async () => {
@@ -140,7 +146,11 @@ const claimJobs = (shop, job, limit) =>
 async function perform(shop, job, { id, payload, attempts }) {
   const row = shop.db.updateTable('jobs').where('id', '=', id);
   const renewal = setInterval(
-    () => row.set({ runAt: timestamp(shop, LEASE_SECONDS) }).execute().catch(() => {}),
+    () =>
+      row
+        .set({ runAt: timestamp(shop, LEASE_SECONDS) })
+        .execute()
+        .catch(() => {}),
     (LEASE_SECONDS * 1000) / 3,
   );
   try {

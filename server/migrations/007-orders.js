@@ -1,22 +1,79 @@
-import { belongsTo, createTable, optional, primaryKey, required, withDefault, } from '../adapters/database/columns.js';
+import {
+  belongsTo,
+  createTable,
+  optional,
+  primaryKey,
+  required,
+  withDefault,
+} from '../adapters/database/columns.js';
 
 /** @param {import('kysely').Kysely<unknown>} db */
 export async function up(db) {
-  await createTable(db, 'orders', {
-    id: primaryKey, number: required('text'), userId: optional('text'), status: required('text'), paymentStatus: required('text'),
-    addressSnapshot: required('json'), shippingMethod: required('text'), subtotalCents: required('integer'), discountCents: required('integer'),
-    shippingCents: required('integer'), taxCents: required('integer'), totalCents: required('integer'), refundedCents: withDefault('integer', 0),
-    promotionId: optional('text'), promoCode: optional('text'), paymentRef: optional('text'), paymentError: optional('text'),
-    tracking: optional('text'), carrier: optional('text'), trackingUrl: optional('text'), isTest: required('boolean'), voided: withDefault('boolean', false),
-    createdAt: required('text'), paidAt: optional('text'), shippedAt: optional('text'), deliveredAt: optional('text'),
-  }, { unique: [['number']], indexes: [['userId', 'id'], ['status', 'id'], ['paidAt']] });
-  await createTable(db, 'orderLines', {
-    orderId: belongsTo('orders'), variantId: required('text'), productId: required('text'), position: required('integer'),
-    title: required('text'), label: required('text'), sku: required('text'), imageUrl: optional('text'), groundOnly: required('boolean'),
-    qty: required('integer'), unitPriceCents: required('integer'), discountCents: required('integer'), taxCents: required('integer'),
-    refundedQty: withDefault('integer', 0),
-  }, { key: ['orderId', 'variantId'] });
-  await createTable(db, 'refunds', {
-    id: primaryKey, orderId: belongsTo('orders'), status: required('text'), amountCents: required('integer'), taxCents: required('integer'), createdAt: required('text'),
-  }, { indexes: [['orderId']] });
+  await createTable(
+    db,
+    'orders',
+    {
+      id: primaryKey,
+      number: required('text'),
+      userId: optional('text'),
+      status: required('text'),
+      paymentStatus: required('text'),
+      addressSnapshot: required('json'),
+      shippingMethod: required('text'),
+      subtotalCents: required('integer'),
+      discountCents: required('integer'),
+      shippingCents: required('integer'),
+      taxCents: required('integer'),
+      totalCents: required('integer'),
+      refundedCents: withDefault('integer', 0),
+      promotionId: optional('text'),
+      promoCode: optional('text'),
+      paymentRef: optional('text'),
+      paymentError: optional('text'),
+      tracking: optional('text'),
+      carrier: optional('text'),
+      trackingUrl: optional('text'),
+      isTest: required('boolean'),
+      voided: withDefault('boolean', false),
+      createdAt: required('text'),
+      paidAt: optional('text'),
+      shippedAt: optional('text'),
+      deliveredAt: optional('text'),
+    },
+    { unique: [['number']], indexes: [['userId', 'id'], ['status', 'id'], ['paidAt']] },
+  );
+  await createTable(
+    db,
+    'orderLines',
+    {
+      orderId: belongsTo('orders'),
+      variantId: required('text'),
+      productId: required('text'),
+      position: required('integer'),
+      title: required('text'),
+      label: required('text'),
+      sku: required('text'),
+      imageUrl: optional('text'),
+      groundOnly: required('boolean'),
+      qty: required('integer'),
+      unitPriceCents: required('integer'),
+      discountCents: required('integer'),
+      taxCents: required('integer'),
+      refundedQty: withDefault('integer', 0),
+    },
+    { key: ['orderId', 'variantId'] },
+  );
+  await createTable(
+    db,
+    'refunds',
+    {
+      id: primaryKey,
+      orderId: belongsTo('orders'),
+      status: required('text'),
+      amountCents: required('integer'),
+      taxCents: required('integer'),
+      createdAt: required('text'),
+    },
+    { indexes: [['orderId']] },
+  );
 }

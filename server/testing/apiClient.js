@@ -12,20 +12,28 @@ export function apiClient(send, { token, user } = {}) {
       path: `/api${path}`,
       body: isJson ? JSON.stringify(body) : body,
       headers: {
-        ...(body !== undefined && { 'content-type': isJson ? 'application/json' : 'application/octet-stream' }),
+        ...(body !== undefined && {
+          'content-type': isJson ? 'application/json' : 'application/octet-stream',
+        }),
         ...(token && { authorization: `Bearer ${token}` }),
         ...headers,
       },
     });
     const text = reply.bytes.toString();
-    return { ...reply, body: reply.headers['content-type']?.includes('json') ? JSON.parse(text) : text };
+    return {
+      ...reply,
+      body: reply.headers['content-type']?.includes('json') ? JSON.parse(text) : text,
+    };
   }
 
-  const expectOk = (method, defaultBody) => async (path, body = defaultBody) => {
-    const reply = await call(method, path, body);
-    if (reply.status !== 200) throw new Error(`${method} ${path}: ${reply.status} ${reply.bytes}`);
-    return reply.body;
-  };
+  const expectOk =
+    (method, defaultBody) =>
+    async (path, body = defaultBody) => {
+      const reply = await call(method, path, body);
+      if (reply.status !== 200)
+        throw new Error(`${method} ${path}: ${reply.status} ${reply.bytes}`);
+      return reply.body;
+    };
 
   return {
     token,

@@ -11,13 +11,20 @@ const CLI = resolve('server/cli.js');
 
 /** The developer's own settings and `.env` stay out of it. */
 const spawnCli = (args, env) =>
-  spawn(process.execPath, [CLI, ...args], { cwd: env.DATA_DIR, env: { PATH: process.env.PATH, ...env } });
+  spawn(process.execPath, [CLI, ...args], {
+    cwd: env.DATA_DIR,
+    env: { PATH: process.env.PATH, ...env },
+  });
 
 /** Runs `craft-shop` to its end. */
 export async function runCommand(args, env, input = '') {
   const child = spawnCli(args, env);
   child.stdin.end(input);
-  const [stdout, stderr, [code]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]);
+  const [stdout, stderr, [code]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
   return { code, stdout, stderr };
 }
 
@@ -41,7 +48,10 @@ export async function startServer(env) {
     new Promise((resolveReply, reject) => {
       const length = { 'content-length': body ? Buffer.byteLength(body) : 0 };
       request(url + path, { method, headers: { ...headers, ...length } }, (reply) =>
-        buffer(reply).then((bytes) => resolveReply({ status: reply.statusCode, headers: reply.headers, bytes }), reject),
+        buffer(reply).then(
+          (bytes) => resolveReply({ status: reply.statusCode, headers: reply.headers, bytes }),
+          reject,
+        ),
       )
         .on('error', reject)
         .end(body);

@@ -82,7 +82,11 @@ export async function openTestShop(t, overrides = {}) {
 
     async signUpStaff() {
       const staff = await store.signUp('Test Staff');
-      await running.shop.db.updateTable('users').set({ isStaff: true }).where('id', '=', staff.user.id).execute();
+      await running.shop.db
+        .updateTable('users')
+        .set({ isStaff: true })
+        .where('id', '=', staff.user.id)
+        .execute();
       return staff;
     },
 

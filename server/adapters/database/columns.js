@@ -56,7 +56,10 @@ export async function createTable(db, name, columns, rules = {}) {
   await table.execute();
 
   for (const indexed of [...unique, ...indexes]) {
-    const index = db.schema.createIndex([name, ...indexed].join('_')).on(name).columns(indexed);
+    const index = db.schema
+      .createIndex([name, ...indexed].join('_'))
+      .on(name)
+      .columns(indexed);
     await (unique.includes(indexed) ? index.unique() : index).execute();
   }
 }

@@ -4,17 +4,32 @@ import { sql } from 'kysely';
 import { transact } from '../../shop.js';
 import { openTestShop, POSTGRES_URL } from '../../testing/testShop.js';
 
-const product = (id, more) => ({ id, handle: id, title: id, status: 'draft', createdAt: '', ...more });
-const ids = async (shop) => (await shop.db.selectFrom('products').select('id').orderBy('id').execute()).map(({ id }) => id);
+const product = (id, more) => ({
+  id,
+  handle: id,
+  title: id,
+  status: 'draft',
+  createdAt: '',
+  ...more,
+});
+const ids = async (shop) =>
+  (await shop.db.selectFrom('products').select('id').orderBy('id').execute()).map(({ id }) => id);
 
 test('booleans, JSON and counts come back as they went in', async (t) => {
   const { shop } = await openTestShop(t);
   const values = { groundOnly: true, tags: ['a "b"'], facts: { suits: ['resin'] } };
   const columns = Object.keys(values);
-  const returned = await shop.db.insertInto('products').values(product('a', values)).returning(columns).execute();
+  const returned = await shop.db
+    .insertInto('products')
+    .values(product('a', values))
+    .returning(columns)
+    .execute();
   assert.deepEqual(returned, [values]);
   assert.deepEqual(await shop.db.selectFrom('products').select(columns).execute(), [values]);
-  assert.deepEqual((await sql`select count(*) as n, sum(version) as s from products`.execute(shop.db)).rows, [{ n: 1, s: 1 }]);
+  assert.deepEqual(
+    (await sql`select count(*) as n, sum(version) as s from products`.execute(shop.db)).rows,
+    [{ n: 1, s: 1 }],
+  );
 });
 
 test('a transaction that fails takes nothing from those that commit beside it', async (t) => {
@@ -27,7 +42,10 @@ test('a transaction that fails takes nothing from those that commit beside it', 
       }),
     ),
   );
-  assert.deepEqual(outcomes.map(({ status }) => status), ['fulfilled', 'rejected', 'fulfilled']);
+  assert.deepEqual(
+    outcomes.map(({ status }) => status),
+    ['fulfilled', 'rejected', 'fulfilled'],
+  );
   assert.deepEqual(await ids(shop), ['a', 'c']);
 });
 
@@ -43,14 +61,20 @@ test('locked read-then-write loses no update', async (t) => {
   const { shop } = await openTestShop(t);
   await shop.db.insertInto('products').values(product('a')).execute();
   const read = (db) => db.selectFrom('products').select('version').forUpdate().executeTakeFirst();
-  const increment = async ({ db }) => db.updateTable('products').set({ version: (await read(db)).version + 1 }).execute();
+  const increment = async ({ db }) =>
+    db
+      .updateTable('products')
+      .set({ version: (await read(db)).version + 1 })
+      .execute();
   await Promise.all(Array.from({ length: 200 }, () => transact(shop, increment)));
   assert.equal((await read(shop.db)).version, 201);
 });
 
 test('SQLite syncs every commit to disk', { skip: Boolean(POSTGRES_URL) }, async (t) => {
   const { shop } = await openTestShop(t);
-  const { rows } = await transact(shop, ({ db }) => sql`select * from pragma_synchronous`.execute(db));
+  const { rows } = await transact(shop, ({ db }) =>
+    sql`select * from pragma_synchronous`.execute(db),
+  );
   assert.deepEqual(rows, [{ synchronous: 2 }]);
 });
 
@@ -62,6 +86,8 @@ test('a store in memory serves the same routes', async (t) => {
 
 test('a database from a newer release is refused', async (t) => {
   const store = await openTestShop(t);
-  await sql`insert into kysely_migration values ('999-future', '2999-01-01T00:00:00.000Z')`.execute(store.shop.db);
+  await sql`insert into kysely_migration values ('999-future', '2999-01-01T00:00:00.000Z')`.execute(
+    store.shop.db,
+  );
   await assert.rejects(store.restart(), /newer release/);
 });

@@ -5,7 +5,14 @@ import { timestamp } from '../../shop.js';
 
 const SESSION_SECONDS = 180 * 24 * 3600;
 
-export const USER_COLUMNS = /** @type {const} */ (['id', 'email', 'displayName', 'isStaff', 'promoOptIn', 'createdAt']);
+export const USER_COLUMNS = /** @type {const} */ ([
+  'id',
+  'email',
+  'displayName',
+  'isStaff',
+  'promoOptIn',
+  'createdAt',
+]);
 
 /** A token is 256 random bits, so a fast hash protects it as well as a slow one would. */
 const hashToken = (/** @type {string} */ token) => hash('sha256', token, 'base64url');

@@ -14,6 +14,12 @@ import { timestamp } from '../../shop.js';
 export async function logStaffAction(tx, staff, entry) {
   await tx.db
     .insertInto('staffActions')
-    .values({ ...entry, id: newId(), staffId: staff.id, staffName: staff.displayName, createdAt: timestamp(tx) })
+    .values({
+      ...entry,
+      id: newId(),
+      staffId: staff.id,
+      staffName: staff.displayName,
+      createdAt: timestamp(tx),
+    })
     .execute();
 }

@@ -19,7 +19,11 @@ export async function moveStock(tx, moves, cause) {
   if (moves.length === 0) return;
   // Rows are locked in one order everywhere, so two orders cannot deadlock.
   const rows = moves
-    .map(({ variantId, stockChange = 0, heldChange = 0 }) => ({ variantId, stockChange, heldChange }))
+    .map(({ variantId, stockChange = 0, heldChange = 0 }) => ({
+      variantId,
+      stockChange,
+      heldChange,
+    }))
     .sort((a, b) => (a.variantId < b.variantId ? -1 : 1));
   const productIds = new Set();
   for (const { variantId, stockChange, heldChange } of rows) {

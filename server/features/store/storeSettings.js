@@ -31,7 +31,9 @@ export async function changeStoreSettings(shop, changes) {
     await shop.db
       .insertInto('storeSettings')
       .values(rows)
-      .onConflict((clash) => clash.column('name').doUpdateSet((row) => ({ value: row.ref('excluded.value') })))
+      .onConflict((clash) =>
+        clash.column('name').doUpdateSet((row) => ({ value: row.ref('excluded.value') })),
+      )
       .execute();
   }
   return readStoreSettings(shop);

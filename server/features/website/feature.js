@@ -17,17 +17,25 @@ export const website = {
     if (isBuilt) {
       await app.register(fastifyStatic, { root: WEBSITE, serve: false, preCompressed: true });
       for (const folder of BUILT_FOLDERS) {
-        app.get(`/${folder}/*`, { config: { access: 'public' }, schema: { hide: true } }, (request, reply) => {
-          const { '*': file } = /** @type {Record<string, string>} */ (request.params);
-          return reply.sendFile(`${folder}/${file}`, { immutable: true, maxAge: '1y' });
-        });
+        app.get(
+          `/${folder}/*`,
+          { config: { access: 'public' }, schema: { hide: true } },
+          (request, reply) => {
+            const { '*': file } = /** @type {Record<string, string>} */ (request.params);
+            return reply.sendFile(`${folder}/${file}`, { immutable: true, maxAge: '1y' });
+          },
+        );
       }
     }
     // Every other address is a page of the app.
     app.setNotFoundHandler(async (request, reply) => {
-      const isPage = /^(GET|HEAD)$/.test(request.method) && !/^\/(api|images|_expo|assets)\//.test(request.url);
+      const isPage =
+        /^(GET|HEAD)$/.test(request.method) && !/^\/(api|images|_expo|assets)\//.test(request.url);
       if (!isBuilt || !isPage) throw notFound('address');
-      return reply.type('text/html').header('cache-control', 'no-cache').send(await readFile(SHELL));
+      return reply
+        .type('text/html')
+        .header('cache-control', 'no-cache')
+        .send(await readFile(SHELL));
     });
   },
 };

@@ -1,0 +1,72 @@
+/** @import { PageProps } from '../src/pages/navigation' */
+import { createStackNavigator } from '@react-navigation/stack';
+import { Header } from '../src/components/Header';
+import { Guard } from './Guard';
+
+/** @typedef {React.ComponentType<PageProps>} PageComponent */
+/** @typedef {{ path: string, title: string, Page: PageComponent, access?: 'shopper' | 'staff' }} PageEntry */
+/** @typedef {Record<string, PageEntry>} PageTable */
+/**
+ * @typedef {{
+ *   state: import('@react-navigation/native').NavigationState,
+ *   navigation: Pick<import('../src/pages/navigation').Navigation, 'dispatch'>, children: React.ReactNode,
+ * }} LayoutProps
+ */
+
+/**
+ * A top-level screen: a tab, with its stack of pages.
+ * @typedef {object} Screen
+ * @property {string} label
+ * @property {string} path Its pages' addresses start with this.
+ * @property {[idle: string, current: string]} icons
+ * @property {PageTable} pages The first is the bottom of the stack.
+ * @property {boolean} [isForStaff]
+ * @property {React.ComponentType<LayoutProps>} [Layout] Goes around the stack.
+ * @property {React.ComponentType} [HeaderAction] Stands in every page's header.
+ */
+
+const Stack = createStackNavigator();
+
+/** @param {{ screen: Screen }} props */
+export function PageStack({ screen: { pages, Layout, HeaderAction } }) {
+  return (
+    <Stack.Navigator
+      layout={Layout && ((props) => <Layout {/** @type {LayoutProps} */ ...props} />)}
+      screenOptions={{
+        // The page scrolls inside the card on the web too, which keeps its place on Back.
+        cardStyle: { flex: 1 },
+        headerMode: 'screen',
+        header: ({ options, back, navigation }) => (
+          <Header
+            title={
+              typeof options.headerTitle === 'string' ? options.headerTitle : (options.title ?? '')
+            }
+            onBack={back && navigation.goBack}
+            actions={
+              <>
+                {options.headerRight?.({})}
+                {HeaderAction && <HeaderAction />}
+              </>
+            }
+          />
+        ),
+      }}
+    >
+      {Object.entries(pages).map(([name, { title, Page, access }]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          options={{ title }}
+          // Another record is another page, so Back returns to the one before.
+          getId={({ params }) => /** @type {PageProps['route']['params']} */ (params)?.id}
+        >
+          {(props) => (
+            <Guard access={access}>
+              <Page {/** @type {PageProps} */ ...props} />
+            </Guard>
+          )}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+}

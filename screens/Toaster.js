@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { space } from '../src/components/theme';
+import { Toast } from '../src/components/Toast';
+import { useOpenPath } from '../src/pages/navigation';
+import { toastDismissed } from '../src/state/toast';
+
+const SHOWN_MS = 3000;
+const MS_PER_CHARACTER = 40;
+
+export function Toaster() {
+  const toast = useSelector(
+    (/** @type {import('../src/state/store').State} */ state) => state.toast,
+  );
+  const dispatch = useDispatch();
+  const openPath = useOpenPath();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(
+      () => dispatch(toastDismissed()),
+      SHOWN_MS + toast.text.length * MS_PER_CHARACTER,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, dispatch]);
+
+  if (!toast) return null;
+  const { text, isError, link } = toast;
+  const action = link && {
+    label: link.label,
+    onPress() {
+      dispatch(toastDismissed());
+      openPath(link.path);
+    },
+  };
+  return <Toast text={text} isError={isError} action={action} top={top + space.xxxl + space.xxl} />;
+}

@@ -1,0 +1,25 @@
+import { firstLink, watchLinks } from '../src/platform/links';
+import { LINK_SCHEME, SERVER_URL } from '../src/platform/server';
+import { SCREENS, tabNameOf } from './screens';
+
+/** @param {import('./PageStack').Screen} screen */
+function linksOf({ path, pages }) {
+  const paths = Object.entries(pages).map(([name, page]) => [
+    name,
+    [path, page.path].filter(Boolean).join('/'),
+  ]);
+  return { initialRouteName: Object.keys(pages)[0], screens: Object.fromEntries(paths) };
+}
+
+/**
+ * Every page has an address: the website's URL, and the phone app's link.
+ * @type {import('@react-navigation/native').LinkingOptions<import('../src/pages/navigation').Pages>}
+ */
+export const linking = {
+  prefixes: [SERVER_URL, `${LINK_SCHEME}://`],
+  config: {
+    screens: Object.fromEntries(SCREENS.map((screen) => [tabNameOf(screen), linksOf(screen)])),
+  },
+  getInitialURL: firstLink,
+  subscribe: watchLinks,
+};

@@ -1,0 +1,46 @@
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { radius, space, themedStyles, TOUCH_SIZE } from './theme';
+import { Touchable } from './Touchable';
+
+/**
+ * @param {{
+ *   label: string, items: { name: string, label: string, icon: string }[], current?: string, onChoose: (name: string) => void,
+ * }} props
+ */
+export function Menu({ label, items, current, onChoose }) {
+  const styles = useStyles();
+  return (
+    <Column gap="none" role="navigation" aria-label={label}>
+      {items.map((item) => {
+        const isCurrent = item.name === current;
+        return (
+          <Touchable
+            key={item.name}
+            role="link"
+            onPress={() => onChoose(item.name)}
+            style={[styles.item, isCurrent && styles.current]}
+          >
+            <Icon name={item.icon} size={20} color={isCurrent ? 'accent' : 'muted'} />
+            <Text variant="label" color={isCurrent ? 'accent' : 'text'}>
+              {item.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ tint }) => ({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.m,
+    borderRadius: radius.m,
+  },
+  current: { backgroundColor: tint('accent') },
+}));

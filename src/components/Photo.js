@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { imageAtWidth, placeholderColor } from '../../server/rules/images.js';
+import { SERVER_URL } from '../platform/server';
+import { Icon } from './Icon';
+import { radius, useTheme } from './theme';
+
+/** Past twice the points, more pixels cost bytes and show nothing. */
+const MAX_DENSITY = 2;
+
+/**
+ * The address of the smallest copy of an image that looks sharp at `width` points.
+ * @type {(url: string, width: number) => string}
+ */
+export function photoUri(url, width) {
+  const sized = imageAtWidth(url, width * Math.min(PixelRatio.get(), MAX_DENSITY));
+  return sized.startsWith('/') ? SERVER_URL + sized : sized;
+}
+
+/**
+ * A cached picture, square by default, with our placeholder when it is missing or fails.
+ * @param {{
+ *   url?: string | null, width: number, height?: number, label?: string, fit?: 'cover' | 'contain',
+ *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
+ * }} props Leave out `label` when text beside it already names it.
+ */
+export function Photo({ url, width, height = width, label = '', fit = 'cover', style }) {
+  const { colors } = useTheme();
+  const [failedUrl, setFailedUrl] = useState('');
+  const isShown = url && url !== failedUrl;
+  const frame = {
+    width,
+    height,
+    borderRadius: width < 80 ? radius.s : radius.m,
+    backgroundColor: (isShown && fit === 'cover' && placeholderColor(url)) || colors.sunken,
+  };
+  return (
+    <View style={[styles.frame, frame, style]}>
+      {isShown ? (
+        <Image
+          source={{ uri: photoUri(url, width) }}
+          alt={label}
+          accessibilityLabel={label}
+          contentFit={fit}
+          recyclingKey={url}
+          cachePolicy="memory-disk"
+          onError={() => setFailedUrl(url)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="sparkles-outline" size={Math.min(48, Math.round(width / 3))} color="outline" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { pageWidths, radius, space, themedStyles, useIsWide } from './theme';
+
+const ANIMATION_MS = 200;
+
+/**
+ * Rises from the bottom on a phone, and is a dialog in a wide window. Android's Back and
+ * Escape close it. iOS shows one at a time: open the next from `onClosed`, or nest it.
+ * @param {{
+ *   title: string, isOpen: boolean, onClose: () => void, onClosed?: () => void,
+ *   footer?: React.ReactNode, children?: React.ReactNode,
+ * }} props
+ */
+export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [hasOpened, setHasOpened] = useState(isOpen);
+  if (isOpen && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onClosed}
+      animationIn={isWide ? 'fadeIn' : 'slideInUp'}
+      animationOut={isWide ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={ANIMATION_MS}
+      animationOutTiming={ANIMATION_MS}
+      backdropTransitionInTiming={ANIMATION_MS}
+      backdropTransitionOutTiming={ANIMATION_MS}
+      backdropOpacity={0.5}
+      useNativeDriver={Platform.OS !== 'web'}
+      deviceWidth={width}
+      deviceHeight={Platform.OS === 'web' ? height : undefined}
+      avoidKeyboard
+      style={[styles.modal, { paddingTop: insets.top + space.xxl }, isWide && styles.centered]}
+    >
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }, isWide && styles.dialog]}>
+        <Row style={styles.header}>
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer && (
+          <Column gap="s" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xxl },
+  sheet: {
+    maxHeight: '100%',
+    borderTopLeftRadius: space.xl,
+    borderTopRightRadius: space.xl,
+    backgroundColor: colors.ground,
+  },
+  dialog: {
+    width: pageWidths.form,
+    borderRadius: radius.m,
+    borderTopLeftRadius: radius.m,
+    borderTopRightRadius: radius.m,
+  },
+  header: { padding: space.s, paddingLeft: space.l },
+  title: { flex: 1 },
+  content: { gap: space.l, padding: space.l, paddingTop: space.xs },
+  footer: { padding: space.l, paddingTop: space.s },
+}));

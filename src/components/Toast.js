@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { radius, space, themedStyles, TOUCH_SIZE } from './theme';
+import { Touchable } from './Touchable';
+
+/**
+ * Floats near the top, where it covers neither the main action nor the tabs.
+ * @param {{ text: string, isError?: boolean, top: number, action?: { label: string, onPress: () => void } }} props
+ */
+export function Toast({ text, isError, top, action }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.layer, { top }]}>
+      <Row role="alert" aria-live="polite" style={styles.toast}>
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={20} color="ground" />
+        <Text variant="small" color="ground" style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" color="ground" style={styles.underlined}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  layer: {
+    position: 'absolute',
+    left: space.l,
+    right: space.l,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    minHeight: 48,
+    paddingHorizontal: space.l,
+    borderRadius: radius.m,
+    backgroundColor: colors.text,
+    pointerEvents: 'box-none',
+  },
+  text: { flexShrink: 1, maxWidth: 480, paddingVertical: space.s, pointerEvents: 'none' },
+  action: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingLeft: space.s },
+  underlined: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,3 @@
+export function BlockedAuthorsPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function CartPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function OrderConfirmationPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function ProductPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function ShopByColorPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function StashPage() {
+  return null; // PENDING
+}

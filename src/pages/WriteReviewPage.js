@@ -1,0 +1,3 @@
+export function WriteReviewPage() {
+  return null; // PENDING
+}

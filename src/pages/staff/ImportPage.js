@@ -1,0 +1,3 @@
+export function ImportPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function OrderBoardPage() {
+  return null; // PENDING
+}

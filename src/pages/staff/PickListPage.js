@@ -1,0 +1,3 @@
+export function PickListPage() {
+  return null; // PENDING
+}

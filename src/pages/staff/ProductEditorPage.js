@@ -1,0 +1,3 @@
+export function ProductEditorPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function PromotionEditorPage() {
+  return null; // PENDING
+}

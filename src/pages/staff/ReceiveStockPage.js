@@ -1,0 +1,3 @@
+export function ReceiveStockPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function StaffLogPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function StaffOrderPage() {
+  return null; // PENDING
+}

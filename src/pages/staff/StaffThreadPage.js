@@ -1,0 +1,3 @@
+export function StaffThreadPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,3 @@
+export function StockHistoryPage() {
+  return null; // PENDING
+}

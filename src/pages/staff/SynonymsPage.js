@@ -1,0 +1,3 @@
+export function SynonymsPage() {
+  return null; // PENDING
+}

@@ -1,0 +1,2 @@
+/** @param {unknown} _error */
+export function reportCrash(_error) {} // PENDING

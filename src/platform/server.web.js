@@ -1,0 +1,3 @@
+export const SERVER_URL = window.location.origin;
+
+export const LINK_SCHEME = 'https';
