@@ -60,9 +60,9 @@ export function PageStack({ screen: { pages, Layout, HeaderAction } }) {
           // Another record is another page, so Back returns to the one before.
           getId={({ params }) => /** @type {PageProps['route']['params']} */ (params)?.id}
         >
-          {(props) => (
+          {({ navigation, route }) => (
             <Guard access={access}>
-              <Page {/** @type {PageProps} */ ...props} />
+              <Page navigation={navigation} route={/** @type {PageProps['route']} */ (route)} />
             </Guard>
           )}
         </Stack.Screen>

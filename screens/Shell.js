@@ -1,4 +1,4 @@
-/** @import { Pages } from '../src/pages/navigation' */
+/** @import { NavigationContainerRefWithCurrent, ParamListBase } from '@react-navigation/native' */
 import {
   DarkTheme,
   DefaultTheme,
@@ -80,7 +80,7 @@ export function Shell() {
 
 /** A guarded page shows sign-in by itself; over any other, the sign-in page opens. */
 function useSignInAfterExpiry() {
-  /** @type {import('@react-navigation/native').NavigationContainerRefWithCurrent<Pages>} */
+  /** @type {NavigationContainerRefWithCurrent<ParamListBase>} */
   const navigation = useNavigationContainerRef();
   const hasExpired = useHasSessionExpired();
   useEffect(() => {

@@ -13,7 +13,7 @@ function linksOf({ path, pages }) {
 
 /**
  * Every page has an address: the website's URL, and the phone app's link.
- * @type {import('@react-navigation/native').LinkingOptions<import('../src/pages/navigation').Pages>}
+ * @type {import('@react-navigation/native').LinkingOptions<import('@react-navigation/native').ParamListBase>}
  */
 export const linking = {
   prefixes: [SERVER_URL, `${LINK_SCHEME}://`],

@@ -1,3 +1,4 @@
+/** @import { PageComponent, PageEntry } from './PageStack' */
 import { lazy } from 'react';
 
 /**
@@ -6,14 +7,14 @@ import { lazy } from 'react';
  * @param {string} path
  * @param {string} title
  * @param {Name} name
- * @param {() => Promise<Record<Name, import('./PageStack').PageComponent>>} load
- * @returns {import('./PageStack').PageEntry}
+ * @param {() => Promise<Record<Name, PageComponent>>} load
+ * @returns {PageEntry}
  */
 const page = (path, title, name, load) => ({
   path,
   title,
   access: 'staff',
-  Page: lazy(async () => ({ default: (await load())[name] })),
+  Page: lazy(async () => ({ default: /** @type {PageComponent} */ ((await load())[name]) })),
 });
 
 // prettier-ignore

@@ -1,11 +1,11 @@
-import { Component } from 'react';
+import React from 'react';
 import { LoadFailure } from './Loadable';
 
 /**
  * Keeps one page's crash from taking the whole app with it.
- * @extends {Component<{ onCrash: (error: unknown) => void, children: React.ReactNode }, { hasCrashed: boolean }>}
+ * @extends {React.Component<{ onCrash: (error: unknown) => void, children: React.ReactNode }, { hasCrashed: boolean }>}
  */
-export class CrashBoundary extends Component {
+export class CrashBoundary extends React.Component {
   state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
