@@ -118,5 +118,6 @@ export default [
     },
   },
   { files: ['**/*.web.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['**/*.cjs'], languageOptions: { sourceType: 'commonjs' } },
   { files: APP_TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

@@ -31,7 +31,7 @@ const Stack = createStackNavigator();
 export function PageStack({ screen: { pages, Layout, HeaderAction } }) {
   return (
     <Stack.Navigator
-      layout={Layout && ((props) => <Layout {/** @type {LayoutProps} */ ...props} />)}
+      layout={Layout && ((props) => <Layout {...props} />)}
       screenOptions={{
         // The page scrolls inside the card on the web too, which keeps its place on Back.
         cardStyle: { flex: 1 },

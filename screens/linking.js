@@ -1,3 +1,4 @@
+/** @import { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native' */
 import { firstLink, watchLinks } from '../src/platform/links';
 import { LINK_SCHEME, SERVER_URL } from '../src/platform/server';
 import { SCREENS, tabNameOf } from './screens';
@@ -13,13 +14,15 @@ function linksOf({ path, pages }) {
 
 /**
  * Every page has an address: the website's URL, and the phone app's link.
- * @type {import('@react-navigation/native').LinkingOptions<import('@react-navigation/native').ParamListBase>}
+ * @type {LinkingOptions<Record<string, NavigatorScreenParams<Record<string, undefined>>>>}
  */
 export const linking = {
   prefixes: [SERVER_URL, `${LINK_SCHEME}://`],
   config: {
     screens: Object.fromEntries(SCREENS.map((screen) => [tabNameOf(screen), linksOf(screen)])),
   },
+  // Stripe's sheet handles the link that comes back from a bank's page.
+  filter: (url) => !url.includes('stripe-redirect'),
   getInitialURL: firstLink,
   subscribe: watchLinks,
 };

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-const QUIET_TOOLS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const QUIET_TOOLS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /**
  * Runs a program in the foreground, and ends this script if it fails.

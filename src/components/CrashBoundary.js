@@ -1,11 +1,11 @@
-import React from 'react';
+import { Component } from 'react';
 import { LoadFailure } from './Loadable';
 
-/**
- * Keeps one page's crash from taking the whole app with it.
- * @extends {React.Component<{ onCrash: (error: unknown) => void, children: React.ReactNode }, { hasCrashed: boolean }>}
- */
-export class CrashBoundary extends React.Component {
+/** @type {typeof Component<{ onCrash: (error: unknown) => void, children: React.ReactNode }>} */
+const Boundary = Component;
+
+/** Keeps one page's crash from taking the whole app with it. */
+export class CrashBoundary extends Boundary {
   state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
