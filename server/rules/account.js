@@ -29,3 +29,14 @@ export const signUpRules = {
   password: newPasswordRule,
 };
 export const signInRules = { email: emailRule, password: passwordRule };
+
+export const CODE_LENGTH = 8;
+export const codeRule = text('The code', {
+  max: 20,
+  pattern: new RegExp(`^\\d{${CODE_LENGTH}}$`),
+  hint: `Enter the ${CODE_LENGTH} digits from the email.`,
+});
+
+export const resetRules = { email: emailRule, code: codeRule, password: newPasswordRule };
+export const joinStaffRules = { ...signUpRules, code: codeRule };
+export const passwordChangeRules = { currentPassword: passwordRule, password: newPasswordRule };

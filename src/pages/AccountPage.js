@@ -1,3 +1,6 @@
+import { useUser } from '../state/session';
+import { SignInForm } from './account/SignInForm';
+
 export function AccountPage() {
-  return null; // PENDING
+  return useUser() ? null : <SignInForm />; // PENDING
 }

@@ -1,3 +1,12 @@
-export function SignInPage() {
-  return null; // PENDING
+import { SignInForm } from './account/SignInForm';
+import { MODES } from './account/signInModes';
+import { usePageTitle } from './navigation';
+
+/** @param {import('./navigation').PageProps} props */
+export function SignInPage({ navigation, route }) {
+  usePageTitle('Sign in', { inHeader: false });
+  const mode = /** @type {(keyof MODES)[]} */ (Object.keys(MODES)).find(
+    (name) => name === route.params?.mode,
+  );
+  return <SignInForm key={mode} firstMode={mode} onSignedIn={navigation.goBack} />;
 }

@@ -1,3 +1,126 @@
-export function SignInForm() {
-  return null; // PENDING
+/** @import { ModeName } from './signInModes' */
+import { useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Column, Row } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useIsWide } from '../../components/theme';
+import { useAuthenticateMutation, userOf } from '../../state/account';
+import { signedIn, useHasSessionExpired } from '../../state/session';
+import { usePageNavigation } from '../navigation';
+import { useForm } from '../useForm';
+import { CodeField, EmailField, NameField, PasswordField } from './fields';
+import { MODES } from './signInModes';
+
+const BLANK = { displayName: '', email: '', code: '', password: '' };
+
+/**
+ * Every way into an account, as modes of one form, so the email is typed once.
+ * @param {{ firstMode?: ModeName, onSignedIn?: () => void, children?: React.ReactNode }} props
+ */
+export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
+  const [modeName, setModeName] = useState(firstMode);
+  const { title, text, action, call, rules, next, links } = MODES[modeName];
+  const dispatch = useDispatch();
+  const isWide = useIsWide();
+  const hasExpired = useHasSessionExpired() && modeName === 'sign-in';
+  const [authenticate] = useAuthenticateMutation();
+
+  const form = useForm({
+    initial: BLANK,
+    rules,
+    async onSubmit(values) {
+      const asked = Object.fromEntries(Object.entries(values).filter(([name]) => name in rules));
+      const { token, user } = await authenticate({ call, form: asked }).unwrap();
+      if (next) return switchTo(next);
+      dispatch(signedIn({ token, user: userOf(user) }));
+      onSignedIn?.();
+    },
+  });
+
+  /** @param {ModeName} name */
+  function switchTo(name) {
+    form.reset({ ...BLANK, email: form.values.email });
+    setModeName(name);
+  }
+
+  const fieldProps = useFieldOrder(
+    Object.keys(BLANK).filter((name) => name in rules),
+    form.submit,
+  );
+  const field = (/** @type {keyof BLANK} */ name) => ({ ...form.field(name), ...fieldProps(name) });
+  const submit = <Button label={action} busy={form.isBusy} onPress={form.submit} />;
+
+  return (
+    <Page width="form" footer={!isWide && submit}>
+      <Column gap="s">
+        <Text variant="title">{title}</Text>
+        <Text color="muted">{text}</Text>
+      </Column>
+      <Column gap="l">
+        <Callout
+          tone="warn"
+          text={hasExpired && 'Your session has ended. Sign in again; your cart is safe.'}
+        />
+        {'displayName' in rules && <NameField {...field('displayName')} />}
+        <EmailField {...field('email')} />
+        {'code' in rules && <CodeField {...field('code')} />}
+        {'password' in rules && (
+          <PasswordField
+            label={'code' in rules ? 'New password' : 'Password'}
+            isNew={modeName !== 'sign-in'}
+            {...field('password')}
+          />
+        )}
+        <Callout tone="bad" text={form.error} />
+        {isWide && submit}
+        <Row justify="space-between" wrap>
+          {links.map(([label, name]) => (
+            <Button key={label} kind="quiet" small label={label} onPress={() => switchTo(name)} />
+          ))}
+        </Row>
+        {modeName === 'sign-up' && <Agreement />}
+      </Column>
+      {children}
+    </Page>
+  );
+}
+
+/**
+ * Makes the keyboard's return key go to the next field, and submit from the last.
+ * @param {string[]} names
+ * @param {() => void} submit
+ * @returns {(name: string) => import('./fields').FieldProps}
+ */
+function useFieldOrder(names, submit) {
+  const inputs = useRef(
+    /** @type {Record<string, import('react-native').TextInput | null>} */ ({}),
+  );
+  return (name) => {
+    const next = names[names.indexOf(name) + 1];
+    return {
+      ref: (input) => void (inputs.current[name] = input),
+      enterKeyHint: next ? 'next' : 'done',
+      submitBehavior: next ? 'submit' : 'blurAndSubmit',
+      onSubmitEditing: next ? () => inputs.current[next]?.focus() : submit,
+    };
+  };
+}
+
+function Agreement() {
+  const navigation = usePageNavigation();
+  const open = (/** @type {string} */ name) => () => navigation.navigate('Policy', { name });
+  return (
+    <Column gap="none" align="center">
+      <Text variant="small" color="muted" align="center">
+        By creating an account, you agree to our terms and privacy policy.
+      </Text>
+      <Row gap="l">
+        <Button kind="quiet" small role="link" label="Terms" onPress={open('terms')} />
+        <Button kind="quiet" small role="link" label="Privacy policy" onPress={open('privacy')} />
+      </Row>
+    </Column>
+  );
 }
