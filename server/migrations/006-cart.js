@@ -38,6 +38,40 @@ export async function up(db) {
       showInBanner: withDefault('boolean', false),
       notifiedAt: optional('text'),
     },
-    { unique: [['code']] },
+    { unique: [['code']], indexes: [['endsAt']] },
   );
+  await createTable(
+    db,
+    'cartChanges',
+    {
+      userId: belongsTo('users'),
+      uuid: required('text'),
+      adjustments: optional('json'),
+      createdAt: required('text'),
+    },
+    { key: ['userId', 'uuid'], indexes: [['createdAt']] },
+  );
+  await createTable(
+    db,
+    'addresses',
+    {
+      id: primaryKey,
+      userId: belongsTo('users'),
+      name: required('text'),
+      line1: required('text'),
+      line2: optional('text'),
+      city: required('text'),
+      state: required('text'),
+      zip: required('text'),
+      isDefault: required('boolean'),
+    },
+    { indexes: [['userId']] },
+  );
+  await createTable(db, 'taxRates', {
+    state: primaryKey,
+    rateMilli: required('integer'),
+    taxesShipping: required('boolean'),
+    collects: required('boolean'),
+    confirmedAt: required('text'),
+  });
 }

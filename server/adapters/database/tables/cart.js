@@ -1,4 +1,7 @@
 /** @import { Generated } from 'kysely' */
+/** @import { Address } from '../../../rules/shapes/address.js' */
+/** @import { CartAdjustment } from '../../../rules/shapes/cart.js' */
+/** @import { TaxRate } from '../../../rules/shapes/tax.js' */
 
 /**
  * @typedef {object} CartLineRow
@@ -7,6 +10,14 @@
  * @property {number} qty
  * @property {number} priceCentsAtAdd
  * @property {string} addedAt
+ */
+
+/**
+ * @typedef {object} CartChangeRow A change that was applied, kept so that its replay is not.
+ * @property {string} userId
+ * @property {string} uuid
+ * @property {CartAdjustment[] | null} adjustments
+ * @property {string} createdAt
  */
 
 /**
@@ -28,7 +39,10 @@
 /**
  * @typedef {object} CartTables
  * @property {CartLineRow} cartLines
+ * @property {CartChangeRow} cartChanges
  * @property {PromotionRow} promotions
+ * @property {Address} addresses
+ * @property {TaxRate & { confirmedAt: string }} taxRates Empty until staff confirm the table.
  */
 
 export {};

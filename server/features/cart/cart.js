@@ -1,0 +1,97 @@
+/** @import { CartChange, EditedCart } from '../../rules/shapes/cart.js' */
+/** @import { Shop } from '../../shop.js' */
+/** @import { Item } from './items.js' */
+import { sql } from 'kysely';
+import { malformed } from '../../refusals.js';
+import { applyEdits } from '../../rules/cart.js';
+import { timestamp, transact } from '../../shop.js';
+import { claimChange, recallAdjustments, rememberAdjustments } from './changes.js';
+import { readItems } from './items.js';
+import { lockShopper } from './lockShopper.js';
+import { priceItems } from './quote.js';
+
+/** @type {(tx: Shop, userId: string, before: Item[], after: Item[]) => Promise<void>} */
+async function saveDifference(tx, userId, before, after) {
+  const removedIds = before
+    .map(({ variantId }) => variantId)
+    .filter((id) => !after.some(({ variantId }) => variantId === id));
+  if (removedIds.length > 0) {
+    await tx.db
+      .deleteFrom('cartLines')
+      .where('userId', '=', userId)
+      .where('variantId', 'in', removedIds)
+      .execute();
+  }
+  const changed = after.filter((line) => !before.includes(line));
+  if (changed.length === 0) return;
+  await tx.db
+    .insertInto('cartLines')
+    .values(
+      changed.map(({ variantId, qty, priceCentsAtAdd }, position) => ({
+        userId,
+        variantId,
+        qty,
+        priceCentsAtAdd,
+        // A millisecond apart, so that lines added together keep their order.
+        addedAt: timestamp(tx, position / 1000),
+      })),
+    )
+    .onConflict((clash) =>
+      clash.columns(['userId', 'variantId']).doUpdateSet((row) => ({
+        qty: row.ref('excluded.qty'),
+        priceCentsAtAdd: row.ref('excluded.priceCentsAtAdd'),
+      })),
+    )
+    .execute();
+}
+
+/**
+ * Applies a change once, however often it is sent, and gives the whole cart.
+ * @param {Shop} shop
+ * @param {string} userId
+ * @param {CartChange} change
+ * @returns {Promise<EditedCart>}
+ */
+export function editCart(shop, userId, { uuid, edits }) {
+  if (edits.some(({ op, qty }) => op === 'set' && qty === undefined)) {
+    throw malformed('A "set" edit needs a qty.');
+  }
+  return transact(shop, async (tx) => {
+    await lockShopper(tx, userId);
+    const isNew = await claimChange(tx, userId, uuid);
+    const items = await readItems(
+      tx,
+      userId,
+      edits.map(({ variantId }) => variantId),
+    );
+    const before = items.filter(({ qty }) => qty > 0);
+    if (!isNew) {
+      return { ...priceItems(before), adjustments: await recallAdjustments(tx, userId, uuid) };
+    }
+    const { lines, adjustments } = applyEdits(before, edits, (id) =>
+      items.find(({ variantId }) => variantId === id),
+    );
+    await saveDifference(tx, userId, before, lines);
+    if (adjustments.length > 0) await rememberAdjustments(tx, userId, uuid, adjustments);
+    return { ...priceItems(lines), adjustments };
+  });
+}
+
+/**
+ * Takes a paid order's quantities out of the cart. Whatever was added since then stays.
+ * @param {Shop} tx Holds the lock on the shopper.
+ * @param {string | null} userId Null for a deleted account.
+ * @param {{ variantId: string, qty: number }[]} lines
+ */
+export async function removeOrdered(tx, userId, lines) {
+  if (!userId) return;
+  for (const { variantId, qty } of lines) {
+    await tx.db
+      .updateTable('cartLines')
+      .set({ qty: sql`qty - ${qty}` })
+      .where('userId', '=', userId)
+      .where('variantId', '=', variantId)
+      .execute();
+  }
+  await tx.db.deleteFrom('cartLines').where('userId', '=', userId).where('qty', '<=', 0).execute();
+}
