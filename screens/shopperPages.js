@@ -27,6 +27,8 @@ import { WriteReviewPage } from '../src/pages/WriteReviewPage';
 export const SHOPPER_PAGES = {
   AllProducts: { path: 'products', Page: CollectionPage, title: 'All products' },
   Collection: { path: 'collections/:slug', Page: CollectionPage, title: '' },
+  // Shopify also links to a product through its collection.
+  CollectionProduct: { path: 'collections/:slug/products/:id', Page: ProductPage, title: '' },
   ShopByColor: { path: 'color', Page: ShopByColorPage, title: 'Shop by color' },
   Product: { path: 'products/:id', Page: ProductPage, title: '' },
   Reviews: { path: 'products/:id/reviews', Page: ReviewsPage, title: 'Reviews' },

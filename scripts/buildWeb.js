@@ -4,6 +4,8 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { run } from './run.js';
 import { filesUnder, stamp } from './stamp.js';
+import { addFonts } from './web/fonts.js';
+import { writeServiceWorker } from './web/serviceWorker.js';
 
 const OUTPUT = 'server/public';
 const SOURCES = [
@@ -14,6 +16,7 @@ const SOURCES = [
   'assets',
   'public',
   'screens',
+  'scripts/web',
   'src',
   'server/rules',
 ];
@@ -32,9 +35,11 @@ const built = stamp(`${OUTPUT}/.built`, inputs);
 if (!built.isFresh || !process.argv.includes('--if-stale')) {
   console.log('Building the website.');
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT]);
+  await addFonts(OUTPUT, inputs);
+  await writeServiceWorker(OUTPUT);
   await Promise.all(
     filesUnder(OUTPUT)
-      .filter((file) => /\.(js|css|ttf)$/.test(file))
+      .filter((file) => /\.(js|css)$/.test(file))
       .map(compress),
   );
   built.save();

@@ -6,6 +6,9 @@ import { timestamp } from '../shop.js';
 
 /** @typedef {{ max: number, seconds: number }} RateLimit */
 
+/** Keys name email and network addresses, which need not be stored. */
+const hashKey = (/** @type {string} */ key) => hash('sha256', key, 'base64url');
+
 /**
  * Counts one attempt under `key`, and refuses it past the limit. The count is in the database,
  * so every process shares it. Call it outside a transaction, which a refusal would roll back.
@@ -19,7 +22,7 @@ export async function spendAttempt(shop, key, { max, seconds }) {
   const isOver = sql`"rateLimits"."resetsAt" <= ${timestamp(shop)}`;
   const { attempts, resetsAt } = await shop.db
     .insertInto('rateLimits')
-    .values({ key: hash('sha256', key, 'base64url'), attempts: 1, resetsAt: windowEnd })
+    .values({ key: hashKey(key), attempts: 1, resetsAt: windowEnd })
     .onConflict((clash) =>
       clash.column('key').doUpdateSet({
         attempts: sql`case when ${isOver} then 1 else "rateLimits".attempts + 1 end`,
@@ -37,4 +40,14 @@ export async function spendAttempt(shop, key, { max, seconds }) {
 /** @param {Shop} shop */
 export async function pruneRateLimits(shop) {
   await shop.db.deleteFrom('rateLimits').where('resetsAt', '<=', timestamp(shop)).execute();
+}
+
+/**
+ * Clears the count under `key`, for limits that count only failures.
+ * @param {Shop} shop
+ * @param {string} key
+ */
+export async function forgetAttempts(shop, key) {
+  if (shop.settings.RATE_LIMITS === 'off') return;
+  await shop.db.deleteFrom('rateLimits').where('key', '=', hashKey(key)).execute();
 }

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { imageAtWidth, placeholderColor } from '../../server/rules/images.js';
 import { SERVER_URL } from '../platform/server';
@@ -21,14 +21,22 @@ export function photoUri(url, width) {
 /**
  * A cached picture, square by default, with our placeholder when it is missing or fails.
  * @param {{
- *   url?: string | null, width: number, height?: number, label?: string, fit?: 'cover' | 'contain',
+ *   url?: string | null, width: number, height?: number, label?: string, token?: string | null, fit?: 'cover' | 'contain',
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
  * }} props Leave out `label` when text beside it already names it.
+ *   With the session's `token` it can show a private picture, which is never kept on disk.
  */
-export function Photo({ url, width, height = width, label = '', fit = 'cover', style }) {
+export function Photo({ url, width, height = width, label = '', fit = 'cover', token, style }) {
   const { colors } = useTheme();
   const [failedUrl, setFailedUrl] = useState('');
   const isShown = url && url !== failedUrl;
+  const uri = url ? photoUri(url, width) : '';
+  // Only our own server is ever sent the token.
+  const bearer = url?.startsWith('/') && token;
+  const source = useMemo(
+    () => ({ uri, ...(bearer && { headers: { Authorization: `Bearer ${bearer}` } }) }),
+    [uri, bearer],
+  );
   const frame = {
     width,
     height,
@@ -39,12 +47,12 @@ export function Photo({ url, width, height = width, label = '', fit = 'cover', s
     <View style={[styles.frame, frame, style]}>
       {isShown ? (
         <Image
-          source={{ uri: photoUri(url, width) }}
+          source={source}
           alt={label}
           accessibilityLabel={label}
           contentFit={fit}
           recyclingKey={url}
-          cachePolicy="memory-disk"
+          cachePolicy={token ? 'none' : 'memory-disk'}
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />

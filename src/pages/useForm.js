@@ -63,6 +63,7 @@ export function useForm({ initial, rules = {}, onSubmit }) {
       setSaved(next);
       setValues(next);
       setErrors({});
+      setError('');
     },
     /** Props for a `Field`. @param {keyof Values & string} name */
     field: (name) => ({

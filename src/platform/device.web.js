@@ -1,13 +1,9 @@
-import { loadAsync } from 'expo-font';
-
 // The gesture library is large, and on the web only the photo carousel needs it.
 export { View as GestureRoot } from 'react-native';
 
+/** The service worker keeps the website itself on the device, so that it opens offline. */
 export function prepareDevice() {
-  loadAsync({
-    'Caprasimo-Regular': require('../../assets/fonts/Caprasimo-Regular.ttf'),
-    Ionicons: require('react-native-vector-icons/Fonts/Ionicons.ttf'),
-  }).catch(() => {
-    // Offline on a first visit: the system's typeface stands in.
-  });
+  window.addEventListener('load', () =>
+    navigator.serviceWorker?.register('/offline.js').catch(() => {}),
+  );
 }

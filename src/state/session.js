@@ -40,5 +40,8 @@ export const selectUser = ({ session }) => session.user;
 /** The signed-in account, or null for a guest. */
 export const useUser = () => useSelector(selectUser);
 
+export const useToken = () =>
+  useSelector((/** @type {{ session: SessionState }} */ { session }) => session.token);
+
 export const useHasSessionExpired = () =>
   useSelector((/** @type {{ session: SessionState }} */ { session }) => session.hasExpired);

@@ -1,5 +1,0 @@
-/** Metro turns a required font into an asset id. */
-declare module '*.ttf' {
-  const asset: number;
-  export = asset;
-}
