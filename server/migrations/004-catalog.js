@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   belongsTo,
   createTable,
@@ -42,7 +43,8 @@ export async function up(db) {
       version: withDefault('integer', 1),
       createdAt: required('text'),
     },
-    { unique: [['handle']] },
+    // The list of products that staff search is read from this index alone.
+    { unique: [['handle']], indexes: [['id', 'title', 'status', 'publishAt']] },
   );
   await createTable(
     db,
@@ -72,6 +74,7 @@ export async function up(db) {
     },
     { indexes: [['productId', 'position']], checks: ['held >= 0', 'stock >= held'] },
   );
+  await sql`create index variants_sku on variants (lower(sku), "productId")`.execute(db);
   await createTable(
     db,
     'stockMoves',
@@ -87,4 +90,5 @@ export async function up(db) {
     },
     { indexes: [['variantId', 'id']] },
   );
+  await createTable(db, 'stockDeliveries', { id: primaryKey, createdAt: required('text') });
 }

@@ -44,3 +44,23 @@ export async function moveStock(tx, moves, cause) {
     .execute();
   await noteCatalogChange(tx, [...productIds]);
 }
+
+/**
+ * Starts the history of variants that were just inserted with some stock.
+ * @param {Shop} tx
+ * @param {{ id: string, stock: number }[]} variants
+ * @param {string} staffId
+ */
+export async function logOpeningStock(tx, variants, staffId) {
+  const cause = { reason: /** @type {const} */ ('received'), staffId, createdAt: timestamp(tx) };
+  const rows = variants
+    .filter(({ stock }) => stock > 0)
+    .map(({ id, stock }) => ({
+      ...cause,
+      id: newId(),
+      variantId: id,
+      stockChange: stock,
+      heldChange: 0,
+    }));
+  if (rows.length > 0) await tx.db.insertInto('stockMoves').values(rows).execute();
+}

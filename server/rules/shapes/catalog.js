@@ -68,3 +68,61 @@ export const Product = Type.Object({
   createdAt: Time,
   variants: Type.Array(Variant),
 });
+
+/** @typedef {typeof StaffCollection.static} StaffCollection */
+export const StaffCollection = Type.Object({ ...Collection.properties, productCount: Count });
+
+/** @typedef {typeof StaffVariant.static} StaffVariant */
+export const StaffVariant = Type.Object({
+  ...Variant.properties,
+  position: Count,
+  archived: Flag,
+  stock: Type.Integer({ description: 'Units unsold, held ones included' }),
+  held: Type.Integer({ description: 'Units in unpaid orders' }),
+  unshipped: Type.Integer({ description: 'Units sold and not yet shipped' }),
+});
+
+/** @typedef {typeof StockItem.static} StockItem */
+export const StockItem = Type.Object({
+  ...StaffVariant.properties,
+  title: Type.String({ description: "The product's" }),
+  photoUrl: nullable(Text),
+});
+
+/** @typedef {typeof StaffProduct.static} StaffProduct */
+export const StaffProduct = Type.Object({
+  ...Product.properties,
+  variants: Type.Array(StaffVariant),
+});
+
+/** @typedef {typeof Standing.static} Standing */
+export const Standing = oneOf(['active', 'scheduled', 'draft', 'archived']);
+
+/** @typedef {typeof ProductSummary.static} ProductSummary */
+export const ProductSummary = Type.Object({
+  id: Id,
+  title: Text,
+  imageUrl: nullable(Text),
+  standing: Standing,
+  publishAt: nullable(Time),
+  variantCount: Count,
+  stock: Count,
+  minPriceCents: Cents,
+  maxPriceCents: Cents,
+  isOnSale: Flag,
+});
+
+/** @typedef {typeof StockMove.static} StockMove */
+export const StockMove = Type.Object({
+  id: Id,
+  stockChange: Count,
+  heldChange: Count,
+  reason: Text,
+  orderId: nullable(Id),
+  orderNumber: nullable(Text),
+  staffName: nullable(Text),
+  createdAt: Time,
+});
+
+/** @typedef {typeof StoredImage.static} StoredImage */
+export const StoredImage = Type.Object({ url: Text, colorHex: Text });

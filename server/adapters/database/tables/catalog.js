@@ -59,6 +59,7 @@
  * @property {{ productId: string, collectionId: string }} productCollections
  * @property {VariantRow} variants
  * @property {StockMoveRow} stockMoves
+ * @property {{ id: string, createdAt: string }} stockDeliveries Kept so that a retry adds nothing.
  */
 
 export {};

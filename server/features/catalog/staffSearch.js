@@ -1,0 +1,140 @@
+/** @import { SqlBool } from 'kysely' */
+/** @import { ProductSummary, Standing } from '../../rules/shapes/catalog.js' */
+/** @import { Shop } from '../../shop.js' */
+import { sql } from 'kysely';
+import { pageOf, wholeList } from '../../adapters/database/paging.js';
+import { standingOf } from '../../rules/catalog.js';
+import { timestamp } from '../../shop.js';
+import { asStockItems, selectStockItems } from '../stock/levels.js';
+
+const MAX_WORDS = 8;
+const SHELF_MATCHES = 30;
+const LAST_CHARACTER = '\u{10ffff}';
+
+/** Uses the index on `lower(sku)`, which a `like` would not. @param {string} start */
+const skuStartsWith = (start) =>
+  /** @type {import('kysely').RawBuilder<SqlBool>} */ (
+    sql`lower(sku) >= lower(${start}) and lower(sku) < lower(${start + LAST_CHARACTER})`
+  );
+
+/** @param {string} query */
+function titleHasEveryWord(query) {
+  const words = query.split(/\s+/).slice(0, MAX_WORDS);
+  // Phones type curly quotes where a title may have straight ones, so a quote matches any character.
+  const patterns = words.map(
+    (word) => `%${word.replace(/[!%_]/g, '!$&').replace(/['"‘’“”]/g, '_')}%`,
+  );
+  const tests = patterns.map((pattern) => sql`lower(title) like lower(${pattern}) escape '!'`);
+  return /** @type {import('kysely').RawBuilder<SqlBool>} */ (
+    sql`(${sql.join(tests, sql` and `)})`
+  );
+}
+
+/**
+ * Staff search drafts and the archive too, by words of the title or the start of a SKU.
+ * @param {Shop} shop
+ * @param {{ query?: string, standing?: Standing, collectionId?: string }} filters
+ */
+function matchingProducts(shop, { query = '', standing, collectionId }) {
+  let products = shop.db.selectFrom('products').select('id');
+  const text = query.trim();
+  if (text) {
+    const bySku = shop.db.selectFrom('variants').select('productId').where(skuStartsWith(text));
+    products = products.where((row) => row.or([titleHasEveryWord(text), row('id', 'in', bySku)]));
+  }
+  if (standing)
+    products = products.where('status', '=', standing === 'scheduled' ? 'active' : standing);
+  if (standing === 'active') products = products.where('publishAt', '<=', timestamp(shop));
+  if (standing === 'scheduled') products = products.where('publishAt', '>', timestamp(shop));
+  if (collectionId) {
+    const members = shop.db
+      .selectFrom('productCollections')
+      .select('productId')
+      .where('collectionId', '=', collectionId);
+    products = products.where('id', 'in', members);
+  }
+  return products;
+}
+
+/**
+ * @param {Shop} shop
+ * @param {Parameters<typeof matchingProducts>[1] & { limit?: number, cursor?: string }} asked
+ */
+export async function listStaffProducts(shop, asked) {
+  const page = await pageOf(matchingProducts(shop, asked), asked);
+  return {
+    ...page,
+    items: await summariesOf(
+      shop,
+      page.items.map(({ id }) => id),
+    ),
+  };
+}
+
+/** @type {(shop: Shop, ids: string[]) => Promise<ProductSummary[]>} */
+async function summariesOf(shop, ids) {
+  if (ids.length === 0) return [];
+  const rows = await shop.db
+    .selectFrom('products')
+    .leftJoin('variants', (join) =>
+      join.onRef('productId', '=', 'products.id').on('archived', '=', false),
+    )
+    .select(({ fn }) => [
+      'products.id',
+      'title',
+      'imageUrls',
+      'status',
+      'publishAt',
+      fn.count('variants.id').as('variantCount'),
+      fn.sum('stock').as('stock'),
+      fn.min('priceCents').as('minPriceCents'),
+      fn.max('priceCents').as('maxPriceCents'),
+      sql`max("compareAtCents" - "priceCents")`.as('bestSaving'),
+    ])
+    .where('products.id', 'in', ids)
+    .groupBy('products.id')
+    .orderBy('products.id', 'desc')
+    .execute();
+  const now = timestamp(shop);
+  return rows.map((row) => ({
+    ...row,
+    imageUrl: row.imageUrls[0] ?? null,
+    standing: standingOf(row, now),
+    variantCount: Number(row.variantCount),
+    stock: Number(row.stock),
+    minPriceCents: Number(row.minPriceCents),
+    maxPriceCents: Number(row.maxPriceCents),
+    isOnSale: Number(row.bestSaving) > 0,
+  }));
+}
+
+/**
+ * The variants that a scanned or typed SKU, or else a product's title, may mean.
+ * An exact SKU comes first.
+ * @param {Shop} shop
+ * @param {string} query
+ */
+export async function findStockItems(shop, query) {
+  const text = query.trim();
+  const items = selectStockItems(shop).where('archived', '=', false).limit(SHELF_MATCHES);
+  const bySku = await items
+    .where(skuStartsWith(text))
+    .orderBy(sql`lower(sku)`)
+    .execute();
+  if (bySku.some(({ sku }) => sku.toLowerCase() === text.toLowerCase())) {
+    return wholeList(await asStockItems(shop, bySku));
+  }
+  const titled = shop.db
+    .selectFrom('products')
+    .select('id')
+    .where(titleHasEveryWord(text))
+    .orderBy('id', 'desc')
+    .limit(SHELF_MATCHES);
+  const byTitle = await items
+    .where('productId', 'in', titled)
+    .orderBy('productId', 'desc')
+    .orderBy('position')
+    .execute();
+  const others = bySku.filter(({ id }) => !byTitle.some((item) => item.id === id));
+  return wholeList(await asStockItems(shop, [...byTitle, ...others].slice(0, SHELF_MATCHES)));
+}

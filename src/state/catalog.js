@@ -1,0 +1,28 @@
+/** @import { Collection, Product } from '../../server/rules/shapes/catalog.js' */
+/** @import { List } from '../../server/rules/shapes/common.js' */
+/** @import { Query } from './api' */
+import { api } from './api';
+
+const catalogApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    product: /** @type {Query<string, Product>} */ (
+      build.query({
+        query: (idOrHandle) => `/products/${encodeURIComponent(idOrHandle)}`,
+        providesTags: ['Catalog'],
+        extraOptions: { offline: true },
+      })
+    ),
+    collections: /** @type {Query<void, List<Collection>>} */ (
+      build.query({
+        query: () => '/collections',
+        providesTags: ['Collections'],
+        extraOptions: { offline: true },
+      })
+    ),
+  }),
+});
+
+export const { useProductQuery, useCollectionsQuery } = catalogApi;
+
+/** Starts loading a product that is about to be opened. @returns {(id: string) => void} */
+export const useProductPrefetch = () => catalogApi.usePrefetch('product');
