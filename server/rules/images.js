@@ -1,5 +1,5 @@
 /**
- * A stored image's URL names its largest size, and its fragment holds the average color, which
+ * A stored image's URL names its largest size, and its fragment holds the color of its subject, which
  * shows while it loads: `/images/<key>-1600.webp#c94f7c`. Any other URL is a link, used as it is.
  */
 export const IMAGE_WIDTHS = [160, 400, 800, 1600];

@@ -32,13 +32,15 @@ const queriesOf = perShop(({ db }) => ({
 }));
 
 /**
- * @template Row
+ * @template {CompiledQuery} Query
  * @param {Shop} shop
- * @param {CompiledQuery<Row>} query
+ * @param {Query} query
  * @param {string[]} parameters
  */
 const rowsOf = async (shop, query, parameters) =>
-  (await shop.db.executeQuery({ ...query, parameters })).rows;
+  /** @type {import('kysely').InferResult<Query>} */ (
+    (await shop.db.executeQuery({ ...query, parameters })).rows
+  );
 
 /**
  * A product as it is stored, whatever its status.
