@@ -1,0 +1,66 @@
+/** @import { ProductQuery } from '../../../rules/shapes/search.js' */
+/** @import { CatalogIndex } from './catalogIndex.js' */
+import { MAX_CENTS } from '../../../rules/limits.js';
+import { FACETS, valuesOf } from '../../../rules/search.js';
+import { shadeOf } from './colors.js';
+import { bitOf } from './traits.js';
+
+/** What one and the same variant must meet. */
+export class Filter {
+  /** The bits of the facets that are filtered on. */
+  facetBits = 0;
+  #index;
+  /** @type {number[]} By trait: its facet's bit if it was asked for, else 0. */
+  #wanted;
+  #minCents;
+  #maxCents;
+  #mustBeInStock;
+
+  /**
+   * @param {CatalogIndex} index
+   * @param {ProductQuery} asked
+   */
+  constructor(index, asked) {
+    this.#index = index;
+    this.#minCents = asked.minPriceCents ?? 0;
+    this.#maxCents = asked.maxPriceCents ?? MAX_CENTS;
+    this.#mustBeInStock = asked.inStock ?? false;
+    this.shade = asked.nearColor ? shadeOf(asked.nearColor) : null;
+    this.#wanted = index.traits.zeros();
+    for (const facet of FACETS) {
+      if (!asked[facet]) continue;
+      for (const value of valuesOf(asked[facet])) {
+        this.facetBits |= bitOf(facet);
+        const trait = index.traits.numberOf(facet, value);
+        if (trait !== undefined) this.#wanted[trait] = bitOf(facet);
+      }
+    }
+  }
+
+  get admitsEveryRow() {
+    return !this.#mustBeInStock && !this.shade && !this.#minCents && this.#maxCents === MAX_CENTS;
+  }
+
+  /** Whether a variant meets the filters that are not facets. @param {number} row */
+  admits(row) {
+    const { prices, inStock, shades } = this.#index;
+    return (
+      prices[row] >= this.#minCents &&
+      prices[row] <= this.#maxCents &&
+      (!this.#mustBeInStock || inStock[row]) &&
+      (this.shade === null || shades[row] !== null)
+    );
+  }
+
+  /** The bits of the facets that these traits fail. @param {number[]} traits */
+  failedFacets(traits) {
+    let failed = this.facetBits;
+    for (let at = 0; at < traits.length; at++) failed &= ~this.#wanted[traits[at]];
+    return failed;
+  }
+
+  /** @param {number} row */
+  isMetBy(row) {
+    return this.admits(row) && this.failedFacets(this.#index.traitSets[row]) === 0;
+  }
+}

@@ -1,0 +1,3 @@
+declare module 'damerau-levenshtein' {
+  export default function editDistance(one: string, other: string): { steps: number };
+}

@@ -1,0 +1,123 @@
+/** @import { Hits } from './hits.js' */
+import Sqlite from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
+import { addHit, hitOn, slotOf } from './hits.js';
+import { Dictionary } from './spelling.js';
+import { isNumber, skuToken, stemOf, wordsOf } from './words.js';
+
+/** In order of weight: a field's position is the penalty for a word that is found only there. */
+const FIELDS = /** @type {const} */ ([
+  'title',
+  'labels',
+  'skus',
+  'tags',
+  'collections',
+  'description',
+]);
+const REMEMBERED_HITS = 1_000_000;
+
+/** @typedef {Record<(typeof FIELDS)[number], string[]>} ProductText */
+
+/**
+ * Finds the products that hold a word. Each field of a product is one FTS5 row, whose row id is
+ * the hit itself. Rows are only ever added; a retired slot's are passed over.
+ */
+export class TextIndex {
+  dictionary = new Dictionary();
+  #db = new Sqlite(':memory:');
+  #insert;
+  #select;
+  /** @type {Map<string, string>} The catalog's words as written, and their stems. */
+  #stems = new Map();
+  /** @type {Set<number>} */
+  #retired = new Set();
+  /** Bringing rows out of SQLite costs more than all else in a search, so each word's are kept. */
+  #hitsByExpression = new LRUCache({
+    max: 5000,
+    maxSize: REMEMBERED_HITS,
+    sizeCalculation: (/** @type {Hits} */ hits) => hits.length + 1,
+    memoMethod: (/** @type {string} */ expression) => this.#match(expression),
+  });
+
+  constructor() {
+    this.#db.exec(`create virtual table words using fts5(
+      text, content='', columnsize=0, detail=none, tokenize="ascii tokenchars '#%-_.!~*()/'"
+    )`);
+    this.#insert = this.#db.prepare('insert into words (rowid, text) values (?, ?)');
+    this.#select = this.#db
+      .prepare('select json_group_array(rowid) from words where words match ?')
+      .pluck();
+  }
+
+  /** Many additions are far quicker together. @param {() => void} work */
+  inBatch(work) {
+    this.#db.transaction(work)();
+  }
+
+  /**
+   * @param {number} slot Higher than any before.
+   * @param {ProductText} text
+   */
+  add(slot, text) {
+    /** @type {Set<string>} */
+    const seen = new Set();
+    for (const [penalty, field] of FIELDS.entries()) {
+      let tokens = field === 'skus' ? text.skus.map(skuToken).join(' ') : '';
+      for (const word of wordsOf(text[field].join(' '))) {
+        if (seen.has(word)) continue;
+        seen.add(word);
+        tokens += ` ${field === 'skus' ? stemOf(word) : this.#learn(word)}`;
+      }
+      if (tokens) this.#insert.run(hitOn(slot, penalty), tokens);
+    }
+    this.#forgetHits();
+  }
+
+  /** @param {number} slot */
+  retire(slot) {
+    this.#retired.add(slot);
+    this.#forgetHits();
+  }
+
+  /** @param {string} token A stem, or a SKU's token. */
+  having(token) {
+    return this.#hitsByExpression.memo(`"${token}"`);
+  }
+
+  /** Products with a longer word that starts so. @param {string} start */
+  continuing(start) {
+    return this.#hitsByExpression.memo(`"${start}"* NOT "${start}"`);
+  }
+
+  close() {
+    this.#db.close();
+  }
+
+  /** @param {string} expression */
+  #match(expression) {
+    /** @type {Hits} */
+    const hits = [];
+    for (const hit of JSON.parse(/** @type {string} */ (this.#select.get(expression)))) {
+      if (!this.#retired.has(slotOf(hit))) addHit(hits, hit);
+    }
+    return hits;
+  }
+
+  /** @param {string} word */
+  #learn(word) {
+    if (isNumber(word)) return word;
+    let stem = this.#stems.get(word);
+    if (stem === undefined) {
+      // A slice of a description would keep the whole of it in memory.
+      const copy = Buffer.from(word).toString();
+      stem = stemOf(copy);
+      this.#stems.set(copy, stem);
+      this.dictionary.add(copy);
+    }
+    return stem;
+  }
+
+  #forgetHits() {
+    if (this.#hitsByExpression.size > 0) this.#hitsByExpression.clear();
+  }
+}
