@@ -11,6 +11,7 @@ import {
   SynonymForm,
   SynonymGroup,
 } from '../../rules/shapes/search.js';
+import { ownedProductIds } from '../stash/owned.js';
 import { pruneChanges } from './changes.js';
 import { colorMatches } from './colorMatches.js';
 import { findProducts } from './findProducts.js';
@@ -37,7 +38,10 @@ export const search = {
     publicRoute(
       'GET /products',
       { summary: 'Browse or search the catalog', query: ProductQuery, reply: ProductList },
-      ({ shop, query }) => findProducts(shop, query),
+      async ({ shop, user, query }) => {
+        const owned = query.hideOwned && user ? await ownedProductIds(shop, user.id) : undefined;
+        return findProducts(shop, query, owned);
+      },
     ),
     publicRoute(
       'GET /products/:id/color-matches',

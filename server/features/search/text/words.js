@@ -1,8 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import pluralize from 'pluralize';
 
-// In a craft store these cut paper; the library would make them "dy".
-pluralize.addSingularRule(/^dies$/, 'die');
+// Craft words whose plurals the library gets wrong.
+pluralize.addIrregularRule('die', 'dies');
+pluralize.addIrregularRule('canvas', 'canvases');
+pluralize.addIrregularRule('lens', 'lenses');
 
 /** A fraction or a decimal stays whole, and a number parts from its unit: `0.4mm` is two words. */
 const WORD = /\d+(?:[/.]\d+)*|\p{L}+/gu;
