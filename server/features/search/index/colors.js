@@ -1,4 +1,4 @@
-import { oklab } from 'culori/require';
+import culori from 'culori/require';
 
 /** @typedef {{ l: number, a: number, b: number }} Shade A point in Oklab. */
 
@@ -6,7 +6,7 @@ import { oklab } from 'culori/require';
  * @param {string} hex With or without its "#".
  * @returns {Shade | null}
  */
-export const shadeOf = (hex) => oklab(hex) ?? null;
+export const shadeOf = (hex) => culori.oklab(hex) ?? null;
 
 /**
  * In Oklab, straight-line distance is how different two colors look: 0.02 can just be seen.
