@@ -22,7 +22,7 @@ async function administer(statement) {
 /** Settings for a new, empty store, as environment values, and a way to remove it. */
 export async function emptyStore({ postgres = Boolean(POSTGRES_URL) } = {}) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'craft-shop-'));
-  const env = { DATA_DIR, PORT: '0', LOG_LEVEL: 'error', RATE_LIMITS: 'off' };
+  const env = { DATA_DIR, PORT: '0', LOG_LEVEL: 'error', RATE_LIMITS: 'off', BACKUPS_KEPT: '0' };
   const name = `shop_${randomUUID().replaceAll('-', '')}`;
   if (postgres) {
     await administer(`create database ${name}`);
