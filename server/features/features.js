@@ -13,6 +13,7 @@ import { imports } from './imports/feature.js';
 import { notices } from './notices/feature.js';
 import { orders } from './orders/feature.js';
 import { payments } from './payments/feature.js';
+import { photos } from './photos/feature.js';
 import { promotions } from './promotions/feature.js';
 import { refunds } from './refunds/feature.js';
 import { reports } from './reports/feature.js';
@@ -51,6 +52,7 @@ export const FEATURES = [
   orders,
   refunds,
   wishlist,
+  photos,
   reviews,
   threads,
   stash,

@@ -9,6 +9,7 @@
  *   & import('./orders.js').OrderTables
  *   & import('./sandbox.js').SandboxTables
  *   & import('./community.js').CommunityTables
+ *   & import('./messages.js').MessageTables
  *   & import('./imports.js').ImportTables
  *   & import('./fulfilment.js').FulfilmentTables} Tables
  */
