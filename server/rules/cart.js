@@ -57,18 +57,19 @@ export const amountOf = ({ isOnSale, priceCents, qty }) => (isOnSale ? priceCent
 
 /**
  * Applies edits in order, within the caps. A line that no edit changed is the same object after.
- * @template {Supply} Item
- * @param {(Item & Line)[]} before
+ * @template {Line} Item
+ * @param {Item[]} before
  * @param {CartEdit[]} edits
- * @param {(variantId: string) => Item | undefined} findItem
+ * @param {Item[]} items What the edits may add.
+ * @returns {{ lines: Item[], adjustments: CartAdjustment[] }}
  */
-export function applyEdits(before, edits, findItem) {
+export function applyEdits(before, edits, items) {
   let lines = before;
   /** @type {CartAdjustment[]} */
   const adjustments = [];
   for (const { op, variantId, qty: given = 1, seenPriceCents } of edits) {
     const line = lines.find((other) => other.variantId === variantId);
-    const item = line ?? findItem(variantId);
+    const item = line ?? items.find((other) => other.variantId === variantId);
     const kept = op === 'add' ? (line?.qty ?? 0) : 0;
     const asked = op === 'remove' ? 0 : kept + given;
     const cap = capForEdit(item, lines, Boolean(line));

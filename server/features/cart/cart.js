@@ -68,9 +68,7 @@ export function editCart(shop, userId, { uuid, edits }) {
     if (!isNew) {
       return { ...priceItems(before), adjustments: await recallAdjustments(tx, userId, uuid) };
     }
-    const { lines, adjustments } = applyEdits(before, edits, (id) =>
-      items.find(({ variantId }) => variantId === id),
-    );
+    const { lines, adjustments } = applyEdits(before, edits, items);
     await saveDifference(tx, userId, before, lines);
     if (adjustments.length > 0) await rememberAdjustments(tx, userId, uuid, adjustments);
     return { ...priceItems(lines), adjustments };

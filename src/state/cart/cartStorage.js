@@ -1,0 +1,68 @@
+/** @import { DeviceCart } from './deviceCart' */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { v4 as uuid } from 'uuid';
+import { inTurn } from '../../platform/inTurn';
+import { emptyCart } from './deviceCart';
+
+export const CART_KEY = 'cart';
+const FORMAT = 1;
+
+/** @typedef {{ format: number, deviceId: string, revision: number, cart: DeviceCart }} SavedCart */
+
+/** @type {(list: unknown, isSound: (item: never) => boolean) => boolean} */
+const isListOf = (list, isSound) =>
+  Array.isArray(list) && list.every((item) => item && isSound(/** @type {never} */ (item)));
+
+/** @param {import('./deviceCart').Line} line */
+const isLine = (line) =>
+  [line.variantId, line.productId, line.title].every((text) => typeof text === 'string') &&
+  [line.qty, line.stock, line.priceCents, line.priceCentsAtAdd].every(Number.isInteger);
+
+/** @param {import('./deviceCart').Change} change */
+const isChange = ({ uuid: id, edits, items }) =>
+  typeof id === 'string' &&
+  isListOf(items, isLine) &&
+  isListOf(edits, ({ variantId }) => typeof variantId === 'string');
+
+/** @param {SavedCart} saved */
+const isSavedCart = ({ format, deviceId, revision, cart }) =>
+  format === FORMAT &&
+  typeof deviceId === 'string' &&
+  Number.isInteger(revision) &&
+  typeof cart.mergeUuid === 'string' &&
+  isListOf(cart.lines, isLine) &&
+  isListOf([cart.queue, ...Object.values(cart.parked)], (queue) => isListOf(queue, isChange)) &&
+  isListOf(cart.notes, (note) => typeof note === 'string');
+
+/** @returns {Promise<SavedCart | null>} Null also for a damaged value, or another format. */
+export async function readSavedCart() {
+  try {
+    const saved = JSON.parse((await AsyncStorage.getItem(CART_KEY)) ?? 'null');
+    return saved && isSavedCart(saved) ? saved : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Changes the cart as it is in storage, not as this tab last saw it, so no tab undoes another.
+ * @param {(cart: DeviceCart) => DeviceCart} change
+ * @param {SavedCart | null} inMemory Stands in while storage is full or unreadable.
+ * @returns {Promise<SavedCart>}
+ */
+export const changeSavedCart = (change, inMemory) =>
+  inTurn(CART_KEY, async () => {
+    const stored = await readSavedCart();
+    const newest = stored && stored.revision >= (inMemory?.revision ?? 0) ? stored : inMemory;
+    const before = newest ?? {
+      format: FORMAT,
+      deviceId: uuid(),
+      revision: 0,
+      cart: emptyCart(uuid()),
+    };
+    const cart = change(before.cart);
+    if (before === stored && JSON.stringify(cart) === JSON.stringify(before.cart)) return before;
+    const after = { ...before, revision: before.revision + 1, cart };
+    await AsyncStorage.setItem(CART_KEY, JSON.stringify(after)).catch(() => {});
+    return after;
+  });
