@@ -30,6 +30,10 @@ export async function up(db) {
       promoCode: optional('text'),
       paymentRef: optional('text'),
       paymentError: optional('text'),
+      paymentMode: withDefault('text', 'sandbox'),
+      customerRef: optional('text'),
+      disputeStatus: optional('text'),
+      fingerprint: optional('text'),
       tracking: optional('text'),
       carrier: optional('text'),
       trackingUrl: optional('text'),
@@ -40,7 +44,10 @@ export async function up(db) {
       shippedAt: optional('text'),
       deliveredAt: optional('text'),
     },
-    { unique: [['number']], indexes: [['userId', 'id'], ['status', 'id'], ['paidAt']] },
+    {
+      unique: [['number'], ['paymentRef']],
+      indexes: [['userId', 'id'], ['status', 'id'], ['paidAt']],
+    },
   );
   await createTable(
     db,
@@ -60,6 +67,7 @@ export async function up(db) {
       discountCents: required('integer'),
       taxCents: required('integer'),
       refundedQty: withDefault('integer', 0),
+      restockedQty: withDefault('integer', 0),
     },
     { key: ['orderId', 'variantId'] },
   );
@@ -72,8 +80,30 @@ export async function up(db) {
       status: required('text'),
       amountCents: required('integer'),
       taxCents: required('integer'),
+      kind: withDefault('text', 'partial'),
+      uuid: optional('text'),
+      lines: withDefault('json', '[]'),
+      restock: withDefault('boolean', false),
+      refundRef: optional('text'),
+      failureReason: optional('text'),
+      staffId: optional('text'),
+      staffName: optional('text'),
+      askedAt: optional('text'),
       createdAt: required('text'),
     },
-    { indexes: [['orderId']] },
+    { unique: [['orderId', 'uuid'], ['refundRef']], indexes: [['status', 'askedAt']] },
   );
+  await createTable(
+    db,
+    'checkouts',
+    { userId: belongsTo('users'), uuid: required('text'), orderId: required('text') },
+    { key: ['userId', 'uuid'] },
+  );
+  await createTable(
+    db,
+    'stripeCustomers',
+    { userId: belongsTo('users'), paymentMode: required('text'), customerRef: required('text') },
+    { key: ['userId', 'paymentMode'] },
+  );
+  await createTable(db, 'counters', { name: primaryKey, value: required('integer') });
 }

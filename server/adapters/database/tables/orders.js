@@ -1,29 +1,36 @@
-/** @import { Generated } from 'kysely' */
-/** @import { Order, OrderLine } from '../../../rules/shapes/order.js' */
+/** @import { Generated, Selectable } from 'kysely' */
+/** @import { Order, OrderLine, Refund } from '../../../rules/shapes/order.js' */
 
 /**
  * @typedef {object} OrderBookkeeping
  * @property {string | null} promotionId
- * @property {Generated<boolean>} voided A test order of a store that has since gone live.
- *   It stays out of packing, reports, ratings and limits.
+ * @property {Generated<boolean>} voided
+ * @property {Generated<'sandbox' | 'test' | 'live'>} paymentMode Where `paymentRef` can be found.
+ * @property {string | null} customerRef The Stripe customer whose saved cards may pay it.
+ * @property {string | null} fingerprint Of the lines, address and price, to recognise a retry.
  */
 
 /**
- * @typedef {object} RefundRow
- * @property {string} id
+ * @typedef {object} RefundBookkeeping
  * @property {string} orderId
- * @property {'requested' | 'pending' | 'succeeded' | 'failed'} status
- *   Pending and succeeded refunds make up the order's `refundedCents`.
- * @property {number} amountCents
- * @property {number} taxCents The part of the amount that returns tax.
- * @property {string} createdAt
+ * @property {string | null} uuid The request's, so that sending it again refunds nothing more.
+ * @property {string | null} refundRef
+ * @property {string | null} staffId
+ * @property {string | null} askedAt When it was last sent to Stripe.
  */
+
+/** @typedef {Selectable<OrderTables['orders']>} OrderRow */
+/** @typedef {Refund & RefundBookkeeping} RefundRow */
 
 /**
  * @typedef {object} OrderTables
- * @property {Omit<Order, 'lines'> & OrderBookkeeping} orders
- * @property {OrderLine & { orderId: string, position: number }} orderLines
+ * @property {Omit<Order, 'lines' | 'voided'> & OrderBookkeeping} orders
+ *   `paidAt` is also set on a cancelled order that money reached late.
+ * @property {OrderLine & { orderId: string, position: number, restockedQty: Generated<number> }} orderLines
  * @property {RefundRow} refunds
+ * @property {{ userId: string, uuid: string, orderId: string }} checkouts
+ * @property {{ userId: string, paymentMode: string, customerRef: string }} stripeCustomers
+ * @property {{ name: 'orderNumber' | 'wentLive', value: number }} counters
  */
 
 export {};

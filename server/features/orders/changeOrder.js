@@ -1,0 +1,46 @@
+/** @import { OrderRow } from '../../adapters/database/tables/orders.js' */
+/** @import { Shop } from '../../shop.js' */
+/** @import { StoredOrder } from './readOrders.js' */
+import { moveStock } from '../stock/moves.js';
+
+/**
+ * @param {Shop} tx
+ * @param {StoredOrder} order Locked by this transaction.
+ * @param {Partial<OrderRow>} changes
+ * @returns {Promise<StoredOrder>}
+ */
+export async function changeOrder(tx, order, changes) {
+  await tx.db.updateTable('orders').set(changes).where('id', '=', order.id).execute();
+  return { ...order, ...changes };
+}
+
+/**
+ * Puts an order's sold units back on sale.
+ * @param {Shop} tx
+ * @param {StoredOrder} order Locked by this transaction.
+ * @param {{ variantId: string, qty: number }[]} units
+ * @param {string} [staffId]
+ */
+export async function restock(tx, order, units, staffId) {
+  const returned = units.filter(({ qty }) => qty > 0);
+  await addToLines(tx, order, 'restockedQty', returned);
+  const moves = returned.map(({ variantId, qty }) => ({ variantId, stockChange: qty }));
+  await moveStock(tx, moves, { reason: 'returned', orderId: order.id, staffId });
+}
+
+/**
+ * @param {Shop} tx
+ * @param {StoredOrder} order Locked by this transaction.
+ * @param {'refundedQty' | 'restockedQty'} count
+ * @param {{ variantId: string, qty: number }[]} units
+ */
+export async function addToLines(tx, order, count, units) {
+  for (const { variantId, qty } of units) {
+    await tx.db
+      .updateTable('orderLines')
+      .set(count, (line) => line(count, '+', qty))
+      .where('orderId', '=', order.id)
+      .where('variantId', '=', variantId)
+      .execute();
+  }
+}
