@@ -7,6 +7,7 @@ import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { MAX_JSON_BYTES } from '../rules/limits.js';
 import { ErrorReply } from '../rules/shapes/common.js';
+import { isSandbox } from '../settings.js';
 import { VERSION } from '../version.js';
 import { admit } from './access.js';
 import { replyWithError } from './errors.js';
@@ -46,7 +47,9 @@ export async function buildApp(shop) {
     /** @type {AdmittedRequest} */ (request).user = await admit(shop, request);
   });
 
-  const routes = shop.features.flatMap((feature) => feature.routes ?? []);
+  const routes = shop.features
+    .flatMap((feature) => feature.routes ?? [])
+    .filter(({ path }) => isSandbox(shop.settings) || !path.startsWith('/sandbox/'));
   await app.register(async (json) => {
     for (const route of routes) if (!route.maxBytes) addRoute(json, shop, route);
   });
