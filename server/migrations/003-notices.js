@@ -18,10 +18,9 @@ export async function up(db) {
       kind: required('text'),
       text: required('text'),
       link: optional('text'),
-      isRead: withDefault('boolean', false),
       createdAt: required('text'),
     },
-    { indexes: [['userId', 'id']] },
+    { indexes: [['userId', 'id'], ['createdAt']] },
   );
   await createTable(
     db,
@@ -34,5 +33,37 @@ export async function up(db) {
       createdAt: required('text'),
     },
     { unique: [['key']] },
+  );
+  await createTable(db, 'broadcasts', {
+    id: primaryKey,
+    toldUpTo: withDefault('text', ''),
+    toldCount: withDefault('integer', 0),
+  });
+  await createTable(
+    db,
+    'pushDeliveries',
+    {
+      id: primaryKey,
+      pushId: required('text'),
+      batchId: required('text'),
+      userId: belongsTo('users'),
+      token: required('text'),
+      isTaken: withDefault('boolean', false),
+      createdAt: required('text'),
+    },
+    { unique: [['pushId', 'token']], indexes: [['batchId'], ['userId'], ['createdAt']] },
+  );
+  await createTable(
+    db,
+    'outbox',
+    {
+      id: primaryKey,
+      channel: required('text'),
+      recipient: required('text'),
+      subject: required('text'),
+      text: required('text'),
+      createdAt: required('text'),
+    },
+    { indexes: [['createdAt']] },
   );
 }

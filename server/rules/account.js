@@ -40,3 +40,6 @@ export const codeRule = text('The code', {
 export const resetRules = { email: emailRule, code: codeRule, password: newPasswordRule };
 export const joinStaffRules = { ...signUpRules, code: codeRule };
 export const passwordChangeRules = { currentPassword: passwordRule, password: newPasswordRule };
+export const emailCodeRules = { email: emailRule, password: passwordRule };
+export const emailChangeRules = { email: emailRule, code: codeRule };
+export const deletionRules = { password: passwordRule };

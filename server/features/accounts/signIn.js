@@ -1,10 +1,15 @@
 /** @import { Shop } from '../../shop.js' */
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
 import { newId } from '../../adapters/database/database.js';
 import { brokenRule, enforce } from '../../refusals.js';
-import { foldEmail, signInRules, signUpRules } from '../../rules/account.js';
-import { timestamp } from '../../shop.js';
-import { startSession, USER_COLUMNS } from './sessions.js';
+import { emailRule, foldEmail, resetRules, signInRules, signUpRules } from '../../rules/account.js';
+import { timestamp, transact } from '../../shop.js';
+import { redeemCode, sendCode } from './emailCodes.js';
+import { checkPassword, forgiveWrongPasswords } from './passwords.js';
+import { endOtherAccess, startSession } from './sessions.js';
+
+export const emailTaken = () =>
+  brokenRule('email_taken', 'That email already has an account.', 'email');
 
 /**
  * @param {Shop} shop
@@ -12,20 +17,22 @@ import { startSession, USER_COLUMNS } from './sessions.js';
  */
 export async function signUp(shop, form) {
   enforce(signUpRules, form);
-  const user = await shop.db
-    .insertInto('users')
-    .values({
-      id: newId(),
-      email: foldEmail(form.email),
-      displayName: form.displayName.trim(),
-      passwordHash: await hash(form.password),
-      createdAt: timestamp(shop),
-    })
-    .onConflict((clash) => clash.doNothing())
-    .returning(USER_COLUMNS)
-    .executeTakeFirst();
-  if (!user) throw brokenRule('email_taken', 'That email already has an account.', 'email');
-  return { token: await startSession(shop, user.id), user };
+  const passwordHash = await hash(form.password);
+  return transact(shop, async (tx) => {
+    const { id } = await tx.db
+      .insertInto('users')
+      .values({
+        id: newId(),
+        email: foldEmail(form.email),
+        displayName: form.displayName.trim(),
+        passwordHash,
+        createdAt: timestamp(tx),
+      })
+      .onConflict((clash) => clash.doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(emailTaken);
+    return startSession(tx, id);
+  });
 }
 
 /**
@@ -34,13 +41,41 @@ export async function signUp(shop, form) {
  */
 export async function signIn(shop, form) {
   enforce(signInRules, form);
-  const user = await shop.db
-    .selectFrom('users')
-    .select([...USER_COLUMNS, 'passwordHash'])
-    .where('email', '=', foldEmail(form.email))
-    .executeTakeFirst();
-  if (!user || !(await verify(user.passwordHash, form.password))) {
-    throw brokenRule('wrong_password', "That email and password don't match.", 'password');
-  }
-  return { token: await startSession(shop, user.id), user };
+  const account = await checkPassword(
+    shop,
+    { email: foldEmail(form.email), password: form.password },
+    { message: "That email and password don't match." },
+  );
+  return transact(shop, async (tx) => {
+    await account.hold(tx);
+    return startSession(tx, account.id);
+  });
+}
+
+/**
+ * @param {Shop} shop
+ * @param {{ email: string }} form
+ */
+export async function sendResetCode(shop, form) {
+  enforce({ email: emailRule }, form);
+  const email = foldEmail(form.email);
+  const owner = shop.db.selectFrom('users').select('id').where('email', '=', email);
+  const userId = (await owner.executeTakeFirst())?.id ?? null;
+  return sendCode(shop, { purpose: 'reset', email, userId });
+}
+
+/**
+ * @param {Shop} shop
+ * @param {{ email: string, code: string, password: string }} form
+ */
+export async function resetPassword(shop, form) {
+  enforce(resetRules, form);
+  const email = foldEmail(form.email);
+  const passwordHash = await hash(form.password);
+  return redeemCode(shop, { purpose: 'reset', email, code: form.code }, async (tx, userId) => {
+    await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+    await endOtherAccess(tx, userId);
+    await forgiveWrongPasswords(tx, email);
+    return startSession(tx, userId);
+  });
 }

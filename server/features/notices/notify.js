@@ -1,6 +1,10 @@
 /** @import { Shop } from '../../shop.js' */
 import { newId } from '../../adapters/database/database.js';
-import { timestamp } from '../../shop.js';
+import { putInOutbox } from '../../sandbox/outbox.js';
+import { isSandbox } from '../../settings.js';
+import { paragraphs, queueMail, webLink } from './mail.js';
+import { addNotices } from './notices.js';
+import { noticePushJob, queuePush } from './push.js';
 
 /**
  * @typedef {object} News
@@ -17,20 +21,57 @@ import { timestamp } from '../../shop.js';
  * @param {string | null} userId Null, or a deleted account, tells nobody.
  * @param {News} news
  */
-export async function notifyShopper(tx, userId, { kind, text, link }) {
-  if (!userId) return;
-  await tx.db
-    .insertInto('notices')
-    .values({ id: newId(), userId, kind, text, link, createdAt: timestamp(tx) })
-    .execute();
+export async function notifyShopper(tx, userId, news) {
+  if (userId) await tell(tx, await listeners(tx).where('id', '=', userId).execute(), news);
 }
 
 /**
- * Tells the staff who asked to hear of new orders and messages.
+ * Tells the staff who want to hear of new orders, or of new messages.
  * @param {Shop} tx
  * @param {News} news
  */
 export async function notifyStaff(tx, news) {
-  const staff = await tx.db.selectFrom('users').select('id').where('isStaff', '=', true).execute();
-  for (const { id } of staff) await notifyShopper(tx, id, news);
+  const wish = news.kind === 'new_order' ? 'hearsOfOrders' : 'hearsOfMessages';
+  const staff = listeners(tx).where('isStaff', '=', true).where(wish, '=', true);
+  await tell(tx, await staff.execute(), news);
 }
+
+/** The lock keeps an account from being deleted before its notice is written. @param {Shop} tx */
+const listeners = (tx) =>
+  tx.db
+    .selectFrom('users')
+    .select(({ exists, selectFrom }) => [
+      'id',
+      'email',
+      exists(selectFrom('pushTokens').select('token').whereRef('userId', '=', 'users.id')).as(
+        'hasPhone',
+      ),
+    ])
+    .forKeyShare();
+
+/**
+ * @param {Shop} tx
+ * @param {{ id: string, email: string, hasPhone: unknown }[]} users
+ * @param {News} news
+ */
+async function tell(tx, users, { kind, title, text, link, details }) {
+  if (users.length === 0) return;
+  await addNotices(tx, idsOf(users), { kind, text, link });
+  await queueMail(tx, users, {
+    subject: title,
+    text: paragraphs(text, details, webLink(tx, link)),
+  });
+
+  const withPhones = users.filter(({ hasPhone }) => hasPhone);
+  if (withPhones.length === 0) return;
+  if (tx.settings.FIREBASE_CREDENTIALS) {
+    await queuePush(tx, noticePushJob, idsOf(withPhones), { id: newId(), title, text, link });
+  } else if (isSandbox(tx.settings)) {
+    await putInOutbox(
+      tx,
+      withPhones.map(({ email }) => ({ channel: 'push', recipient: email, subject: title, text })),
+    );
+  }
+}
+
+const idsOf = (/** @type {{ id: string }[]} */ users) => users.map(({ id }) => id);

@@ -50,7 +50,10 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
     Object.keys(BLANK).filter((name) => name in rules),
     form.submit,
   );
-  const field = (/** @type {keyof BLANK} */ name) => ({ ...form.field(name), ...fieldProps(name) });
+  const field = (/** @type {keyof typeof BLANK} */ name) => ({
+    ...form.field(name),
+    ...fieldProps(name),
+  });
   const submit = <Button label={action} busy={form.isBusy} onPress={form.submit} />;
 
   return (

@@ -7,7 +7,18 @@
  * @property {string} kind
  * @property {string} text
  * @property {string | null} link
- * @property {Generated<boolean>} isRead
+ * @property {string} createdAt
+ */
+
+/**
+ * One push to one phone.
+ * @typedef {object} PushDeliveryRow
+ * @property {string} id
+ * @property {string} pushId
+ * @property {string} batchId
+ * @property {string} userId
+ * @property {string} token
+ * @property {Generated<boolean>} isTaken Set before sending, and cleared only if FCM did not take it.
  * @property {string} createdAt
  */
 
@@ -15,6 +26,10 @@
  * @typedef {object} NoticeTables
  * @property {NoticeRow} notices
  * @property {{ id: string, key: string, text: string, link: string | null, createdAt: string }} alerts
+ * @property {{ id: string, toldUpTo: Generated<string>, toldCount: Generated<number> }} broadcasts
+ *   Accounts are told in the order of their ids.
+ * @property {PushDeliveryRow} pushDeliveries
+ * @property {import('../../../rules/shapes/account.js').OutboxItem} outbox
  */
 
 export {};
