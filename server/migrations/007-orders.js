@@ -46,7 +46,13 @@ export async function up(db) {
     },
     {
       unique: [['number'], ['paymentRef']],
-      indexes: [['userId', 'id'], ['status', 'id'], ['paidAt']],
+      indexes: [
+        ['userId', 'id'],
+        ['userId', 'status'],
+        ['promotionId', 'userId'],
+        ['status', 'id'],
+        ['paidAt'],
+      ],
     },
   );
   await createTable(

@@ -30,7 +30,7 @@
  * @property {RefundRow} refunds
  * @property {{ userId: string, uuid: string, orderId: string }} checkouts
  * @property {{ userId: string, paymentMode: string, customerRef: string }} stripeCustomers
- * @property {{ name: 'orderNumber' | 'wentLive', value: number }} counters
+ * @property {{ name: 'orderNumber' | 'liveStarts', value: number }} counters
  */
 
 export {};
