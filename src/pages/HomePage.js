@@ -1,3 +1,86 @@
-export function HomePage() {
-  return null; // PENDING
+/** @import { Card } from '../../server/rules/shapes/search.js' */
+/** @import { Block } from '../components/Skeleton' */
+import { Button } from '../components/Button';
+import { Grid, gridBlocks, useGrid } from '../components/Grid';
+import { Section } from '../components/Layout';
+import { Loadable } from '../components/Loadable';
+import { Page } from '../components/Page';
+import { Skeleton } from '../components/Skeleton';
+import { useIsWide } from '../components/theme';
+import { useCollectionsQuery } from '../state/catalog';
+import { useBannerQuery } from '../state/promotions';
+import { useFirstProductsQuery } from '../state/search';
+import { useStoreDetailsQuery } from '../state/storeDetails';
+import { NoProductsYet } from './browse/NoProductsYet';
+import { ProductTile } from './browse/ProductTile';
+import { CollectionTiles } from './home/CollectionTiles';
+import { ColorInvitation } from './home/ColorInvitation';
+import { PromotionBanner } from './home/PromotionBanner';
+import { usePageTitle } from './navigation';
+
+const NEWEST = { sort: /** @type {const} */ ('newest'), limit: 12 };
+
+/** @type {(card: Card, width: number) => React.ReactElement} */
+const renderTile = (card, width) => <ProductTile card={card} width={width} />;
+
+/** @param {import('./navigation').PageProps} props */
+export function HomePage({ navigation }) {
+  const newest = useFirstProductsQuery(NEWEST);
+  const collections = useCollectionsQuery();
+  const banner = useBannerQuery();
+  const { columns } = useGrid();
+  // A wide window's top bar already carries the name.
+  usePageTitle(useStoreDetailsQuery().data?.name, { inHeader: !useIsWide() });
+
+  const refetch = () => Promise.all([newest, collections, banner].map((part) => part.refetch()));
+  const skeleton = <Skeleton width="wide" blocks={(width) => outline(width, columns)} />;
+  // The three parts arrive together, so that none pushes another down the page.
+  if (collections.isLoading || banner.isLoading) return skeleton;
+
+  const seeAll = () => navigation.navigate('AllProducts');
+  const promotion = banner.data?.promotion;
+  const firstRows = columns === 2 ? 4 : columns;
+  return (
+    <Loadable query={{ ...newest, refetch }} skeleton={skeleton}>
+      {({ items, total }) => (
+        <Page width="wide" onRefresh={refetch}>
+          {promotion && <PromotionBanner promotion={promotion} />}
+          <CollectionTiles collections={collections.data?.items ?? []} />
+          {total === 0 ? (
+            <NoProductsYet />
+          ) : (
+            <>
+              <Section
+                title="Just in"
+                action={<Button small kind="quiet" label="See all" onPress={seeAll} />}
+              >
+                <Grid items={items.slice(0, firstRows)} renderItem={renderTile} />
+              </Section>
+              <ColorInvitation />
+              <Grid items={items.slice(firstRows)} renderItem={renderTile} />
+              {total > items.length && (
+                <Button
+                  kind="secondary"
+                  label={`See all ${total.toLocaleString('en-US')} products`}
+                  onPress={seeAll}
+                  style={{ alignSelf: 'center' }}
+                />
+              )}
+            </>
+          )}
+        </Page>
+      )}
+    </Loadable>
+  );
+}
+
+/** @type {(width: number, columns: number) => Block[]} */
+function outline(width, columns) {
+  const step = width / (columns * 2 - 1);
+  const tiles = Array.from(
+    { length: columns * 2 - 1 },
+    (_, at) => /** @type {Block} */ ([at * step, 44, step - 12, step]),
+  );
+  const top = step + 96;
+  return [[0, 8, 140, 20], ...tiles, [0, top, 100, 20], ...gridBlocks(width, columns, top + 40)];
 }

@@ -1,3 +1,96 @@
+import { useCallback, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { MAX_QUERY_LENGTH } from '../../server/rules/limits.js';
+import { Button, IconButton } from '../components/Button';
+import { Field } from '../components/Field';
+import { Icon } from '../components/Icon';
+import { Column } from '../components/Layout';
+import { pageContent } from '../components/Page';
+import { space } from '../components/theme';
+import { useRecentSearches } from '../state/recentSearches';
+import { useSuggestionsQuery } from '../state/search';
+import { NoProductsYet } from './browse/NoProductsYet';
+import { ProductBrowser } from './browse/ProductBrowser';
+import { useFilters } from './browse/useFilters';
+import { QueryChips } from './search/QueryChips';
+import { useSearchText } from './search/useSearchText';
+
 export function SearchPage() {
-  return null; // PENDING
+  const { query = '' } = useFilters().asked;
+  const { queries: recent, remember, clear } = useRecentSearches();
+  const rememberQuery = useCallback(() => remember(query), [remember, query]);
+  return (
+    <View style={styles.page}>
+      <SearchBox query={query} recent={recent} onSearch={remember} onClearRecent={clear} />
+      <ProductBrowser empty={<NoProductsYet />} onOpen={rememberQuery} />
+    </View>
+  );
 }
+
+/**
+ * Apart from the page, so that a keystroke does not draw the grid again.
+ * @param {{ query: string, recent: string[], onSearch: (query: string) => void, onClearRecent: () => void }} props
+ */
+function SearchBox({ query, recent, onSearch, onClearRecent }) {
+  const { text, type, searchNow } = useSearchText(query);
+  const [isTyping, setIsTyping] = useState(false);
+  const wantsSuggestions = isTyping && query !== '';
+  const { data: suggestions, isError } = useSuggestionsQuery(query, { skip: !wantsSuggestions });
+
+  function search(/** @type {string} */ chosen) {
+    Keyboard.dismiss();
+    setIsTyping(false);
+    searchNow(chosen);
+    onSearch(chosen.trim());
+  }
+
+  return (
+    <Column gap="s" role="search" style={[pageContent('wide'), styles.box]}>
+      <Field
+        label="Search products"
+        hideLabel
+        placeholder="Glitter, mica, 1/64, a SKU…"
+        value={text}
+        onChangeText={(typed) => {
+          setIsTyping(true);
+          type(typed);
+        }}
+        onSubmitEditing={() => search(text)}
+        maxLength={MAX_QUERY_LENGTH}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        before={<Icon name="search-outline" size={20} color="muted" />}
+        after={
+          text !== '' && (
+            <IconButton
+              icon="close-circle"
+              color="muted"
+              label="Clear search"
+              onPress={() => searchNow('')}
+            />
+          )
+        }
+      />
+      {wantsSuggestions && suggestions && !isError && (
+        <QueryChips
+          label="Suggestions"
+          icon="search-outline"
+          queries={suggestions.items}
+          onChoose={search}
+        />
+      )}
+      {query === '' && (
+        <QueryChips label="Recent searches" icon="time-outline" queries={recent} onChoose={search}>
+          <Button small kind="quiet" label="Clear recent" onPress={onClearRecent} />
+        </QueryChips>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  box: { paddingTop: 0, paddingBottom: space.xs },
+});
