@@ -45,7 +45,7 @@ function SearchBox({ query, recent, onSearch, onClearRecent }) {
   }
 
   return (
-    <Column gap="s" role="search" style={[pageContent('wide'), styles.box]}>
+    <Column gap="s" style={[pageContent('wide'), styles.box]}>
       <Field
         label="Search products"
         hideLabel
