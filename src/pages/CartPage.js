@@ -1,3 +1,100 @@
-export function CartPage() {
-  return null; // PENDING
+import { useFocusEffect } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { blocksCheckout } from '../../server/rules/cart.js';
+import { formatCents } from '../../server/rules/money.js';
+import { Button } from '../components/Button';
+import { Callout } from '../components/Callout';
+import { Column, Stitch } from '../components/Layout';
+import { OrderTotals } from '../components/OrderTotals';
+import { Page } from '../components/Page';
+import { Skeleton } from '../components/Skeleton';
+import { Text } from '../components/Text';
+import { useCart, useCartActions, useIsCartLoading } from '../state/cart/useCart';
+import { useIsOffline } from '../state/connection';
+import { CartLine } from './cart/CartLine';
+import { EmptyCart } from './cart/EmptyCart';
+import { FreeShipping } from './cart/FreeShipping';
+import { PromoCode } from './cart/PromoCode';
+import { SummaryPage } from './cart/SummaryPage';
+import { usePaidMeanwhile } from './checkout/usePayment';
+
+/** @param {import('./navigation').PageProps} props */
+export function CartPage({ navigation }) {
+  const { lines, totals, offer, notes } = useCart();
+  const { reload, keep } = useCartActions();
+  const isLoading = useIsCartLoading();
+  const isOffline = useIsOffline();
+  const paidOrder = usePaidMeanwhile();
+  useFocusEffect(reload);
+
+  if (isLoading) return <Skeleton />;
+  const news = (
+    <>
+      {paidOrder && (
+        <Callout
+          tone="good"
+          text={`Your payment went through, and order ${paidOrder.number} is placed.`}
+        >
+          <Button
+            label="View order"
+            kind="quiet"
+            small
+            onPress={() => navigation.navigate('Order', { id: paidOrder.id })}
+          />
+        </Callout>
+      )}
+      <Callout tone="warn" text={notes.join('\n')}>
+        <Button label="Got it" kind="quiet" small onPress={() => keep({ notes: [] })} />
+      </Callout>
+    </>
+  );
+  if (lines.length === 0) {
+    return (
+      <Page onRefresh={reload}>
+        {news}
+        <EmptyCart />
+      </Page>
+    );
+  }
+
+  const obstacle =
+    (isOffline && 'Checkout needs a connection. Your cart is saved.') ||
+    (lines.some(blocksCheckout) && 'Update the marked items to check out.');
+  return (
+    <SummaryPage
+      onRefresh={reload}
+      summary={
+        <>
+          <PromoCode offer={offer} subtotalCents={totals.subtotalCents} />
+          <OrderTotals totals={totals} taxNote="At checkout" />
+        </>
+      }
+      action={
+        <>
+          {obstacle && (
+            <Text variant="small" color="muted" align="center">
+              {obstacle}
+            </Text>
+          )}
+          <Button
+            label={`Checkout · ${formatCents(totals.totalCents)}`}
+            aria-label="Checkout"
+            disabled={Boolean(obstacle)}
+            onPress={() => navigation.navigate('Checkout')}
+          />
+        </>
+      }
+    >
+      {news}
+      <FreeShipping subtotalCents={totals.subtotalCents} />
+      <Column gap="l" role="list">
+        {lines.map((line, position) => (
+          <Fragment key={line.variantId}>
+            {position > 0 && <Stitch />}
+            <CartLine {...line} />
+          </Fragment>
+        ))}
+      </Column>
+    </SummaryPage>
+  );
 }

@@ -72,7 +72,7 @@ export async function presentPayment(payment) {
     const timeout = Math.max(Date.parse(expiresAt) - Date.now(), MIN_TIMEOUT_MS);
     const { error } = await presentPaymentSheet({ timeout });
     if (!error) return { isCharged: true };
-    const hasFailed = error.code === PaymentSheetError.Failed;
+    const hasFailed = ![PaymentSheetError.Canceled, PaymentSheetError.Timeout].includes(error.code);
     return {
       isCharged: false,
       error: hasFailed ? (error.localizedMessage ?? error.message) : undefined,

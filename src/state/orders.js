@@ -39,3 +39,15 @@ export const {
     ),
   }),
 });
+
+/**
+ * An order. Its copy in the list stands in while it loads, and offline if it was never opened.
+ * @param {string} id
+ */
+export function useOrder(id) {
+  const query = useOrderQuery(id);
+  const { data: list } = useOrdersInfiniteQuery();
+  const order =
+    query.currentData ?? list?.pages.flatMap(({ items }) => items).find((other) => other.id === id);
+  return { ...query, data: order, currentData: order };
+}

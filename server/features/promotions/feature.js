@@ -2,6 +2,7 @@ import { Type } from '@sinclair/typebox';
 import { publicRoute, staffRoute } from '../../http/route.js';
 import { listOf, nullable, PageQuery } from '../../rules/shapes/common.js';
 import { Banner, Promotion, PromotionFields } from '../../rules/shapes/promotion.js';
+import { announcePromotion } from './announce.js';
 import { currentBanner } from './banner.js';
 import { changePromotion, createPromotion, listPromotions, readPromotion } from './promotions.js';
 
@@ -32,6 +33,11 @@ export const promotions = {
       'PATCH /staff/promotions/:id',
       { summary: 'Change a promotion', body: PromotionFields, reply: Promotion },
       ({ shop, user, params, body }) => changePromotion(shop, user, params.id, body),
+    ),
+    staffRoute(
+      'POST /staff/promotions/:id/notify',
+      { summary: 'Notify the shoppers who opted in, once', reply: Promotion },
+      ({ shop, user, params }) => announcePromotion(shop, user, params.id),
     ),
   ],
 };

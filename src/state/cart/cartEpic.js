@@ -8,10 +8,12 @@ import {
   distinctUntilChanged,
   EMPTY,
   filter,
+  ignoreElements,
   map,
   merge,
   mergeAll,
   Observable,
+  pairwise,
   retry,
   switchMap,
   tap,
@@ -39,13 +41,22 @@ const followSession = (action$, state$) =>
     state$.pipe(
       map(({ session }) => session.user?.id),
       distinctUntilChanged(),
-      tap((userId) => !userId && forgetPaymentCustomer()),
       concatMap((userId) => [cartChanged({ type: 'opened', userId }), cartWentStale()]),
     ),
     action$.pipe(
       filter(signedOut.match),
       map(() => cartChanged({ type: 'signedOut' })),
     ),
+  );
+
+/** @type {Epic} */
+const forgetSavedCards = (_, state$) =>
+  state$.pipe(
+    map(({ session }) => session.user?.id),
+    pairwise(),
+    filter(([before, after]) => before !== undefined && before !== after),
+    tap(() => forgetPaymentCustomer()),
+    ignoreElements(),
   );
 
 /** Writes and reads share one line, so that an event is never both in `saved` and `unsaved`. @type {Epic} */
@@ -161,4 +172,10 @@ const talkToServer = (_, state$) =>
     mergeAll(),
   );
 
-export const cartEpic = combineEpics(keepOnDevice, followSession, reloadOnReturn, talkToServer);
+export const cartEpic = combineEpics(
+  keepOnDevice,
+  followSession,
+  forgetSavedCards,
+  reloadOnReturn,
+  talkToServer,
+);

@@ -13,6 +13,7 @@ import { applyEvent, emptyCart, shownLines } from './deviceCart';
  * @property {SavedCart | null} saved Null until it has been read from the device.
  * @property {StampedEvent[]} unsaved On their way to storage, and already shown.
  * @property {string | null} reloadId Set while the cart is to be read from the server again.
+ * @property {boolean} awaitsAccountCart Signed in, and the server's cart has not come yet.
  * @property {boolean} isSender Of several browser tabs, the one used last talks to the server.
  */
 
@@ -22,6 +23,7 @@ export const cartSlice = createSlice({
     saved: null,
     unsaved: [],
     reloadId: null,
+    awaitsAccountCart: false,
     isSender: true,
   }),
   reducers: (create) => ({
@@ -30,6 +32,8 @@ export const cartSlice = createSlice({
       (state, { payload }) => {
         state.unsaved.push(payload);
         state.isSender = true;
+        if (payload.type === 'opened') state.awaitsAccountCart = Boolean(payload.userId);
+        if (payload.type === 'loaded') state.awaitsAccountCart = false;
         if (payload.type === 'loaded' || payload.type === 'repriced') state.reloadId = null;
       },
     ),
@@ -41,8 +45,8 @@ export const cartSlice = createSlice({
       (state, /** @type {PayloadAction<SavedCart>} */ { payload }) => {
         if (payload.revision <= (state.saved?.revision ?? 0)) return;
         state.saved = payload;
-        // This tab's own waiting change is still its to send, should the other tab be closed.
-        state.isSender &&= payload.cart.queue.length > 0;
+        // Work that this tab has begun is still its to finish, should the other tab be closed.
+        state.isSender &&= payload.cart.queue.length > 0 || state.awaitsAccountCart;
       },
     ),
     cartWentStale: create.preparedReducer(

@@ -8,6 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { amountOf, capOf, describeAdjustment, flagsOf } from '../../../server/rules/cart.js';
 import { sum, totalsOf } from '../../../server/rules/pricing.js';
+import { selectIsOffline } from '../connection';
 import { toastShown } from '../toast';
 import { cartChanged, cartWentStale, selectCart, selectLines } from './cartSlice';
 import { applyChange, nameOf } from './deviceCart';
@@ -45,11 +46,12 @@ export const useCartQty = (variantId) =>
 export const useHasUnsentEdits = () =>
   useSelector((/** @type {State} */ state) => selectCart(state).queue.length > 0);
 
-/** Whether the device's cart has been read, and an account's has been asked for once. */
-export const useIsCartKnown = () =>
+/** Until the device has been read; and for an empty cart, until the account's has come. */
+export const useIsCartLoading = () =>
   useSelector(
-    (/** @type {State} */ { cart, session }) =>
-      cart.saved !== null && !(session.token && cart.reloadId && cart.isSender),
+    (/** @type {State} */ state) =>
+      state.cart.saved === null ||
+      (state.cart.awaitsAccountCart && !selectIsOffline(state) && selectLines(state).length === 0),
   );
 
 /** @typedef {Pick<Product, 'id' | 'title' | 'imageUrls' | 'groundOnly' | 'maxPerShopper'>} Addable */

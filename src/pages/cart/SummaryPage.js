@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { Card, Column, Row } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { useIsWide } from '../../components/theme';
+
+/**
+ * A page with a summary: beside it in a wide window, and below it on a phone, where the
+ * `action` is pinned under the thumb.
+ * @param {{
+ *   summary: React.ReactNode, action?: React.ReactNode, onRefresh?: () => unknown, children: React.ReactNode,
+ *   scrollRef?: React.Ref<import('react-native').ScrollView>,
+ * }} props
+ */
+export function SummaryPage({ summary, action, children, ...page }) {
+  const isWide = useIsWide();
+  // One tree for both layouts, so that turning a tablet loses nothing typed.
+  return (
+    <Page width={isWide ? 'wide' : 'reading'} footer={!isWide && action} {...page}>
+      <Row
+        gap={isWide ? 'xxxl' : 'xl'}
+        align={isWide ? 'flex-start' : 'stretch'}
+        style={!isWide && styles.stacked}
+      >
+        <Column gap="xl" fill={isWide}>
+          {children}
+        </Column>
+        <Card gap="l" style={isWide && styles.aside}>
+          {summary}
+          {isWide && action}
+        </Card>
+      </Row>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ stacked: { flexDirection: 'column' }, aside: { width: 400 } });
