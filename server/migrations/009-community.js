@@ -85,18 +85,6 @@ async function createReviews(db) {
   );
   await createTable(
     db,
-    'reviewPhotos',
-    {
-      id: primaryKey,
-      userId: belongsTo('users'),
-      reviewId: optional('text'),
-      imageKey: required('text'),
-      createdAt: required('text'),
-    },
-    { indexes: [['reviewId', 'createdAt'], ['userId']] },
-  );
-  await createTable(
-    db,
     'reviewReports',
     { userId: belongsTo('users'), reviewId: belongsTo('reviews'), reason: required('text') },
     { key: ['userId', 'reviewId'], indexes: [['reviewId', 'reason']] },

@@ -1,6 +1,7 @@
 /** @import { Shop } from '../../shop.js' */
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { isPublished } from '../../rules/catalog.js';
+import { itemName } from '../../rules/variantChoice.js';
 import { timestamp, transact } from '../../shop.js';
 import { notifyShopper } from '../notices/notify.js';
 
@@ -27,13 +28,10 @@ export async function announceRestocks(shop) {
   for (const variant of variants) {
     if (!isPublished(variant, timestamp(shop))) continue;
     if (variant.stock - variant.held <= (await justReleased(shop, variant.id))) continue;
-    const name = /^default( title)?$/i.test(variant.label)
-      ? variant.title
-      : `${variant.title} (${variant.label})`;
     const news = {
       kind: /** @type {const} */ ('restock'),
       title: 'Back in stock',
-      text: `${name} is back in stock.`,
+      text: `${itemName(variant)} is back in stock.`,
       link: `/products/${variant.productId}?variant=${variant.id}`,
     };
     while (await tellBatch(shop, variant.id, news)) await yieldToRequests();

@@ -37,15 +37,6 @@
  */
 
 /**
- * @typedef {object} ReviewPhotoRow
- * @property {string} id
- * @property {string} userId
- * @property {string | null} reviewId Null until the review is posted.
- * @property {string} imageKey
- * @property {string} createdAt
- */
-
-/**
  * @typedef {object} CommunityTables
  * @property {WishlistItemRow} wishlistItems
  * @property {StashEditRow} stashEdits
@@ -53,7 +44,6 @@
  * @property {ReviewRow} reviews
  * @property {{ userId: string, productId: string, reason: HideReason }} standingHides
  *   What a deleted hidden review leaves, so that posting it again does not unhide it.
- * @property {ReviewPhotoRow} reviewPhotos
  * @property {{ userId: string, reviewId: string, reason: HideReason }} reviewReports
  * @property {{ id: string, userId: string, authorId: string }} blockedAuthors
  */
