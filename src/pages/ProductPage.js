@@ -1,3 +1,112 @@
-export function ProductPage() {
-  return null; // PENDING
+/** @import { Product, Variant } from '../../server/rules/shapes/catalog.js' */
+/** @import { Block } from '../components/Skeleton' */
+/** @import { ApiError } from '../state/http' */
+import { useWindowDimensions } from 'react-native';
+import { openingVariant } from '../../server/rules/variantChoice.js';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { Column, Row } from '../components/Layout';
+import { Loadable } from '../components/Loadable';
+import { Page } from '../components/Page';
+import { Skeleton } from '../components/Skeleton';
+import { pageWidths, space, useIsWide } from '../components/theme';
+import { useProductQuery } from '../state/catalog';
+import { ColorMatches } from './browse/ColorMatches';
+import { usePageNavigation, usePageTitle } from './navigation';
+import { BuyBar } from './product/BuyBar';
+import { CraftFacts } from './product/CraftFacts';
+import { Description } from './product/Description';
+import { Gallery } from './product/Gallery';
+import { ProductHeading } from './product/ProductHeading';
+import { BuyingNotes, StockNote } from './product/BuyingNotes';
+import { ShareButton } from './product/ShareButton';
+import { VariantPicker } from './product/VariantPicker';
+import { NewestReviews } from './reviews/NewestReviews';
+import { HeartButton } from './wishlist/HeartButton';
+
+const MAX_PHOTO_WIDTH = 560;
+
+function usePhotoWidth() {
+  const content = Math.min(useWindowDimensions().width, pageWidths.wide) - 2 * space.l;
+  return Math.min(MAX_PHOTO_WIDTH, useIsWide() ? Math.round(content / 2) : content);
+}
+
+/** @param {import('./navigation').PageProps} props */
+export function ProductPage({ navigation, route: { params = {} } }) {
+  const query = useProductQuery(params.id ?? '');
+  const photoWidth = usePhotoWidth();
+  const isWide = useIsWide();
+  usePageTitle(query.data?.title, { inHeader: false });
+
+  /** @type {(width: number) => Block[]} */
+  function outline(width) {
+    const [x, y] = isWide ? [photoWidth + space.xxxl, 0] : [0, photoWidth + space.l];
+    return [
+      [0, 0, photoWidth, photoWidth],
+      [x, y, (width - x) * 0.8, 28],
+      [x, y + 44, 120, 22],
+      [x, y + 92, width - x, 44],
+    ];
+  }
+
+  // This also sets aside a copy that was loaded before the product was withdrawn.
+  if (/** @type {ApiError | undefined} */ (query.error)?.status === 404) {
+    return (
+      <EmptyState
+        icon="leaf-outline"
+        title="No longer available"
+        text="We couldn't find that product in the store."
+      >
+        <Button label="See all products" onPress={() => navigation.navigate('AllProducts')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <Loadable query={query} skeleton={<Skeleton width="wide" blocks={outline} />}>
+      {(product) => (
+        <ProductDetails
+          product={product}
+          variant={openingVariant(product, params.variant)}
+          onRefresh={query.refetch}
+        />
+      )}
+    </Loadable>
+  );
+}
+
+/** @param {{ product: Product, variant: Variant, onRefresh: () => unknown }} props */
+function ProductDetails({ product, variant, onRefresh }) {
+  const navigation = usePageNavigation();
+  const isWide = useIsWide();
+  const photoWidth = usePhotoWidth();
+  const Columns = isWide ? Row : Column;
+  const buyBar = <BuyBar key={variant.id} product={product} variant={variant} />;
+
+  return (
+    <Page width="wide" footer={!isWide && buyBar} onRefresh={onRefresh}>
+      <Columns gap={isWide ? 'xxxl' : 'l'} align={isWide ? 'flex-start' : 'stretch'}>
+        <Gallery product={product} variant={variant} width={photoWidth}>
+          <ShareButton product={product} variant={variant} />
+          <HeartButton productId={product.id} title={product.title} variantId={variant.id} />
+        </Gallery>
+        <Column gap="xl" fill={isWide}>
+          <Column gap="l">
+            <ProductHeading product={product} variant={variant} />
+            <VariantPicker
+              product={product}
+              variant={variant}
+              onChoose={({ id }) => navigation.setParams({ variant: id })}
+            />
+            <StockNote product={product} variant={variant} />
+            {isWide && buyBar}
+            <BuyingNotes product={product} variant={variant} />
+          </Column>
+          <Description text={product.description} />
+          <CraftFacts product={product} variant={variant} />
+        </Column>
+      </Columns>
+      <ColorMatches product={product} variant={variant} />
+      <NewestReviews productId={product.id} />
+    </Page>
+  );
 }

@@ -40,16 +40,18 @@ export const { useStashInfiniteQuery, useSaveToStashMutation, useRemoveFromStash
   stashApi;
 
 /**
- * The shopper's newest stash entry for a product, or for one variant of it.
+ * The shopper's stash entry for a variant, or else their newest for its product.
  * @param {string} productId
  * @param {string} [variantId]
  * @returns {Owned | null}
  */
 export function useOwned(productId, variantId) {
-  const isWanted = (/** @type {Owned} */ item) =>
-    variantId ? item.variantId === variantId : item.productId === productId;
   return stashApi.useOwnedQuery(undefined, {
     skip: !useUser(),
-    selectFromResult: ({ currentData }) => ({ owned: currentData?.items.find(isWanted) ?? null }),
+    selectFromResult({ currentData }) {
+      const ofProduct = currentData?.items.filter((item) => item.productId === productId) ?? [];
+      const exact = ofProduct.find((item) => item.variantId === variantId);
+      return { owned: exact ?? ofProduct.at(0) ?? null };
+    },
   }).owned;
 }

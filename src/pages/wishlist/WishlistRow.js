@@ -1,0 +1,51 @@
+/** @import { WishlistItem } from '../../../server/rules/shapes/lists.js' */
+import { Button, IconButton } from '../../components/Button';
+import { Price } from '../../components/Price';
+import { Tag } from '../../components/Tag';
+import { useIsOffline } from '../../state/connection';
+import { useSetWish } from '../../state/wishlist';
+import { NotifyMeButton } from '../product/NotifyMeButton';
+import { SavedRow } from '../product/SavedRow';
+
+/** @param {{ item: WishlistItem, onMove: () => void }} props */
+export function WishlistRow({ item, onMove }) {
+  const setWish = useSetWish();
+  const isOffline = useIsOffline();
+  const { productId, variantId, title, available, inStock, priceCents } = item;
+  const isSoldOut = available && !inStock;
+
+  const actions = (
+    <>
+      <IconButton
+        icon="trash-outline"
+        color="muted"
+        label={`Remove ${title}`}
+        disabled={isOffline}
+        onPress={() => setWish({ productId, isWished: false }, 'Removed from your wishlist')}
+      />
+      {isSoldOut && variantId && <NotifyMeButton small variantId={variantId} />}
+      {inStock && (
+        <Button
+          small
+          kind="secondary"
+          icon="bag-add-outline"
+          label="Move to cart"
+          disabled={isOffline}
+          onPress={onMove}
+        />
+      )}
+    </>
+  );
+  return (
+    <SavedRow item={item} actions={actions}>
+      {priceCents !== null && (
+        <Price
+          cents={priceCents}
+          wasCents={item.compareAtCents}
+          prefix={item.hasPriceRange ? 'From ' : ''}
+        />
+      )}
+      {isSoldOut && <Tag tone="bad" label="Sold out" />}
+    </SavedRow>
+  );
+}
