@@ -34,5 +34,9 @@ export async function openStore() {
   const closed$ = new Subject();
   const allEpics = combineEpics(sessionEpic, connectionEpic, cartEpic, accountEpic);
   epics.run((...streams) => allEpics(...streams).pipe(takeUntil(closed$)));
-  return { store, close: () => closed$.next(null) };
+  function close() {
+    closed$.next(null);
+    store.dispatch(api.util.resetApiState());
+  }
+  return { store, close };
 }

@@ -2,12 +2,7 @@
 /** @import { Mutation, Query } from './api' */
 import { api, patch } from './api';
 
-export const {
-  useStoreDetailsQuery,
-  usePoliciesQuery,
-  useStoreSettingsQuery,
-  useChangeStoreSettingsMutation,
-} = api.injectEndpoints({
+export const storeDetailsApi = api.injectEndpoints({
   endpoints: (build) => ({
     storeDetails: /** @type {Query<void, Store>} */ (
       build.query({
@@ -34,3 +29,10 @@ export const {
     ),
   }),
 });
+
+export const {
+  useStoreDetailsQuery,
+  usePoliciesQuery,
+  useStoreSettingsQuery,
+  useChangeStoreSettingsMutation,
+} = storeDetailsApi;
