@@ -14,7 +14,7 @@ export const accountApi = api.injectEndpoints({
       build.query({ query: () => '/me', providesTags: ['Account'] })
     ),
     changeProfile: /** @type {Mutation<ProfileChanges, Account>} */ (
-      build.mutation({ query: (changes) => patch('/me', changes), invalidatesTags: ['Account'] })
+      build.mutation({ query: (changes) => patch('/me', changes) })
     ),
     changePassword: /** @type {Mutation<{ currentPassword: string, password: string }, {}>} */ (
       build.mutation({ query: (form) => put('/me/password', form) })
@@ -23,7 +23,7 @@ export const accountApi = api.injectEndpoints({
       build.mutation({ query: (form) => post('/me/email/code', form) })
     ),
     changeEmail: /** @type {Mutation<{ email: string, code: string }, Account>} */ (
-      build.mutation({ query: (form) => put('/me/email', form), invalidatesTags: ['Account'] })
+      build.mutation({ query: (form) => put('/me/email', form) })
     ),
     deleteAccount: /** @type {Mutation<{ password: string }, Account>} */ (
       build.mutation({ query: (form) => remove('/me', form) })

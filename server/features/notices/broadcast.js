@@ -8,7 +8,7 @@ import { transact } from '../../shop.js';
 import { addNotices } from './notices.js';
 import { promotionPushJob, queuePush } from './push.js';
 
-const ACCOUNTS_AT_ONCE = 200;
+const ACCOUNTS_AT_ONCE = 100;
 
 /** @type {import('../../jobs/queue.js').Job<Push>} */
 export const broadcastJob = {

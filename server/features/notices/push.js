@@ -8,7 +8,7 @@ import { perShop, timestamp } from '../../shop.js';
 import { alertStaff } from './alerts.js';
 
 /** Each token is a request of its own, and a batch starts them all in one turn of the event loop. */
-const BATCH_SIZE = 40;
+const BATCH_SIZE = 20;
 
 /** @typedef {Job<{ push: Push, batchId: string }>} PushJob */
 

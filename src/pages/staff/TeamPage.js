@@ -1,3 +1,147 @@
+/** @import { Team } from '../../../server/rules/shapes/account.js' */
+import { useDispatch } from 'react-redux';
+import { emailRule } from '../../../server/rules/account.js';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { useConfirm } from '../../components/Confirm';
+import { formatTime } from '../../components/dates';
+import { Card, Column, Row, Section } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Loadable } from '../../components/Loadable';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useIsWide } from '../../components/theme';
+import { useAccountQuery } from '../../state/account';
+import {
+  useInviteStaffMutation,
+  useRevokeStaffMutation,
+  useTeamQuery,
+  useWithdrawInvitationMutation,
+} from '../../state/team';
+import { toastShown, useAttempt } from '../../state/toast';
+import { EmailField } from '../account/fields';
+import { useForm } from '../useForm';
+
 export function TeamPage() {
-  return null; // PENDING
+  const query = useTeamQuery();
+  const isWide = useIsWide();
+  const Halves = isWide ? Row : Column;
+  return (
+    <Loadable query={query}>
+      {({ members, invitations }) => (
+        <Page width="wide" onRefresh={query.refetch}>
+          <Halves gap="xxl" align={isWide ? 'flex-start' : 'stretch'}>
+            <Column gap="xl" fill={isWide}>
+              <Members members={members} />
+              {invitations.length > 0 && <Invitations invitations={invitations} />}
+            </Column>
+            <Card style={isWide && { width: 360 }}>
+              <InvitationForm />
+            </Card>
+          </Halves>
+        </Page>
+      )}
+    </Loadable>
+  );
+}
+
+/** @param {Pick<Team, 'members'>} props */
+function Members({ members }) {
+  // As a query, so that staff who remove themselves leave the staff area at once.
+  const ownId = useAccountQuery().data?.id;
+  const [revoke] = useRevokeStaffMutation();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+
+  /** @param {Team['members'][number]} member */
+  async function removeMember({ id, displayName }) {
+    const agreed = await confirm({
+      title: id === ownId ? 'Leave the staff?' : `Remove ${displayName}?`,
+      text: "Staff access ends at once. The account stays, as a shopper's.",
+      yes: 'Remove from staff',
+      isDangerous: true,
+    });
+    if (agreed) await attempt(revoke(id), 'Removed from staff');
+  }
+
+  return (
+    <Section title="On the staff">
+      <Column gap="none">
+        {members.map((member) => (
+          <ListRow
+            key={member.id}
+            icon="person-circle-outline"
+            title={member.id === ownId ? `${member.displayName} (you)` : member.displayName}
+            detail={member.email}
+            after={
+              members.length > 1 && (
+                <Button
+                  kind="quiet"
+                  small
+                  label="Remove"
+                  aria-label={`Remove ${member.email}`}
+                  onPress={() => removeMember(member)}
+                />
+              )
+            }
+          />
+        ))}
+      </Column>
+    </Section>
+  );
+}
+
+/** @param {Pick<Team, 'invitations'>} props */
+function Invitations({ invitations }) {
+  const [withdraw] = useWithdrawInvitationMutation();
+  const attempt = useAttempt();
+  return (
+    <Section title="Invited">
+      <Column gap="none">
+        {invitations.map(({ id, email, expiresAt }) => (
+          <ListRow
+            key={id}
+            icon="mail-unread-outline"
+            title={email}
+            detail={`The code works until ${formatTime(expiresAt)}`}
+            after={
+              <Button
+                kind="quiet"
+                small
+                label="Withdraw"
+                aria-label={`Withdraw the invitation of ${email}`}
+                onPress={() => attempt(withdraw(id), 'Invitation withdrawn')}
+              />
+            }
+          />
+        ))}
+      </Column>
+    </Section>
+  );
+}
+
+function InvitationForm() {
+  const dispatch = useDispatch();
+  const [invite] = useInviteStaffMutation();
+  const form = useForm({
+    initial: { email: '' },
+    rules: { email: emailRule },
+    async onSubmit(values) {
+      await invite(values).unwrap();
+      form.reset();
+      dispatch(toastShown({ text: 'Invitation sent' }));
+    },
+  });
+  return (
+    <>
+      <Text variant="heading">Invite someone</Text>
+      <Text variant="small" color="muted">
+        We email them a code, which they accept with a new password. Staff can do everything here,
+        refunds and this page included.
+      </Text>
+      <EmailField autoComplete="off" {...form.field('email')} onSubmitEditing={form.submit} />
+      <Callout tone="bad" text={form.error} />
+      <Button label="Send invitation" busy={form.isBusy} onPress={form.submit} />
+    </>
+  );
 }
