@@ -17,6 +17,7 @@ export async function up(db) {
       variantId: belongsTo('variants'),
       qty: required('integer'),
       priceCentsAtAdd: required('integer'),
+      position: required('integer'),
       addedAt: required('text'),
     },
     { key: ['userId', 'variantId'] },

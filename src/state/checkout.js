@@ -1,11 +1,8 @@
 /** @import { Quote, QuoteRequest } from '../../server/rules/shapes/cart.js' */
-/** @import { Order, PostalAddress } from '../../server/rules/shapes/order.js' */
+/** @import { Checkout, CheckoutRequest, Order } from '../../server/rules/shapes/order.js' */
 /** @import { Mutation, Query } from './api' */
 import { SAVED_CARDS } from '../platform/payments';
 import { api, post } from './api';
-
-/** @typedef {{ uuid: string, address: PostalAddress, shippingMethod: string, promoCode?: string, expectedTotalCents: number }} Purchase */
-/** @typedef {{ order: Order, clientSecret: string | null, customer: { id: string, sessionSecret: string } | null, expiresAt: string }} Placed */
 
 /** @type {(lines: QuoteRequest['lines']) => QuoteRequest['lines']} */
 export const quantitiesOf = (lines) => lines.map(({ variantId, qty }) => ({ variantId, qty }));
@@ -30,7 +27,7 @@ export const {
     tryCode: /** @type {Mutation<string, Quote>} */ (
       build.mutation({ query: (promoCode) => post('/quote', { lines: [], promoCode }) })
     ),
-    checkOut: /** @type {Mutation<Purchase, Placed>} */ (
+    checkOut: /** @type {Mutation<CheckoutRequest, Checkout>} */ (
       build.mutation({
         query: (purchase) => post('/checkout', { ...purchase, savedCards: SAVED_CARDS }),
         invalidatesTags: (placed) => changedBy(placed?.order),

@@ -24,16 +24,17 @@ async function saveDifference(tx, userId, before, after) {
   }
   const changed = after.filter((line) => !before.includes(line));
   if (changed.length === 0) return;
+  const nextPosition = (before.at(-1)?.position ?? 0) + 1;
   await tx.db
     .insertInto('cartLines')
     .values(
-      changed.map(({ variantId, qty, priceCentsAtAdd }, position) => ({
+      changed.map(({ variantId, qty, priceCentsAtAdd }, offset) => ({
         userId,
         variantId,
         qty,
         priceCentsAtAdd,
-        // A millisecond apart, so that lines added together keep their order.
-        addedAt: timestamp(tx, position / 1000),
+        position: nextPosition + offset,
+        addedAt: timestamp(tx),
       })),
     )
     .onConflict((clash) =>

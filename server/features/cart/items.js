@@ -8,7 +8,7 @@ import { ownHolds } from '../stock/ownHolds.js';
 
 /**
  * A variant as one shopper's cart sees it. `qty` is 0 when it is not in their cart.
- * @typedef {Line & Pick<OrderLine, 'title' | 'label' | 'sku' | 'imageUrl' | 'groundOnly'> & { isSecret: boolean }} Item
+ * @typedef {Line & Pick<OrderLine, 'title' | 'label' | 'sku' | 'imageUrl' | 'groundOnly'> & { isSecret: boolean, position: number }} Item
  */
 
 /**
@@ -62,9 +62,9 @@ export async function readItems(shop, userId = '', variantIds = []) {
       'archived',
     ])
     .select(['title', 'imageUrls', 'status', 'publishAt', 'groundOnly', 'maxPerShopper'])
-    .select(['qty', 'priceCentsAtAdd'])
+    .select(['qty', 'priceCentsAtAdd', 'cartLines.position'])
     .where('variants.id', 'in', variantIds.length > 0 ? inCart.union(named) : inCart)
-    .orderBy('addedAt')
+    .orderBy('cartLines.position')
     .execute();
 
   const holds = rows.some(({ held }) => held > 0) ? await ownHolds(shop, userId) : undefined;
@@ -87,6 +87,7 @@ export async function readItems(shop, userId = '', variantIds = []) {
       stock: isOnSale ? row.stock - row.held + (holds?.get(row.id) ?? 0) : 0,
       allowance:
         row.maxPerShopper === null ? null : row.maxPerShopper - (bought.get(row.productId) ?? 0),
+      position: row.position ?? 0,
       qty: row.qty ?? 0,
       priceCentsAtAdd: row.priceCentsAtAdd ?? row.priceCents,
     };

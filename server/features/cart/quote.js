@@ -79,6 +79,7 @@ const UNKNOWN_ITEM = {
   priceCentsAtAdd: 0,
   isOnSale: false,
   isSecret: true,
+  position: 0,
   stock: 0,
   allowance: null,
 };

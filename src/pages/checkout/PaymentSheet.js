@@ -7,7 +7,7 @@ import { TestCardSheet } from './TestCardSheet';
 /**
  * Open for as long as it is drawn.
  * @param {{
- *   placed: import('../../state/checkout').Placed, store: import('../../../server/rules/shapes/store.js').Store,
+ *   placed: import('../../../server/rules/shapes/order.js').Checkout, store: import('../../../server/rules/shapes/store.js').Store,
  *   onDone: SheetProps['onDone'],
  * }} props
  */
@@ -21,7 +21,7 @@ export function PaymentSheet({
     publishableKey: store.stripePublishableKey ?? '',
     clientSecret: clientSecret ?? '',
     customer,
-    expiresAt,
+    expiresAt: String(expiresAt),
     storeName: store.name,
     isLive: store.payments === 'live',
     address: order.addressSnapshot,

@@ -1,6 +1,5 @@
-/** @import { Order } from '../../../server/rules/shapes/order.js' */
+/** @import { Checkout, CheckoutRequest, Order } from '../../../server/rules/shapes/order.js' */
 /** @import { SheetResult } from '../../platform/payments' */
-/** @import { Placed, Purchase } from '../../state/checkout' */
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -78,7 +77,7 @@ export function usePayment(onPaid) {
   const { keep } = useCartActions();
   const wrapUp = useWrapUp();
   const [checkOut] = useCheckOutMutation();
-  const [placed, setPlaced] = useState(/** @type {Placed | null} */ (null));
+  const [placed, setPlaced] = useState(/** @type {Checkout | null} */ (null));
   const [result, setResult] = useState(/** @type {SheetResult | null} */ (null));
   const [askingId, setAskingId] = useState(payingOrderId);
   const [error, setError] = useState('');
@@ -98,7 +97,7 @@ export function usePayment(onPaid) {
     isConfirming: askingId !== null,
     error,
 
-    /** Throws the server's refusal. @param {Omit<Purchase, 'uuid'>} purchase */
+    /** Throws the server's refusal. @param {Omit<CheckoutRequest, 'uuid'>} purchase */
     async begin(purchase) {
       setError('');
       attemptId.current ||= uuid();

@@ -22,6 +22,7 @@ import {
 import { watchOtherTabs } from '../../platform/otherTabs';
 import { forgetPaymentCustomer } from '../../platform/payments';
 import { api, post, put } from '../api';
+import { quantitiesOf } from '../checkout';
 import { selectIsOffline, storeAnswered } from '../connection';
 import { send, UNREACHABLE } from '../http';
 import { sessionExpired, signedOut } from '../session';
@@ -143,7 +144,7 @@ function nextCall(state) {
   return {
     id,
     token,
-    request: post('/quote', { lines: lines.map(({ variantId, qty }) => ({ variantId, qty })) }),
+    request: post('/quote', { lines: quantitiesOf(lines) }),
     onReply: (/** @type {Cart} */ quote) => [cartChanged({ type: 'repriced', lines: quote.lines })],
   };
 }

@@ -9,6 +9,7 @@
  * @property {string} variantId
  * @property {number} qty
  * @property {number} priceCentsAtAdd
+ * @property {number} position
  * @property {string} addedAt
  */
 
