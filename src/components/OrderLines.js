@@ -1,5 +1,6 @@
 /** @import { OrderLine } from '../../server/rules/shapes/order.js' */
 import { formatCents } from '../../server/rules/money.js';
+import { isPlaceholderLabel } from '../../server/rules/variantChoice.js';
 import { Column, Row } from './Layout';
 import { Photo } from './Photo';
 import { Text } from './Text';
@@ -20,7 +21,10 @@ export function OrderLines({ lines, onOpen, renderExtra }) {
             <Column gap="none" fill>
               <Text variant="strong">{line.title}</Text>
               <Text variant="small" color="muted">
-                {[line.label, `${line.qty} × ${formatCents(line.unitPriceCents)}`]
+                {[
+                  !isPlaceholderLabel(line.label) && line.label,
+                  `${line.qty} × ${formatCents(line.unitPriceCents)}`,
+                ]
                   .filter(Boolean)
                   .join(' · ')}
               </Text>

@@ -2,6 +2,7 @@
 /** @import { Store } from '../../server/rules/shapes/store.js' */
 import { ActivityIndicator } from 'react-native';
 import { formatCents } from '../../server/rules/money.js';
+import { itemName } from '../../server/rules/variantChoice.js';
 import { Button } from '../components/Button';
 import { Callout } from '../components/Callout';
 import { EmptyState } from '../components/EmptyState';
@@ -13,7 +14,6 @@ import { RadioList } from '../components/Select';
 import { Skeleton } from '../components/Skeleton';
 import { useTheme } from '../components/theme';
 import { useAddressesQuery } from '../state/addresses';
-import { nameOf } from '../state/cart/deviceCart';
 import { useCart, useHasUnsentEdits, useIsCartLoading } from '../state/cart/useCart';
 import { useIsOffline } from '../state/connection';
 import { useStoreDetailsQuery } from '../state/storeDetails';
@@ -96,7 +96,7 @@ function Review({ store, addresses, checkout, payment }) {
       {blockedLines.length > 0 ? (
         <Callout
           tone="warn"
-          text={`We can't supply ${blockedLines.map(nameOf).join(', ')} as it is in your cart.`}
+          text={`We can't supply ${blockedLines.map(itemName).join(', ')} as it is in your cart.`}
         >
           <Button label="Review cart" kind="quiet" small onPress={() => openPath('/cart')} />
         </Callout>
@@ -130,7 +130,7 @@ function Review({ store, addresses, checkout, payment }) {
       )}
     </>
   );
-  const priceNews = cart.lines.filter(({ flags }) => flags.includes('price_changed')).map(nameOf);
+  const priceNews = cart.lines.filter(({ flags }) => flags.includes('price_changed')).map(itemName);
   const summary = (
     <>
       <OrderLines

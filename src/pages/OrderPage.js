@@ -18,6 +18,7 @@ import { SummaryPage } from './cart/SummaryPage';
 import { useOpenPath, usePageNavigation, usePageTitle } from './navigation';
 import { OrderProgress } from './orders/OrderProgress';
 import { OrderSummary } from './orders/OrderSummary';
+import { BuyAgainButton } from './stash/BuyAgainButton';
 
 /** @param {import('./navigation').PageProps} props */
 export function OrderPage({ route }) {
@@ -127,6 +128,7 @@ function Items({ order: { lines, status } }) {
                   onPress={() => navigation.navigate('WriteReview', { id: line.productId })}
                 />
               )}
+              {canBuySingly && <BuyAgainButton lines={[line]} small />}
             </Row>
           )
         }
@@ -160,7 +162,7 @@ function MainAction({ order: { id, status, lines } }) {
       />
     );
   }
-  return null;
+  return <BuyAgainButton lines={lines} label={lines.length > 1 ? 'Buy all again' : 'Buy again'} />;
 }
 
 /** @param {{ order: Order }} props */

@@ -2,6 +2,7 @@
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { formatCents } from '../../../server/rules/money.js';
+import { isPlaceholderLabel, itemName } from '../../../server/rules/variantChoice.js';
 import { Button, IconButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Column, Row } from '../../components/Layout';
@@ -9,7 +10,6 @@ import { Photo } from '../../components/Photo';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { nameOf } from '../../state/cart/deviceCart';
 import { useCartActions } from '../../state/cart/useCart';
 import { usePageNavigation } from '../navigation';
 
@@ -46,7 +46,7 @@ export const CartLine = memo(
     const news = newsOf(line);
     const open = () => navigation.navigate('Product', { id: line.productId });
     return (
-      <Column role="listitem" aria-label={nameOf(line)}>
+      <Column role="listitem" aria-label={itemName(line)}>
         <Row gap="m" align="flex-start">
           <Touchable role="link" aria-label={`View ${title}`} disabled={!isOnSale} onPress={open}>
             <Photo url={line.imageUrl} width={96} />
@@ -56,7 +56,10 @@ export const CartLine = memo(
               <Column gap="none" fill>
                 <Text variant="strong">{title}</Text>
                 <Text variant="small" color="muted">
-                  {[label, isOnSale && `${formatCents(priceCents)} each`]
+                  {[
+                    !isPlaceholderLabel(label) && label,
+                    isOnSale && `${formatCents(priceCents)} each`,
+                  ]
                     .filter(Boolean)
                     .join(' · ')}
                 </Text>

@@ -2,6 +2,7 @@
 /** @import { CartAdjustment, CartChange, CartLine } from '../../../server/rules/shapes/cart.js' */
 /** @import { Offer } from '../../../server/rules/shapes/promotion.js' */
 import { applyEdits, describeAdjustment } from '../../../server/rules/cart.js';
+import { itemName } from '../../../server/rules/variantChoice.js';
 
 /**
  * @typedef {import('../../../server/rules/cart.js').Line
@@ -62,9 +63,6 @@ export const applyChange = (lines, { edits, items }) =>
 export const shownLines = ({ lines, queue }) =>
   queue.reduce((shown, change) => applyChange(shown, change).lines, lines);
 
-/** "Rose Gold Glitter (2 oz)" @param {Pick<Line, 'title' | 'label'>} line */
-export const nameOf = ({ title, label }) => (label ? `${title} (${label})` : title);
-
 /** @type {(cart: DeviceCart, userId: string) => DeviceCart} */
 function handTo(cart, userId) {
   const { [userId]: resumed = [], ...parked } = cart.parked;
@@ -95,7 +93,7 @@ function takeAnswer(cart, { uuid, lines = cart.lines, adjustments = [] }) {
   const known = [...lines, ...sent.items, ...cart.lines];
   const notes = adjustments.map((adjustment) => {
     const line = known.find(({ variantId }) => variantId === adjustment.variantId);
-    return describeAdjustment(adjustment, line ? nameOf(line) : 'An item');
+    return describeAdjustment(adjustment, line ? itemName(line) : 'An item');
   });
   return { ...cart, lines, queue, notes: [...new Set([...cart.notes, ...notes])] };
 }

@@ -8,10 +8,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { amountOf, capOf, describeAdjustment, flagsOf } from '../../../server/rules/cart.js';
 import { sum, totalsOf } from '../../../server/rules/pricing.js';
+import { itemName } from '../../../server/rules/variantChoice.js';
 import { selectIsOffline } from '../connection';
 import { toastShown } from '../toast';
 import { cartChanged, cartWentStale, selectCart, selectLines } from './cartSlice';
-import { applyChange, nameOf } from './deviceCart';
+import { applyChange } from './deviceCart';
 
 const VIEW_CART = { label: 'View cart', path: '/cart' };
 
@@ -80,7 +81,7 @@ const add = (item, qty) => (dispatch, getState) => {
   const [cut] = applyChange(selectLines(getState()), change).adjustments;
   if (cut) edit.qty = qty - (cut.asked - cut.qty);
   if (edit.qty) dispatch(cartChanged({ type: 'edited', change }));
-  const text = cut ? describeAdjustment(cut, nameOf(item)) : 'Added to cart';
+  const text = cut ? describeAdjustment(cut, itemName(item)) : 'Added to cart';
   dispatch(toastShown({ text, link: VIEW_CART }));
 };
 
