@@ -3,6 +3,7 @@ import { formatCents } from './money.js';
 
 export const SUITS = /** @type {const} */ (['resin', 'soap', 'candles', 'nails']);
 export const NET_UNITS = /** @type {const} */ (['oz', 'fl oz', 'g', 'ml']);
+export const MAX_MEASURE = 1_000_000;
 
 /** Glitter is sold by the inch fraction and by the millimetre, as the trade rounds it. */
 export const GLITTER_CUTS = {

@@ -1,8 +1,8 @@
 import { Type } from '@sinclair/typebox';
-import { GLITTER_CUTS, NET_UNITS, SUITS } from '../facts.js';
+import { GLITTER_CUTS, MAX_MEASURE, NET_UNITS, SUITS } from '../facts.js';
 import { Cents, Count, Flag, Id, nullable, oneOf, Text, Texts, Time } from './common.js';
 
-const Measure = Type.Number({ exclusiveMinimum: 0, maximum: 1_000_000 });
+const Measure = Type.Number({ exclusiveMinimum: 0, maximum: MAX_MEASURE });
 
 /** @typedef {typeof Facts.static} Facts */
 export const Facts = Type.Partial(

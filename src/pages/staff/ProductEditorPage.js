@@ -1,3 +1,149 @@
-export function ProductEditorPage() {
-  return null; // PENDING
+/** @import { StaffProduct } from '../../../server/rules/shapes/catalog.js' */
+import { useWindowDimensions } from 'react-native';
+import { isPublished } from '../../../server/rules/catalog.js';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Field, FieldNote } from '../../components/Field';
+import { Column, Row, Section } from '../../components/Layout';
+import { Loadable } from '../../components/Loadable';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useIsWide } from '../../components/theme';
+import { useStaffProductQuery } from '../../state/staffCatalog';
+import { useStoreSettingsQuery } from '../../state/storeDetails';
+import { useDiscardQuestion, useOpenPath, usePageTitle } from '../navigation';
+import { useUploadPhotos } from './catalog/useUploadPhotos';
+import { FactsFields } from './productEditor/FactsFields';
+import { PhotosSection } from './productEditor/PhotosSection';
+import { CollectionsSection, SellingSection, StatusSection } from './productEditor/SideSections';
+import { TagsFields } from './productEditor/TagsFields';
+import { useProductForm } from './productEditor/useProductForm';
+import { VariantsSection } from './productEditor/VariantsSection';
+
+/** The sidebar and both columns need this much of a window. */
+const TWO_COLUMN_WINDOW = 1180;
+const SIDE_WIDTH = 330;
+
+/** @param {import('../navigation').PageProps} props */
+export function ProductEditorPage({ route }) {
+  const id = route.params?.id ?? 'new';
+  const isNew = id === 'new';
+  const query = useStaffProductQuery(id, { skip: isNew, refetchOnMountOrArgChange: true });
+  usePageTitle(isNew ? 'New product' : query.data?.title);
+  return (
+    <Loadable query={useStoreSettingsQuery()}>
+      {({ timeZone }) =>
+        isNew ? (
+          <Editor timeZone={timeZone} />
+        ) : (
+          <Loadable query={query}>
+            {(product) => <Editor product={product} timeZone={timeZone} />}
+          </Loadable>
+        )
+      }
+    </Loadable>
+  );
+}
+
+/** @param {{ product?: StaffProduct, timeZone: string }} props */
+function Editor({ product, timeZone }) {
+  const form = useProductForm(product, timeZone);
+  const uploads = useUploadPhotos((url) =>
+    form.set(({ imageUrls }) => ({ imageUrls: [...new Set([...imageUrls, url])] })),
+  );
+  useDiscardQuestion(form.hasUnsavedChanges || uploads.waiting > 0);
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_WINDOW;
+  const Columns = hasTwoColumns ? Row : Column;
+
+  return (
+    <Page
+      width="wide"
+      footer={<SaveBar form={form} product={product} isUploading={uploads.waiting > 0} />}
+    >
+      <Columns gap="xxl" align="stretch">
+        <Column gap="xl" fill={hasTwoColumns}>
+          <Column>
+            <Field
+              label="Title"
+              placeholder="Rose Gold Fine Glitter"
+              autoCapitalize="words"
+              {...form.field('title')}
+            />
+            <Field label="Description" multiline {...form.field('description')} />
+          </Column>
+          <PhotosSection form={form} uploads={uploads} />
+          <VariantsSection form={form} product={product} />
+        </Column>
+        <Column gap="xl" style={hasTwoColumns && { width: SIDE_WIDTH }}>
+          <StatusSection form={form} timeZone={timeZone} />
+          <CollectionsSection form={form} />
+          <Section title="Tags">
+            <TagsFields
+              value={form.draft.tags}
+              error={form.errors.tags}
+              onChange={(tags) => form.set({ tags })}
+            />
+          </Section>
+          <Section title="Craft facts">
+            <FieldNote hint="Shoppers see, and filter by, only those that you fill in." />
+            <FactsFields value={form.draft.facts} onChange={(facts) => form.set({ facts })} />
+          </Section>
+          <SellingSection form={form} />
+        </Column>
+      </Columns>
+    </Page>
+  );
+}
+
+/** @param {{ form: import('./productEditor/useProductForm').ProductForm, product?: StaffProduct, isUploading: boolean }} props */
+function SaveBar({ form, product, isUploading }) {
+  const isWide = useIsWide();
+  const openPath = useOpenPath();
+  if (form.hasClash) {
+    return (
+      <Callout tone="warn" text={`${form.problem} Your other changes are saved either way.`}>
+        <Row wrap>
+          <Button
+            small
+            label="Keep theirs"
+            disabled={form.isBusy}
+            onPress={() => form.save('skip')}
+          />
+          <Button
+            small
+            kind="secondary"
+            label="Use mine"
+            disabled={form.isBusy}
+            onPress={() => form.save('overwrite')}
+          />
+        </Row>
+      </Callout>
+    );
+  }
+  return (
+    <>
+      <Callout tone="bad" text={form.problem} />
+      <Row gap="l" justify="flex-end">
+        {isWide && form.hasUnsavedChanges && (
+          <Text variant="small" color="muted">
+            Unsaved changes
+          </Text>
+        )}
+        {product && isPublished(product, new Date().toISOString()) && (
+          <Button
+            kind="quiet"
+            label="View in store"
+            onPress={() => openPath(`/products/${product.id}`)}
+          />
+        )}
+        <Button
+          label="Save product"
+          busy={form.isBusy}
+          disabled={isUploading}
+          onPress={() => form.save()}
+          style={!isWide && { flex: 1 }}
+        />
+      </Row>
+    </>
+  );
 }

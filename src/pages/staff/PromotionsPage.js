@@ -1,3 +1,109 @@
-export function PromotionsPage() {
-  return null; // PENDING
+/** @import { Promotion } from '../../../server/rules/shapes/promotion.js' */
+import { describeOffer, phaseOf } from '../../../server/rules/promotions.js';
+import { Button } from '../../components/Button';
+import { formatDate } from '../../components/dates';
+import { EmptyState } from '../../components/EmptyState';
+import { Column, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { PageFooter } from '../../components/Page';
+import { PagedList, useItems } from '../../components/PagedList';
+import { TableRow } from '../../components/TableRow';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useIsWide } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { usePromotionsInfiniteQuery } from '../../state/promotions';
+
+const PHASES = /** @type {const} */ ({
+  scheduled: { label: 'Scheduled', tone: 'accent' },
+  running: { label: 'Running', tone: 'good' },
+  ended: { label: 'Ended', tone: 'muted' },
+});
+
+/** @type {Record<'name' | 'offer' | 'dates' | 'audience' | 'uses', (promotion: Promotion) => string>} */
+const WORDS = {
+  name: ({ code, headline }) => code ?? headline,
+  offer: (promotion) => (promotion.code ? describeOffer(promotion) : 'Announcement'),
+  dates: ({ firstDay, lastDay }) => `${formatDate(firstDay)} – ${formatDate(lastDay)}`,
+  audience: ({ showInBanner, notifiedAt }) =>
+    (showInBanner ? 'Public' : 'Private') + (notifiedAt ? ', notified' : ''),
+  uses: ({ code, uses, maxUses }) => (code ? `${uses}${maxUses ? ` of ${maxUses}` : ''} used` : ''),
+};
+
+const phaseTag = (/** @type {Promotion} */ promotion) => (
+  <Tag {...PHASES[phaseOf(promotion, new Date().toISOString())]} />
+);
+
+/** @type {import('../../components/TableRow').TableColumn<Promotion>[]} */
+const COLUMNS = [
+  {
+    title: 'Promotion',
+    flex: 2,
+    cell: (promotion) => <Text variant="label">{WORDS.name(promotion)}</Text>,
+  },
+  { title: 'Offer', flex: 2, cell: WORDS.offer },
+  { title: 'Dates', flex: 2, cell: WORDS.dates },
+  { title: 'Who sees it', cell: WORDS.audience },
+  { title: 'Uses', cell: WORDS.uses },
+  { title: 'Status', width: 104, cell: phaseTag },
+];
+
+/** @param {import('../navigation').PageProps} props */
+export function PromotionsPage({ navigation }) {
+  const isWide = useIsWide();
+  const query = usePromotionsInfiniteQuery();
+  const hasAny = Boolean(useItems(query)?.length);
+  const open = (/** @type {string} */ id) => () => navigation.navigate('PromotionEditor', { id });
+  const addButton = <Button label="Add promotion" icon="add" onPress={open('new')} />;
+
+  /** @param {Promotion} promotion */
+  function renderItem(promotion) {
+    if (isWide) {
+      return (
+        <Touchable
+          role="link"
+          onPress={open(promotion.id)}
+          style={{ minHeight: 52, justifyContent: 'center' }}
+        >
+          <TableRow columns={COLUMNS} item={promotion} />
+        </Touchable>
+      );
+    }
+    const reach = [WORDS.audience(promotion), WORDS.uses(promotion)].filter(Boolean).join(' · ');
+    const detail = [WORDS.offer(promotion), WORDS.dates(promotion), reach].join('\n');
+    return (
+      <ListRow
+        title={WORDS.name(promotion)}
+        detail={detail}
+        after={phaseTag(promotion)}
+        onPress={open(promotion.id)}
+      />
+    );
+  }
+
+  return (
+    <Column gap="none" fill>
+      <PagedList
+        width="wide"
+        query={query}
+        renderItem={renderItem}
+        header={
+          isWide && (
+            <>
+              <Row justify="flex-end">{addButton}</Row>
+              {hasAny && <TableRow columns={COLUMNS} />}
+            </>
+          )
+        }
+        empty={
+          <EmptyState
+            icon="megaphone-outline"
+            title="No promotions yet"
+            text="Offer a discount code, or announce a drop on Home and by notification."
+          />
+        }
+      />
+      {!isWide && <PageFooter width="wide">{addButton}</PageFooter>}
+    </Column>
+  );
 }

@@ -1,0 +1,114 @@
+/** @import { ProductForm } from './useProductForm' */
+import { useState } from 'react';
+import { MAX_OPTION_AXES } from '../../../../server/rules/catalog.js';
+import { Button, IconButton } from '../../../components/Button';
+import { Chip } from '../../../components/Choice';
+import { Field, FieldNote } from '../../../components/Field';
+import { Card, Column, Row } from '../../../components/Layout';
+import { typedList } from '../catalog/typed';
+import { addOption, addValue, removeOption, retire, valuesOf, withValue } from './optionEdits';
+
+const EXAMPLES = [
+  ['Size', '2 oz, 8 oz'],
+  ['Color', 'Teal, Gold'],
+  ['Cut', 'Fine, Chunky'],
+];
+
+/** @param {{ form: ProductForm }} props */
+export function OptionsEditor({ form }) {
+  const { optionNames } = form.draft;
+  return (
+    <Column>
+      {optionNames.map((_, axis) => (
+        <Option key={axis} form={form} axis={axis} />
+      ))}
+      <FieldNote error={form.errors.optionNames} />
+      {optionNames.length < MAX_OPTION_AXES && (
+        <Row>
+          <Button
+            kind="quiet"
+            small
+            icon="options-outline"
+            label={optionNames.length ? 'Add another option' : 'Add an option, like size or color'}
+            onPress={() => form.set(addOption)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+/** @param {{ form: ProductForm, axis: number }} props */
+function Option({ form: { draft, set }, axis }) {
+  const { optionNames, variants } = draft;
+  const [typed, setTyped] = useState('');
+  const [exampleName, exampleValues] = EXAMPLES[axis];
+  const name = optionNames[axis].trim() || `option ${axis + 1}`;
+  const values = valuesOf(variants, axis);
+
+  function addTyped() {
+    set({
+      variants: typedList(typed).reduce((all, value) => addValue(all, axis, value), variants),
+    });
+    setTyped('');
+  }
+
+  return (
+    <Card>
+      <Row align="flex-end" gap="xs">
+        <Field
+          fill
+          label={`Option ${axis + 1}`}
+          placeholder={exampleName}
+          value={optionNames[axis]}
+          onChangeText={(text) => set({ optionNames: withValue(optionNames, axis, text) })}
+        />
+        <IconButton
+          icon="trash-outline"
+          color="muted"
+          label={`Remove ${name}`}
+          onPress={() => set(removeOption(draft, axis))}
+        />
+      </Row>
+      {values.length > 0 && (
+        <Row wrap>
+          {values.map((value) =>
+            values.length > 1 ? (
+              <Chip
+                key={value}
+                label={value}
+                icon="close"
+                aria-label={`Remove ${value}`}
+                onPress={() =>
+                  set({ variants: retire(variants, ({ options }) => options[axis] === value) })
+                }
+              />
+            ) : (
+              <Chip key={value} label={value} disabled />
+            ),
+          )}
+        </Row>
+      )}
+      <Row>
+        <Field
+          fill
+          hideLabel
+          label={`Values of ${name}`}
+          placeholder={`Values, like ${exampleValues}`}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={addTyped}
+          blurOnSubmit={false}
+        />
+        <Button
+          kind="secondary"
+          small
+          label="Add"
+          aria-label={`Add to ${name}`}
+          disabled={!typed.trim()}
+          onPress={addTyped}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+/** Options are not kept apart from variants: an option's values are those that its variants have. */
+/** @import { ProductDraft, VariantDraft } from './productDraft' */
+import { labelOf, ONLY_VARIANT_LABEL, toVariantDraft } from './productDraft';
+
+/** @typedef {Pick<ProductDraft, 'optionNames' | 'variants'>} Matrix */
+
+/** @type {(variants: VariantDraft[], axis: number) => string[]} */
+export const valuesOf = (variants, axis) => [
+  ...new Set(
+    variants
+      .filter(({ archived }) => !archived)
+      .map(({ options }) => options[axis])
+      .filter(Boolean),
+  ),
+];
+
+/** @type {(options: string[], axis: number, value: string) => string[]} */
+export const withValue = (options, axis, value) =>
+  options.map((other, at) => (at === axis ? value : other));
+
+/** The first option takes the variants' names as its values. @type {(matrix: Matrix) => Matrix} */
+export const addOption = ({ optionNames, variants }) => ({
+  optionNames: [...optionNames, ''],
+  variants: variants.map((variant) => {
+    const keepsName = optionNames.length === 0 && variant.label !== ONLY_VARIANT_LABEL;
+    return { ...variant, options: [...variant.options, keepsName ? variant.label : ''] };
+  }),
+});
+
+/** @type {(matrix: Matrix, axis: number) => Matrix} */
+export function removeOption({ optionNames, variants }, axis) {
+  const without = (/** @type {string[]} */ list) => list.filter((_, at) => at !== axis);
+  const flattened = variants.map((variant) => ({
+    ...variant,
+    label: labelOf(variant),
+    options: without(variant.options),
+  }));
+  // A new variant that only this option told apart goes with it.
+  const isFirst = (/** @type {VariantDraft} */ variant) =>
+    flattened.find((other) => labelOf(other) === labelOf(variant)) === variant;
+  return {
+    optionNames: without(optionNames),
+    variants: flattened.filter((variant) => variant.id || isFirst(variant)),
+  };
+}
+
+/**
+ * A new option's first value goes to every variant. A later one adds a variant for each
+ * combination of the other options, at a sibling's price, or brings back an archived one.
+ * @type {(variants: VariantDraft[], axis: number, value: string) => VariantDraft[]}
+ */
+export function addValue(variants, axis, value) {
+  if (variants.some(({ options }) => !options[axis])) {
+    return variants.map((variant) => ({
+      ...variant,
+      options: withValue(variant.options, axis, variant.options[axis] || value),
+    }));
+  }
+  const nameOf = (/** @type {VariantDraft} */ variant) => labelOf(variant).toLowerCase();
+  const wanted = new Map();
+  for (const { options, price, archived } of variants) {
+    const sibling = { ...toVariantDraft(), price, options: withValue(options, axis, value) };
+    if (!archived && !wanted.has(nameOf(sibling))) wanted.set(nameOf(sibling), sibling);
+  }
+  const kept = variants.map((variant) =>
+    wanted.has(nameOf(variant)) ? { ...variant, archived: false } : variant,
+  );
+  for (const variant of variants) wanted.delete(nameOf(variant));
+  return [...kept, ...wanted.values()];
+}
+
+/** Saved variants are archived, since orders name them. @type {(variants: VariantDraft[], isUnwanted: (variant: VariantDraft) => boolean) => VariantDraft[]} */
+export const retire = (variants, isUnwanted) =>
+  variants.flatMap((variant) => {
+    if (!isUnwanted(variant)) return [variant];
+    return variant.id ? [{ ...variant, archived: true }] : [];
+  });
