@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ import { radius, space, themedStyles, useTheme } from './theme';
 export function Field({ label, hideLabel, hint, error, fill, before, after, ...input }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const [hasFocus, setHasFocus] = useState(false);
   return (
     <Column gap="xs" fill={fill}>
       {!hideLabel && (
@@ -21,7 +23,12 @@ export function Field({ label, hideLabel, hint, error, fill, before, after, ...i
       )}
       <Row
         gap="none"
-        style={[styles.box, Boolean(before) && styles.inset, Boolean(error) && styles.invalid]}
+        style={[
+          styles.box,
+          Boolean(before) && styles.inset,
+          Boolean(error) && styles.invalid,
+          hasFocus && styles.focused,
+        ]}
       >
         {before}
         <TextInput
@@ -30,6 +37,14 @@ export function Field({ label, hideLabel, hint, error, fill, before, after, ...i
           placeholderTextColor={colors.muted}
           style={[styles.input, input.multiline && styles.multiline]}
           {...input}
+          onFocus={(event) => {
+            setHasFocus(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setHasFocus(false);
+            input.onBlur?.(event);
+          }}
         />
         {after}
       </Row>
@@ -61,6 +76,12 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   inset: { paddingLeft: space.m },
+  focused: {
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -1,
+    outlineColor: colors.accent,
+  },
   invalid: { borderColor: colors.bad },
   input: {
     flex: 1,
@@ -70,7 +91,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.m,
     fontSize: 16,
     color: colors.text,
-    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   multiline: { minHeight: 132, paddingVertical: space.m, textAlignVertical: 'top' },
 }));

@@ -11,11 +11,16 @@ import { pageWidths, space, themedStyles, useTheme } from './theme';
  * @param {PageWidth} width
  * @returns {import('react-native').ViewStyle}
  */
-export const pageContent = (width) => ({
-  width: '100%',
-  maxWidth: pageWidths[width],
-  alignSelf: 'center',
-  padding: space.l,
+export const pageContent = (width) => contentStyles[width];
+
+/** @type {(maxWidth: number) => import('react-native').ViewStyle} */
+const centered = (maxWidth) => ({ width: '100%', maxWidth, alignSelf: 'center', padding: space.l });
+
+// On the web an inline `padding` would win over any sheet's `paddingTop` that follows it.
+const contentStyles = StyleSheet.create({
+  form: centered(pageWidths.form),
+  reading: centered(pageWidths.reading),
+  wide: centered(pageWidths.wide),
 });
 
 /**
