@@ -7,5 +7,5 @@ export const firstMessageRules = { text: text('Your message', { min: 10, max: 20
 /** A reply may be as short as "Thanks!". */
 export const replyRules = { text: text('Your reply', { max: 2000 }) };
 
-/** @param {string} photoId */
-export const messagePhotoUrl = (photoId) => `/api/thread-photos/${photoId}`;
+/** @param {string} id */
+export const messagePhoto = (id) => ({ id, url: `/api/thread-photos/${id}` });

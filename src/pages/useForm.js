@@ -8,10 +8,10 @@ import { messageOf } from '../state/http';
  * @template {Record<string, unknown>} Values
  * @param {{
  *   initial: Values, rules?: import('../../server/rules/fields.js').Constraints,
- *   onSubmit: (values: Values) => Promise<unknown>,
+ *   onSubmit: (values: Values) => Promise<unknown>, clearsOnSuccess?: boolean,
  * }} form `onSubmit` throws to refuse, as a mutation's `unwrap()` does.
  */
-export function useForm({ initial, rules = {}, onSubmit }) {
+export function useForm({ initial, rules = {}, onSubmit, clearsOnSuccess = false }) {
   const [saved, setSaved] = useState(initial);
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState(/** @type {Record<string, string | undefined>} */ ({}));
@@ -38,7 +38,8 @@ export function useForm({ initial, rules = {}, onSubmit }) {
     setIsBusy(true);
     try {
       await onSubmit(values);
-      setSaved(values);
+      if (clearsOnSuccess) setValues(saved);
+      else setSaved(values);
     } catch (refusal) {
       const { fields = {} } = /** @type {Partial<import('../state/http').ApiError>} */ (refusal);
       setErrors(fields);

@@ -2,8 +2,8 @@ import { Type } from '@sinclair/typebox';
 import { shopperRoute, staffRoute } from '../../http/route.js';
 import { MAX_IMAGE_BYTES } from '../../rules/limits.js';
 import { Count, Id, listOf, nullable, PageQuery, paging, Text } from '../../rules/shapes/common.js';
-import { Subject, Thread, ThreadStatus, ThreadSummary } from '../../rules/shapes/thread.js';
-import { MAX_MESSAGE_PHOTOS, messagePhotoUrl } from '../../rules/threads.js';
+import { Photo, Subject, Thread, ThreadStatus, ThreadSummary } from '../../rules/shapes/thread.js';
+import { MAX_MESSAGE_PHOTOS, messagePhoto } from '../../rules/threads.js';
 import { readPrivateImage } from '../images/storeImage.js';
 import { keepPhoto } from '../photos/shopperPhotos.js';
 import { countUnread, imageKeyFor, listThreads, readThread } from './readThreads.js';
@@ -61,13 +61,10 @@ const shopperRoutes = [
     {
       summary: 'Upload a photo for a message',
       maxBytes: MAX_IMAGE_BYTES,
-      reply: Type.Object({ id: Id, url: Text }),
+      reply: Photo,
       rateLimit,
     },
-    async ({ shop, user, bytes }) => {
-      const id = await keepPhoto(shop, user.id, bytes);
-      return { id, url: messagePhotoUrl(id) };
-    },
+    async ({ shop, user, bytes }) => messagePhoto(await keepPhoto(shop, user.id, bytes)),
   ),
   shopperRoute(
     'GET /thread-photos/:id',

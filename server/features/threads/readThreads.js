@@ -3,7 +3,7 @@
 /** @import { Shop } from '../../shop.js' */
 import { countOf, pageOf } from '../../adapters/database/paging.js';
 import { notFound } from '../../refusals.js';
-import { messagePhotoUrl } from '../../rules/threads.js';
+import { messagePhoto } from '../../rules/threads.js';
 
 /** @param {Shop} shop */
 const threadsWithNames = ({ db }) =>
@@ -32,7 +32,7 @@ export async function readThread(shop, id, { ownerId } = {}) {
   return {
     ...thread,
     id,
-    messages: rows.map((row) => ({ ...row, photoUrls: row.photoIds.map(messagePhotoUrl) })),
+    messages: rows.map((row) => ({ ...row, photos: row.photoIds.map(messagePhoto) })),
   };
 }
 

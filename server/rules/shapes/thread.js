@@ -1,5 +1,5 @@
 import { Type } from '@sinclair/typebox';
-import { Id, nullable, oneOf, Text, Texts, Time } from './common.js';
+import { Id, nullable, oneOf, Text, Time } from './common.js';
 
 /** @typedef {typeof Subject.static} Subject */
 export const Subject = oneOf(['order', 'product', 'other']);
@@ -7,12 +7,14 @@ export const Subject = oneOf(['order', 'product', 'other']);
 /** @typedef {typeof ThreadStatus.static} ThreadStatus */
 export const ThreadStatus = oneOf(['open', 'answered', 'closed']);
 
+export const Photo = Type.Object({ id: Id, url: Text });
+
 /** @typedef {typeof Message.static} Message */
 export const Message = Type.Object({
   id: Id,
   from: oneOf(['user', 'staff']),
   text: Text,
-  photoUrls: Texts,
+  photos: Type.Array(Photo),
   sentAt: Time,
 });
 
