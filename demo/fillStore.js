@@ -1,5 +1,6 @@
 import { PASSWORD } from '../server/testing/apiClient.js';
 import { runCommand } from '../server/testing/serverProcess.js';
+import { addActivity } from './activity.js';
 import { COLLECTIONS, PRODUCTS } from './catalog/catalog.js';
 import { installPictures } from './pictures/cache.js';
 
@@ -22,6 +23,7 @@ export async function fillStore(store, { onPictureDrawn } = {}) {
       .then(store.clientFor),
   ]);
   const products = await addCatalog(staff, urlOf);
+  await addActivity(store, { staff, shopper, products });
   return { staff, shopper, products };
 }
 
