@@ -12,7 +12,9 @@ import {
   pairwise,
   startWith,
   switchMap,
+  tap,
 } from 'rxjs';
+import { startCrashReports } from '../platform/crashReports';
 import { inTurn } from '../platform/inTurn';
 import { secureStorage } from '../platform/secureStorage';
 import { accountApi, userOf } from './account';
@@ -20,6 +22,7 @@ import { post } from './api';
 import { send } from './http';
 import { isComeback, pushEpic } from './pushEpics';
 import { sessionExpired, userChanged } from './session';
+import { storeDetailsApi } from './storeDetails';
 
 const ENDED_KEY = 'endedSessions';
 const { account, changeProfile, changeEmail } = accountApi.endpoints;
@@ -96,9 +99,20 @@ const endSessionsOnServer = (action$, state$) =>
     ),
   ).pipe(mergeMap(reportEndedSessions), ignoreElements());
 
+/** @type {Epic} */
+const reportCrashes = (action$) =>
+  action$.pipe(
+    filter(storeDetailsApi.endpoints.storeDetails.matchFulfilled),
+    map(({ payload }) => payload.sentryDsn),
+    filter(Boolean),
+    tap(startCrashReports),
+    ignoreElements(),
+  );
+
 export const accountEpic = combineEpics(
   refreshUser,
   followAccount,
   endSessionsOnServer,
   pushEpic,
+  reportCrashes,
 );

@@ -22,7 +22,7 @@ export function HelpSection() {
         />
         {contactEmail ? (
           <ListRow
-            title="Write to us"
+            title="Email us"
             detail={contactEmail}
             icon="mail-outline"
             onPress={open(`mailto:${contactEmail}`)}

@@ -59,7 +59,7 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
   return (
     <Page width="form" footer={!isWide && submit}>
       <Column gap="s">
-        <Text variant="title">{title}</Text>
+        <Text variant="heading">{title}</Text>
         <Text color="muted">{text}</Text>
       </Column>
       <Column gap="l">
