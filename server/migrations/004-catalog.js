@@ -40,7 +40,6 @@ export async function up(db) {
       facts: withDefault('json', '{}'),
       ratingAvg: withDefault('real', 0),
       ratingCount: withDefault('integer', 0),
-      version: withDefault('integer', 1),
       createdAt: required('text'),
     },
     // The list of products that staff search is read from this index alone.

@@ -100,7 +100,10 @@ function planUpdates(product, edits, clashes) {
         lastSeen,
         owner: current.label,
       });
-      enforce(onlyFor(variantRules, changes), changes);
+      // An import archives a variant that has no price, and it needs one to come back.
+      const judged =
+        changes.archived === false ? { priceCents: current.priceCents, ...changes } : changes;
+      enforce(onlyFor(variantRules, judged), judged);
       return Object.keys(changes).length > 0 ? [{ current, changes }] : [];
     })
     .sort((a, b) => (a.current.id < b.current.id ? -1 : 1));

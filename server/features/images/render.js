@@ -68,7 +68,7 @@ export async function renderPhoto(bytes, widths) {
     const [sample, ...copies] = await Promise.all([
       pixels()
         .flatten({ background: 'white' })
-        .resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: 'fill' })
+        .resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: 'fill', kernel: 'nearest' })
         .raw()
         .toBuffer(),
       ...widths.map((size) =>

@@ -17,7 +17,6 @@
  * @property {Generated<Facts>} facts
  * @property {Generated<number>} ratingAvg
  * @property {Generated<number>} ratingCount
- * @property {Generated<number>} version Rises with each edit, so that a stale one is refused.
  * @property {string} createdAt
  */
 
