@@ -1,10 +1,11 @@
 /** @import { Order, OrderLine, PaymentStatus, Refund, RefundLine } from './shapes/order.js' */
+import { sum } from './pricing.js';
 
 /** A dispute in any other status holds the money, or may yet take it. */
 const SETTLED_DISPUTES = ['won', 'warning_closed', 'prevented'];
 
 /** @type {<Item>(items: Item[], centsOf: (item: Item) => number) => number} */
-export const sumOf = (items, centsOf) => items.reduce((sum, item) => sum + centsOf(item), 0);
+export const sumOf = (items, centsOf) => sum(items.map(centsOf));
 
 /** @type {(refund: Pick<Refund, 'status'>) => boolean} */
 export const isAccepted = ({ status }) => status === 'pending' || status === 'succeeded';
