@@ -25,7 +25,8 @@ const centsReturned = (refund) => (statusOf(refund) === 'failed' ? 0 : refund.am
 const ordersAtStripe = (shop) =>
   shop.db
     .selectFrom('orders')
-    .select(['id', 'number', 'status', 'paidAt', 'paymentRef', 'totalCents', 'refundedCents'])
+    .select(['id', 'number', 'status', 'paidAt', 'paymentRef', 'paymentStatus'])
+    .select(['totalCents', 'refundedCents'])
     .where('paymentMode', '=', paymentMode(shop.settings))
     .where('paymentRef', 'is not', null);
 
@@ -60,7 +61,7 @@ function disagreement(shop, order, { charged, refunded } = { charged: 0, refunde
     return `Order ${order.number} shows ${formatCents(order.refundedCents)} refunded, but Stripe refunded ${formatCents(refunded)}.`;
   }
   const isOverdue = order.paidAt && order.paidAt < timestamp(shop, -LATE_REFUND_SECONDS);
-  if (order.status === 'cancelled' && isOverdue && refunded < charged) {
+  if (order.status === 'cancelled' && isOverdue && order.paymentStatus === 'paid') {
     return `Order ${order.number} is cancelled, and its shopper is still owed ${formatCents(charged - refunded)}.`;
   }
   return null;
@@ -70,6 +71,7 @@ function disagreement(shop, order, { charged, refunded } = { charged: 0, refunde
 async function lookAgain(shop, paymentRef) {
   const intent = await readIntent(shop, paymentRef).catch((error) => {
     if (error.stripeCode !== 'resource_missing') throw error;
+    return undefined;
   });
   const account = intent && {
     charged: intent.amount_received,

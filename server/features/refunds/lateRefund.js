@@ -7,7 +7,11 @@ import { sendRefund } from './sendRefund.js';
  */
 export const refundLatePayment = {
   kind: 'refunds.late',
-  run: (shop, { orderId }) => sendRefund(shop, orderId, { kind: 'late', plan: planWholeRefund }),
+  run: (shop, { orderId }) =>
+    sendRefund(shop, orderId, { kind: 'late', plan: planWholeRefund }).catch((error) => {
+      // Staff have been alerted, and the bank would only refuse again.
+      if (error.code !== 'refund_failed') throw error;
+    }),
   // About four days, after which it waits for staff among the failed jobs.
   maxAttempts: 100,
 };
