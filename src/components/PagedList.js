@@ -15,9 +15,15 @@ import { space, useTheme } from './theme';
  */
 
 /**
+ * @template {Paging<unknown>} Query
+ * @typedef {NonNullable<Query['data']>['pages'][number]['items'][number]} ItemOf
+ */
+
+/**
  * The items of every page loaded so far.
- * @template Item
- * @param {Paging<Item>} query
+ * @template {Paging<unknown>} Query
+ * @param {Query} query
+ * @returns {ItemOf<Query>[] | undefined}
  */
 export function useItems({ data, currentData, error }) {
   const shown = error ? currentData : data;
@@ -26,9 +32,9 @@ export function useItems({ data, currentData, error }) {
 
 /**
  * A page that is one list, which loads more as it nears its end.
- * @template {{ id: string }} Item
+ * @template {Paging<{ id: string }>} Query
  * @param {{
- *   query: Paging<Item>, renderItem: (item: Item) => React.ReactElement, empty: React.ReactNode,
+ *   query: Query, renderItem: (item: ItemOf<Query>) => React.ReactElement, empty: React.ReactNode,
  *   header?: React.ReactNode, width?: import('./Page').PageWidth, separator?: React.ComponentType | null,
  * }} props
  */
