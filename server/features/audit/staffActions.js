@@ -3,7 +3,7 @@
 import { newId } from '../../adapters/database/database.js';
 import { timestamp } from '../../shop.js';
 
-/** @typedef {'refund' | 'cancel' | 'hide' | 'send' | 'price' | 'import' | 'address' | 'access'} Action */
+/** @typedef {'refund' | 'cancel' | 'hide' | 'send' | 'price' | 'import' | 'address' | 'tracking' | 'access' | 'discard'} Action */
 
 /**
  * Records who did something that the owner may ask about. Call it in the change's transaction.

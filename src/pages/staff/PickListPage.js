@@ -1,3 +1,133 @@
-export function PickListPage() {
-  return null; // PENDING
+/** @import { PickList } from '../../../server/rules/shapes/fulfilment.js' */
+import sumBy from 'lodash/sumBy';
+import { Fragment, useState } from 'react';
+import { counted } from '../../../server/rules/wording.js';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { ChipTabs } from '../../components/ChipTabs';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { Column, Row, Stitch } from '../../components/Layout';
+import { Loadable } from '../../components/Loadable';
+import { Page } from '../../components/Page';
+import { Photo } from '../../components/Photo';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { printHtml } from '../../platform/print';
+import { usePickListQuery } from '../../state/fulfilment';
+import { useAttempt } from '../../state/toast';
+import { TABS } from './orders/boardTabs';
+
+const SCOPES = /** @type {const} */ ([
+  { value: undefined, label: 'All unshipped' },
+  { value: 'paid', label: TABS.paid.label },
+  { value: 'fulfilling', label: TABS.fulfilling.label },
+]);
+
+/** @param {import('../navigation').PageProps} props */
+export function PickListPage({ navigation, route }) {
+  const tab = SCOPES.find(({ value }) => value === route.params?.tab)?.value;
+  const query = usePickListQuery({ tab }, { refetchOnMountOrArgChange: true });
+  const attempt = useAttempt();
+  const list = query.currentData;
+  return (
+    <Page
+      onRefresh={query.refetch}
+      footer={
+        list && list.items.length > 0 ? (
+          <Button
+            label="Print pick list"
+            icon="print-outline"
+            onPress={() => attempt(printHtml(list.html))}
+          />
+        ) : null
+      }
+    >
+      <ChipTabs
+        label="Orders"
+        options={SCOPES}
+        value={tab}
+        onChange={(next) => navigation.setParams({ tab: next })}
+      />
+      <Loadable query={{ ...query, data: list }}>{(loaded) => <Items list={loaded} />}</Loadable>
+    </Page>
+  );
+}
+
+/** @param {{ list: PickList }} props */
+function Items({ list: { items, orders, hasMoreOrders } }) {
+  // A tick holds the quantity that was picked, so it clears if a new order asks for more.
+  const [picked, setPicked] = useState(/** @type {Record<string, number>} */ ({}));
+  const isPicked = (/** @type {PickList['items'][number]} */ item) => picked[item.id] >= item.qty;
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="list-outline"
+        title="Nothing to pick"
+        text="The items of paid orders are added up here, in SKU order."
+      />
+    );
+  }
+  return (
+    <Column gap="s">
+      <Callout
+        text={hasMoreOrders && `This covers the oldest ${orders} orders. More are waiting.`}
+      />
+      <Row justify="space-between" wrap>
+        <Text variant="strong">
+          {counted(sumBy(items, 'qty'), 'unit')} for {counted(orders, 'order')}
+        </Text>
+        <Text variant="small" color="muted">
+          {items.filter(isPicked).length} of {items.length} picked
+        </Text>
+      </Row>
+      <Column gap="none">
+        {items.map((item) => (
+          <Fragment key={item.id}>
+            <Stitch />
+            <Item
+              item={item}
+              isPicked={isPicked(item)}
+              onPress={() => setPicked({ ...picked, [item.id]: isPicked(item) ? 0 : item.qty })}
+            />
+          </Fragment>
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+/** @param {{ item: PickList['items'][number], isPicked: boolean, onPress: () => void }} props */
+function Item({ item, isPicked, onPress }) {
+  const color = isPicked ? 'muted' : 'text';
+  return (
+    <Touchable role="checkbox" aria-checked={isPicked} onPress={onPress}>
+      <Row gap="m" style={{ paddingVertical: space.m }}>
+        <Icon
+          name={isPicked ? 'checkbox' : 'square-outline'}
+          size={24}
+          color={isPicked ? 'accent' : 'outline'}
+        />
+        <Photo url={item.imageUrl} width={52} />
+        <Column gap="none" align="flex-start" fill>
+          <Text
+            variant="strong"
+            color={color}
+            style={isPicked && { textDecorationLine: 'line-through' }}
+          >
+            {item.title}
+          </Text>
+          <Text variant="small" color="muted">
+            {[item.sku, item.label, counted(item.orders, 'order')].filter(Boolean).join(' · ')}
+          </Text>
+          {item.groundOnly && <Tag tone="warn" label="Ground only" />}
+        </Column>
+        <Text variant="title" role="none" color={color}>
+          ×{item.qty}
+        </Text>
+      </Row>
+    </Touchable>
+  );
 }

@@ -1,0 +1,120 @@
+/** @import { BoardCounts, BoardFilters, BoardTab } from '../../rules/shapes/fulfilment.js' */
+/** @import { Shop } from '../../shop.js' */
+import { sql } from 'kysely';
+import { pageOf } from '../../adapters/database/paging.js';
+import { awaitsShipping, BOARD_TABS, tabOf } from '../../rules/fulfilment.js';
+import { OrderStatus, PaymentStatus } from '../../rules/shapes/order.js';
+import { timestamp } from '../../shop.js';
+import { findOrderIds } from './findOrders.js';
+
+const DAY_SECONDS = 86_400;
+
+/** @type {OrderStatus[]} */
+const STATUSES = OrderStatus.enum;
+/** @type {PaymentStatus[]} */
+const PAYMENT_STATUSES = PaymentStatus.enum;
+
+/** Every pair of statuses with its tab, from which the rule's SQL is built. */
+const STANDINGS = STATUSES.flatMap((status) =>
+  PAYMENT_STATUSES.map((paymentStatus) => ({
+    status,
+    paymentStatus,
+    tab: tabOf({ status, paymentStatus, voided: false }),
+  })),
+);
+
+/**
+ * The orders in some tabs of the board.
+ * @param {Shop} shop
+ * @param {BoardTab[]} tabs
+ */
+export function ordersIn(shop, tabs) {
+  const orders = shop.db.selectFrom('orders');
+  if (tabs.includes('all')) return orders;
+  const standings = STANDINGS.filter(({ tab }) => tab && tabs.includes(tab));
+  const inStatus = orders
+    .where('status', 'in', [...new Set(standings.map(({ status }) => status))])
+    .where('voided', '=', false);
+  if (!standings.some(awaitsShipping)) return inStatus;
+  const paymentStatuses = new Set(standings.map(({ paymentStatus }) => paymentStatus));
+  return inStatus.where('paymentStatus', 'in', [...paymentStatuses]);
+}
+
+/**
+ * @param {Shop} shop
+ * @param {OrderStatus[]} [statuses] Counts only these, and leaves the other tabs at 0.
+ */
+export async function countByTab(shop, statuses = STATUSES) {
+  const groups = await shop.db
+    .selectFrom('orders')
+    .select(['status', 'paymentStatus', 'voided', sql`count(*)`.$castTo().as('count')])
+    .where('status', 'in', statuses)
+    .groupBy(['status', 'paymentStatus', 'voided'])
+    .execute();
+  const counts = /** @type {BoardCounts} */ (Object.fromEntries(BOARD_TABS.map((tab) => [tab, 0])));
+  for (const group of groups) {
+    const tab = tabOf(group);
+    if (tab) counts[tab] += Number(group.count);
+    counts.all += Number(group.count);
+  }
+  return counts;
+}
+
+/**
+ * One page of the board. Orders that wait to be packed come oldest first, the rest newest first.
+ * @param {Shop} shop
+ * @param {BoardFilters & { limit?: number, cursor?: string }} asked
+ */
+export async function listBoard(shop, { tab = 'all', query, days, groundOnly, ...page }) {
+  let orders = ordersIn(shop, [tab]).select('orders.id');
+  if (query?.trim()) {
+    const ids = await findOrderIds(shop, query);
+    if (ids.length === 0) return { items: [], total: 0, nextCursor: null };
+    orders = orders.where('id', 'in', ids);
+  }
+  if (days) {
+    const since = timestamp(shop, -days * DAY_SECONDS);
+    const recent = shop.db.selectFrom('orders').select('id').where('createdAt', '>=', since);
+    orders = orders.where('id', 'in', recent);
+  }
+  if (groundOnly) {
+    const marked = shop.db
+      .selectFrom('orderLines')
+      .select('orderId')
+      .where(sql.ref('groundOnly').$castTo());
+    orders = orders.where('id', 'in', marked);
+  }
+  const oldestFirst = ['paid', 'fulfilling', 'on_hold'].includes(tab);
+  const found = await pageOf(orders, page, { oldestFirst });
+  return { ...found, items: await summarize(shop, found.items, oldestFirst) };
+}
+
+/**
+ * @param {Shop} shop
+ * @param {{ id: string }[]} found
+ * @param {boolean} oldestFirst
+ */
+async function summarize(shop, found, oldestFirst) {
+  if (found.length === 0) return [];
+  const rows = await shop.db
+    .selectFrom('orders')
+    .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
+    .selectAll('orders')
+    .select([
+      sql`sum(qty)`.as('units'),
+      sql`count(*) filter (where "groundOnly")`.as('groundLines'),
+    ])
+    .where(
+      'orders.id',
+      'in',
+      found.map(({ id }) => id),
+    )
+    .groupBy('orders.id')
+    .orderBy('orders.id', oldestFirst ? 'asc' : 'desc')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    units: Number(row.units),
+    groundOnly: Number(row.groundLines) > 0,
+  }));
+}

@@ -1,0 +1,88 @@
+/** @import { DateRange, SalesFigures, SalesReport } from '../../rules/shapes/fulfilment.js' */
+/** @import { Shop } from '../../shop.js' */
+import { sql } from 'kysely';
+import { toCsv } from '../../adapters/spreadsheet/writeCsv.js';
+import { enforce } from '../../refusals.js';
+import { plainDollars } from '../../rules/money.js';
+import { dateRangeRules, REPORT_COLUMNS } from '../../rules/reports.js';
+import { salesInSlices } from './slices.js';
+import { storeCalendar } from './storeDays.js';
+
+/** As the `orders_sales` index spells it. */
+const STATE = sql`"addressSnapshot" ->> 'state'`;
+
+/** In the same statement as `refundedCents`, so that a refund is seen in both or in neither. */
+const REFUNDED_TAX = sql`case when "refundedCents" = 0 then 0 else (
+  select coalesce(sum(refunds."taxCents"), 0) from refunds
+  where refunds."orderId" = orders.id and refunds.status in ('pending', 'succeeded')) end`;
+
+const SUMMED = /** @type {const} */ ([
+  'subtotalCents',
+  'discountCents',
+  'shippingCents',
+  'taxCents',
+  'totalCents',
+  'refundedCents',
+]);
+
+/** @type {(parts: Record<string, unknown>[]) => SalesFigures} */
+function addUp(parts) {
+  const sum = (/** @type {string} */ name) =>
+    parts.reduce((total, part) => total + Number(part[name]), 0);
+  const netTotalCents = sum('totalCents') - sum('refundedCents');
+  const netTaxCents = sum('taxCents') - sum('refundedTaxCents');
+  return /** @type {SalesFigures} */ ({
+    ...Object.fromEntries(
+      ['orders', ...SUMMED, 'refundedTaxCents'].map((name) => [name, sum(name)]),
+    ),
+    netSalesCents: netTotalCents - netTaxCents,
+    netTaxCents,
+    netTotalCents,
+  });
+}
+
+/**
+ * The orders paid in a range of days, by the state that they ship to. A refund counts against
+ * its order, whenever it was made.
+ * @param {Shop} shop
+ * @param {DateRange} range
+ * @returns {Promise<SalesReport>}
+ */
+export async function salesByState(shop, { from, to }) {
+  enforce(dateRangeRules, { from, to });
+  const { timeZone, between } = await storeCalendar(shop);
+  /** @type {Map<string, Record<string, unknown>[]>} */
+  const partsByState = new Map();
+  for await (const sales of salesInSlices(shop, between(from, to))) {
+    const parts = await sales
+      .select([
+        STATE.as('state'),
+        sql`count(*)`.as('orders'),
+        sql`sum(${REFUNDED_TAX})`.as('refundedTaxCents'),
+        ...SUMMED.map((name) => sql`sum(${sql.ref(name)})`.as(name)),
+      ])
+      .groupBy(STATE)
+      .execute();
+    for (const part of parts) {
+      const state = String(part.state);
+      partsByState.set(state, [...(partsByState.get(state) ?? []), part]);
+    }
+  }
+  const states = [...partsByState]
+    .map(([state, parts]) => ({ state, ...addUp(parts) }))
+    .sort((a, b) => (a.state < b.state ? -1 : 1));
+  return { from, to, timeZone, states, total: addUp(states) };
+}
+
+/** @param {SalesReport} report */
+export const salesCsv = ({ from, to, states, total }) =>
+  toCsv([
+    ['From', 'To', 'State', 'Orders', ...REPORT_COLUMNS.map(([, title]) => title)],
+    ...[...states, { state: 'Total', ...total }].map((row) => [
+      from,
+      to,
+      row.state,
+      row.orders,
+      ...REPORT_COLUMNS.map(([name]) => plainDollars(row[name])),
+    ]),
+  ]);

@@ -1,0 +1,36 @@
+/** @import { Period } from './slices.js' */
+/** @import { Shop } from '../../shop.js' */
+import { readStoreSettings } from '../store/storeSettings.js';
+
+/** @type {(first: import('luxon').DateTime, last: import('luxon').DateTime) => Period} */
+const wholeDays = (first, last) => [
+  first.startOf('day').toJSDate().toISOString(),
+  last.plus({ days: 1 }).startOf('day').toJSDate().toISOString(),
+];
+
+/** Days as the store's clock counts them, the 23- and 25-hour ones included. @param {Shop} shop */
+export async function storeCalendar(shop) {
+  const [{ DateTime }, { timeZone }] = await Promise.all([
+    import('luxon'),
+    readStoreSettings(shop),
+  ]);
+  const options = { zone: timeZone, locale: 'en-US' };
+  const today = DateTime.fromJSDate(shop.now(), options);
+  return {
+    timeZone,
+
+    /** @type {(from: string, to: string) => Period} */
+    between: (from, to) =>
+      wholeDays(DateTime.fromISO(from, options), DateTime.fromISO(to, options)),
+
+    /** @type {(count: number) => Period} */
+    lastDays: (count) => wholeDays(today.minus({ days: count - 1 }), today),
+
+    /** Oldest first, ending today. @param {number} count */
+    eachOfLastDays: (count) =>
+      Array.from({ length: count }, (_, position) => {
+        const day = today.minus({ days: count - 1 - position });
+        return { day: String(day.toISODate()), period: wholeDays(day, day) };
+      }),
+  };
+}

@@ -1,0 +1,29 @@
+/** @import { DateRange } from '../../../../server/rules/shapes/fulfilment.js' */
+import moment from 'moment';
+
+/** @type {[label: string, unit: 'month' | 'quarter' | 'year', ago: number][]} */
+const PERIODS = [
+  ['This month', 'month', 0],
+  ['Last month', 'month', 1],
+  ['This quarter', 'quarter', 0],
+  ['Last quarter', 'quarter', 1],
+  ['This year', 'year', 0],
+  ['Last year', 'year', 1],
+];
+
+/**
+ * The usual periods of a tax return, counted from today on the store's clock.
+ * @param {string} timeZone
+ * @returns {(DateRange & { label: string })[]}
+ */
+export function usualPeriods(timeZone) {
+  const today = new Intl.DateTimeFormat('en-US', { timeZone }).format(new Date());
+  return PERIODS.map(([label, unit, ago]) => {
+    const within = moment(today, 'M/D/YYYY').subtract(ago, unit);
+    return {
+      label,
+      from: within.clone().startOf(unit).format('YYYY-MM-DD'),
+      to: within.endOf(unit).format('YYYY-MM-DD'),
+    };
+  });
+}

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { Chip } from '../../../components/Choice';
+import { Field } from '../../../components/Field';
+import { Column, Row } from '../../../components/Layout';
+import { radius } from '../../../components/theme';
+
+const SUGGESTIONS = {
+  Berry: '#a3245c',
+  Plum: '#6d3a9c',
+  Indigo: '#33499f',
+  Teal: '#0f6b6b',
+  Moss: '#4a6320',
+  Rust: '#a4431c',
+};
+
+/** @param {{ value: string, onChangeText: (text: string) => void, error?: string }} field */
+export function AccentField(field) {
+  const isColor = /^#[0-9a-f]{6}$/i.test(field.value);
+  return (
+    <Column gap="s">
+      <Field
+        label="Accent color"
+        hint="For buttons and links. It is darkened or lightened where it would be hard to read."
+        autoCapitalize="none"
+        autoCorrect={false}
+        before={<Swatch color={isColor ? field.value : 'transparent'} />}
+        {...field}
+      />
+      <Row wrap role="radiogroup" aria-label="Suggested accents">
+        {Object.entries(SUGGESTIONS).map(([name, color]) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={name}
+            before={<Swatch color={color} />}
+            selected={field.value.toLowerCase() === color}
+            onPress={() => field.onChangeText(color)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+/** @param {{ color: string }} props */
+function Swatch({ color }) {
+  return (
+    <View style={{ width: 18, height: 18, borderRadius: radius.round, backgroundColor: color }} />
+  );
+}
