@@ -86,16 +86,17 @@ export async function listBoard(shop, { tab = 'all', query, days, groundOnly, ..
   }
   const oldestFirst = ['paid', 'fulfilling', 'on_hold'].includes(tab);
   const found = await pageOf(orders, page, { oldestFirst });
-  return { ...found, items: await summarize(shop, found.items, oldestFirst) };
+  const ids = found.items.map(({ id }) => id);
+  return { ...found, items: await summarize(shop, ids, oldestFirst) };
 }
 
 /**
  * @param {Shop} shop
- * @param {{ id: string }[]} found
+ * @param {string[]} ids
  * @param {boolean} oldestFirst
  */
-async function summarize(shop, found, oldestFirst) {
-  if (found.length === 0) return [];
+async function summarize(shop, ids, oldestFirst) {
+  if (ids.length === 0) return [];
   const rows = await shop.db
     .selectFrom('orders')
     .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
@@ -104,11 +105,7 @@ async function summarize(shop, found, oldestFirst) {
       sql`sum(qty)`.as('units'),
       sql`count(*) filter (where "groundOnly")`.as('groundLines'),
     ])
-    .where(
-      'orders.id',
-      'in',
-      found.map(({ id }) => id),
-    )
+    .where('orders.id', 'in', ids)
     .groupBy('orders.id')
     .orderBy('orders.id', oldestFirst ? 'asc' : 'desc')
     .execute();

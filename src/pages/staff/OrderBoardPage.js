@@ -100,7 +100,9 @@ export function OrderBoardPage({ navigation, route }) {
             {isWide && orders.length > 0 ? <BoardTitles selectAll={selectAll} /> : selectAll}
           </>
         }
-        renderItem={(order) => (
+        renderItem={(
+          /** @type {import('../../../server/rules/shapes/fulfilment.js').BoardOrder} */ order,
+        ) => (
           <BoardRow
             order={order}
             isTicked={ticked.has(order.id)}

@@ -19,7 +19,7 @@ export function useBulkMove() {
 
   /** @type {Move} */
   async function move(moves) {
-    const done = await attempt(moveOrders(moves));
+    const done = await attempt(moveOrders(moves).unwrap());
     if (done?.moved) {
       dispatch(toastShown({ text: `${counted(done.moved, 'order')} ${DONE[moves.status]}` }));
     }
