@@ -36,7 +36,7 @@ export function ProductCard({ card, width, onPress, onApproach, corner, note }) 
           <Details card={card} />
           {note}
         </Column>
-        <View style={styles.badge}>
+        <View style={styles.overPhoto}>
           {card.inStock ? isOnSale && <Tag label="Sale" tone="accent" /> : <Tag label="Sold out" />}
         </View>
       </Touchable>
@@ -86,6 +86,13 @@ const styles = StyleSheet.create({
   words: { gap: 2, paddingTop: space.s, paddingHorizontal: 2 },
   details: { paddingVertical: 2 },
   shade: { flexShrink: 1, textTransform: 'capitalize' },
-  badge: { position: 'absolute', top: space.s, left: space.s },
+  overPhoto: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: space.s,
+  },
   corner: { position: 'absolute', top: 2, right: 2 },
 });

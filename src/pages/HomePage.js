@@ -1,12 +1,14 @@
 /** @import { Card } from '../../server/rules/shapes/search.js' */
 /** @import { Block } from '../components/Skeleton' */
+import { useLayoutEffect } from 'react';
 import { Button } from '../components/Button';
 import { Grid, gridBlocks, useGrid } from '../components/Grid';
 import { Section } from '../components/Layout';
 import { Loadable } from '../components/Loadable';
 import { Page } from '../components/Page';
 import { Skeleton } from '../components/Skeleton';
-import { useIsWide } from '../components/theme';
+import { Text } from '../components/Text';
+import { space, useIsWide } from '../components/theme';
 import { useCollectionsQuery } from '../state/catalog';
 import { useBannerQuery } from '../state/promotions';
 import { useFirstProductsQuery } from '../state/search';
@@ -29,8 +31,10 @@ export function HomePage({ navigation }) {
   const collections = useCollectionsQuery();
   const banner = useBannerQuery();
   const { columns } = useGrid();
+  const isWide = useIsWide();
+  usePageTitle(useStoreDetailsQuery().data?.name);
   // A wide window's top bar already carries the name.
-  usePageTitle(useStoreDetailsQuery().data?.name, { inHeader: !useIsWide() });
+  useLayoutEffect(() => navigation.setOptions({ headerShown: !isWide }), [navigation, isWide]);
 
   const refetch = () => Promise.all([newest, collections, banner].map((part) => part.refetch()));
   const skeleton = <Skeleton width="wide" blocks={(width) => outline(width, columns)} />;
@@ -44,6 +48,11 @@ export function HomePage({ navigation }) {
     <Loadable query={{ ...newest, refetch }} skeleton={skeleton}>
       {({ items, total }) => (
         <Page width="wide" onRefresh={refetch}>
+          {isWide && total > 0 && (
+            <Text variant="hero" style={{ paddingTop: space.l }}>
+              What will you make next?
+            </Text>
+          )}
           {promotion && <PromotionBanner promotion={promotion} />}
           <CollectionTiles collections={collections.data?.items ?? []} />
           {total === 0 ? (

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../../server/rules/limits.js';
 import { Button, IconButton } from '../components/Button';
 import { Field } from '../components/Field';
@@ -20,7 +20,7 @@ export function SearchPage() {
   const { queries: recent, remember, clear } = useRecentSearches();
   const rememberQuery = useCallback(() => remember(query), [remember, query]);
   return (
-    <View style={styles.page}>
+    <View style={{ flex: 1 }}>
       <SearchBox query={query} recent={recent} onSearch={remember} onClearRecent={clear} />
       <ProductBrowser empty={<NoProductsYet />} onOpen={rememberQuery} />
     </View>
@@ -45,7 +45,10 @@ function SearchBox({ query, recent, onSearch, onClearRecent }) {
   }
 
   return (
-    <Column gap="s" style={[pageContent('wide'), styles.box]}>
+    <Column
+      gap="s"
+      style={{ ...pageContent('wide'), paddingTop: space.xs, paddingBottom: space.xs }}
+    >
       <Field
         label="Search products"
         hideLabel
@@ -89,8 +92,3 @@ function SearchBox({ query, recent, onSearch, onClearRecent }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  box: { paddingTop: 0, paddingBottom: space.xs },
-});

@@ -62,7 +62,7 @@ export function ProductBrowser({ fixed = {}, header, empty, onOpen }) {
 
   return (
     <View style={styles.page}>
-      <View style={[pageContent('wide'), styles.bar]}>
+      <View style={{ ...pageContent('wide'), paddingTop: space.xs, paddingBottom: space.m }}>
         <FilterBar filters={filters} found={found} fixed={fixed} />
       </View>
       <LongGrid
@@ -88,7 +88,6 @@ export function ProductBrowser({ fixed = {}, header, empty, onOpen }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  bar: { paddingTop: space.xs, paddingBottom: space.m },
   header: { paddingBottom: space.l },
   // Cancels the skeleton's own gutter, so that it lies just where the cards will.
   skeleton: { marginTop: -space.l, marginHorizontal: -space.l + space.m / 2 },

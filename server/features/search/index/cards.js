@@ -17,23 +17,34 @@ export function cardOf(index, slot, filter) {
   const { prices, inStock } = index;
   const listing = index.listings[slot];
   const first = index.firstRows[slot];
-  const rows = [];
-  for (let row = first; row < index.endRows[slot]; row++) if (filter.isMetBy(row)) rows.push(row);
+  let cheapest = -1;
+  let best = -1;
+  let isInStock = false;
+  let priceVaries = false;
+  let isNarrowed = filter.shade !== null;
+  for (let row = first; row < index.endRows[slot]; row++) {
+    if (!filter.isMetBy(row)) {
+      isNarrowed = true;
+      continue;
+    }
+    isInStock ||= inStock[row];
+    priceVaries ||= cheapest >= 0 && prices[row] !== prices[cheapest];
+    if (cheapest < 0 || prices[row] < prices[cheapest]) cheapest = row;
+    if (best < 0 || showsBetter(index, filter.shade, row, best)) best = row;
+  }
 
-  const cheapest = rows.reduce((best, row) => (prices[row] < prices[best] ? row : best));
-  const isNarrowed = filter.shade !== null || rows.length < listing.variants.length;
-  const shown = isNarrowed ? listing.variants[bestRow(index, rows, filter) - first] : undefined;
+  const shown = isNarrowed ? listing.variants[best - first] : undefined;
   const swatches = swatchesOf(listing, shown?.swatch);
   return {
     id: listing.id,
     title: listing.title,
     priceCents: prices[cheapest],
-    inStock: rows.some((row) => inStock[row]),
+    inStock: isInStock,
     ratingAvg: listing.ratingAvg,
     ratingCount: listing.ratingCount,
     imageUrl: shown?.imageUrl ?? listing.imageUrl ?? undefined,
     compareAtCents: listing.variants[cheapest - first].compareAtCents ?? undefined,
-    priceVaries: rows.some((row) => prices[row] !== prices[cheapest]) || undefined,
+    priceVaries: priceVaries || undefined,
     variantId: shown?.id,
     swatches: swatches.length > 0 ? swatches.slice(0, MAX_SWATCHES) : undefined,
     moreSwatches: swatches.length > MAX_SWATCHES ? swatches.length - MAX_SWATCHES : undefined,
@@ -42,20 +53,14 @@ export function cardOf(index, slot, filter) {
 
 /**
  * The nearest shade, if one was asked for; then one in stock; then the cheapest.
- * @type {(index: CatalogIndex, rows: number[], filter: Filter) => number}
+ * @type {(index: CatalogIndex, shade: Filter['shade'], row: number, rival: number) => boolean}
  */
-function bestRow({ shades, inStock, prices }, rows, { shade }) {
-  const distance = (/** @type {number} */ row) => {
-    const own = shades[row];
-    return shade && own ? distanceBetween(shade, own) : 0;
-  };
-  return rows.reduce((best, row) => {
-    const lead =
-      distance(best) - distance(row) ||
-      Number(inStock[row]) - Number(inStock[best]) ||
-      prices[best] - prices[row];
-    return lead > 0 ? row : best;
-  });
+function showsBetter({ shades, inStock, prices }, shade, row, rival) {
+  const own = shades[row];
+  const other = shades[rival];
+  const lead = shade && own && other && distanceBetween(shade, other) - distanceBetween(shade, own);
+  if (lead) return lead > 0;
+  return inStock[row] === inStock[rival] ? prices[row] < prices[rival] : inStock[row];
 }
 
 /**

@@ -36,6 +36,9 @@ export class CatalogIndex {
   /** @type {number[]} */ titleLengths = [];
   /** @type {number[]} */ firstRows = [];
   /** @type {number[]} */ endRows = [];
+  /** @type {number[]} */ lowestPrices = [];
+  /** @type {(number[] | null)[]} The traits of a product whose variants all have the same. */
+  plainTraits = [];
   /** @type {string[]} */ #fingerprints = [];
 
   // By row.
@@ -88,6 +91,7 @@ export class CatalogIndex {
     this.#fingerprints[slot] = fingerprint;
     this.listings[slot] = listingOf(product);
     this.publishTimes[slot] = Date.parse(String(product.publishAt));
+    this.lowestPrices[slot] = Math.min(...product.variants.map(({ priceCents }) => priceCents));
     let row = this.firstRows[slot];
     for (const { priceCents, stock, held, colorHex } of product.variants) {
       this.prices[row] = priceCents;
@@ -106,7 +110,9 @@ export class CatalogIndex {
     this.everySlot.push(hitOn(slot));
     this.titleLengths.push(product.title.length);
     this.firstRows.push(this.traitSets.length);
-    for (const own of traits) this.traitSets.push(this.traits.setOf(own));
+    const sets = traits.map((own) => this.traits.setOf(own));
+    this.traitSets.push(...sets);
+    this.plainTraits.push(sets.every((set) => set === sets[0]) ? sets[0] : null);
     this.endRows.push(this.traitSets.length);
     this.memberships.push(product.collections.map((collection) => this.#join(slot, collection)));
     this.text.add(slot, text);
@@ -132,6 +138,7 @@ export class CatalogIndex {
     if (slot === undefined) return;
     this.slots.delete(id);
     this.endRows[slot] = this.firstRows[slot];
+    this.plainTraits[slot] = null;
     for (const collection of this.memberships[slot]) collection.size -= 1;
     this.text.retire(slot);
   }

@@ -6,6 +6,8 @@ export class Ranking {
   slots = [];
   /** @type {number[]} */
   keys = [];
+  /** A product with a higher key need not be offered. */
+  worstKey = Infinity;
   #ids;
   #size;
   #after;
@@ -37,6 +39,7 @@ export class Ranking {
     }
     slots[at] = slot;
     keys[at] = key;
+    if (keys.length === this.#size) this.worstKey = keys[this.#size - 1];
   }
 
   /** @type {(slot: number, key: number, at: number) => boolean} */

@@ -12,6 +12,17 @@ import { Ranking } from './ranking.js';
 /** Of two equal matches the shorter title is the closer one. No title is this long. */
 const TITLE_LENGTHS = 4096;
 
+const NO_WEIGHTS = { perCent: 0, perDistance: 0, perMs: 0, perRelevance: 0 };
+/** @type {Record<Order, Partial<typeof NO_WEIGHTS>>} What makes a product's key. Lowest is first. */
+const WEIGHTS = {
+  price_asc: { perCent: 1 },
+  price_desc: { perCent: -1 },
+  oldest: { perMs: 1 },
+  newest: { perMs: -1 },
+  relevance: { perRelevance: 1 },
+  nearest: { perDistance: 1 },
+};
+
 /**
  * One pass over the candidates, which filters them, counts the facets and ranks a page.
  * @param {CatalogIndex} index
@@ -20,14 +31,12 @@ const TITLE_LENGTHS = 4096;
  * @param {{ order: Order, size: number, after: Place | null }} page
  */
 export function scan(index, candidates, filter, { order, size, after }) {
-  const { firstRows, endRows, prices, traitSets, shades } = index;
-  const { facetBits } = index.traits;
-  const { shade } = filter;
+  const { firstRows, endRows, prices, traitSets, shades, plainTraits, lowestPrices } = index;
+  const { shade, admitsEveryRow } = filter;
   const isNewestFirst = order === 'newest';
   const ranking = new Ranking(index.ids, { size, after, isIdRising: !isNewestFirst });
-  const counts = index.traits.zeros();
-  /** By trait: the last step that counted it, so that a product counts once. */
-  const countedAt = index.traits.zeros();
+  const tally = new Tally(index.traits);
+  const { perCent, perDistance, perMs, perRelevance } = { ...NO_WEIGHTS, ...WEIGHTS[order] };
   let total = 0;
 
   for (let step = 1; step <= candidates.length; step++) {
@@ -35,50 +44,62 @@ export function scan(index, candidates, filter, { order, size, after }) {
     const hit = candidates[isNewestFirst ? candidates.length - step : step - 1];
     const slot = slotOf(hit);
     let price = -1;
-    let distance = Infinity;
-    let traits = null;
-    let failed = 0;
+    let distance = shade ? Infinity : 0;
+    let traits = admitsEveryRow ? plainTraits[slot] : null;
 
-    for (let row = firstRows[slot]; row < endRows[slot]; row++) {
-      if (!filter.admits(row)) continue;
-      if (traitSets[row] !== traits) {
-        traits = traitSets[row];
-        failed = filter.failedFacets(traits);
-        for (let at = 0; at < traits.length; at++) {
-          const trait = traits[at];
-          // A facet's counts ignore its own filter, and no other.
-          if ((failed & ~facetBits[trait]) !== 0 || countedAt[trait] === step) continue;
-          countedAt[trait] = step;
-          counts[trait] += 1;
+    if (traits !== null) {
+      const failed = filter.failedFacets(traits);
+      tally.count(traits, failed, step);
+      if (failed === 0) price = lowestPrices[slot];
+    } else {
+      for (let row = firstRows[slot], failed = 0; row < endRows[slot]; row++) {
+        if (!filter.admits(row)) continue;
+        if (traitSets[row] !== traits) {
+          traits = traitSets[row];
+          failed = filter.failedFacets(traits);
+          tally.count(traits, failed, step);
         }
+        if (failed !== 0) continue;
+        if (price < 0 || prices[row] < price) price = prices[row];
+        const own = shade && shades[row];
+        if (own) distance = Math.min(distance, distanceBetween(shade, own));
       }
-      if (failed !== 0) continue;
-      if (price < 0 || prices[row] < price) price = prices[row];
-      const own = shade && shades[row];
-      if (own) distance = Math.min(distance, distanceBetween(shade, own));
     }
 
     if (price < 0) continue;
     total += 1;
-    ranking.offer(slot, keyOf(index, order, hit, price, distance));
+    const relevance = penaltyOf(hit) * TITLE_LENGTHS + index.titleLengths[slot];
+    const key =
+      perCent * price +
+      perDistance * distance +
+      perMs * index.publishTimes[slot] +
+      perRelevance * relevance;
+    if (key <= ranking.worstKey) ranking.offer(slot, key);
   }
-  return { ranking, total, counts };
+  return { ranking, total, counts: tally.counts };
 }
 
-/** @type {(index: CatalogIndex, order: Order, hit: number, price: number, distance: number) => number} */
-function keyOf(index, order, hit, price, distance) {
-  switch (order) {
-    case 'price_asc':
-      return price;
-    case 'price_desc':
-      return -price;
-    case 'relevance':
-      return penaltyOf(hit) * TITLE_LENGTHS + index.titleLengths[slotOf(hit)];
-    case 'newest':
-      return -index.publishTimes[slotOf(hit)];
-    case 'oldest':
-      return index.publishTimes[slotOf(hit)];
-    case 'nearest':
-      return distance;
+/** Counts the products that have each trait. */
+class Tally {
+  /** @param {CatalogIndex['traits']} traits */
+  constructor(traits) {
+    this.facetBits = traits.facetBits;
+    this.counts = traits.zeros();
+    /** By trait: the last product that counted, so that its other variants do not. */
+    this.countedAt = traits.zeros();
+  }
+
+  /**
+   * A facet's counts ignore its own filter, and no other.
+   * @type {(traits: number[], failedFacets: number, step: number) => void}
+   */
+  count(traits, failedFacets, step) {
+    const { facetBits, counts, countedAt } = this;
+    for (let at = 0; at < traits.length; at++) {
+      const trait = traits[at];
+      if ((failedFacets & ~facetBits[trait]) !== 0 || countedAt[trait] === step) continue;
+      countedAt[trait] = step;
+      counts[trait] += 1;
+    }
   }
 }

@@ -16,6 +16,8 @@ const FIELDS = /** @type {const} */ ([
 ]);
 const REMEMBERED_HITS = 1_000_000;
 
+const initialToken = (/** @type {string} */ word) => `~${[...word][0]}`;
+
 /** @typedef {Record<(typeof FIELDS)[number], string[]>} ProductText */
 
 /**
@@ -67,6 +69,7 @@ export class TextIndex {
         if (seen.has(word)) continue;
         seen.add(word);
         tokens += ` ${field === 'skus' ? stemOf(word) : this.#learn(word)}`;
+        if (field === 'title') tokens += ` ${initialToken(word)}`;
       }
       if (tokens) this.#insert.run(hitOn(slot, penalty), tokens);
     }
@@ -84,8 +87,13 @@ export class TextIndex {
     return this.#hitsByExpression.memo(`"${token}"`);
   }
 
-  /** Products with a longer word that starts so. @param {string} start */
+  /**
+   * Products with a longer word that starts so. One letter starts a word in nearly every
+   * description, so it is looked for in titles alone.
+   * @param {string} start
+   */
   continuing(start) {
+    if (start.length === 1) return this.having(initialToken(start));
     return this.#hitsByExpression.memo(`"${start}"* NOT "${start}"`);
   }
 
