@@ -7,12 +7,13 @@ import { useBlockedAuthorsInfiniteQuery, useUnblockAuthorMutation } from '../sta
 import { useAttempt } from '../state/toast';
 
 export function BlockedAuthorsPage() {
+  const query = useBlockedAuthorsInfiniteQuery();
   const [unblock] = useUnblockAuthorMutation();
   const attempt = useAttempt();
   const isOffline = useIsOffline();
   return (
     <PagedList
-      query={useBlockedAuthorsInfiniteQuery()}
+      query={query}
       renderItem={({ id, authorName }) => (
         <ListRow
           title={authorName}

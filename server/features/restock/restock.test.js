@@ -42,7 +42,7 @@ test('a restock gives one notice and one mail, without the promotion opt-in', as
   await receive(5);
   assert.equal((await restockNotices()).length, 1);
   assert.deepEqual((await shopper.get('/restock-alerts')).items, []);
-  const { items: sent } = await staff.get('/sandbox/outbox');
+  const { items: sent } = await staff.get('/staff/outbox');
   assert.equal(sent.filter((item) => JSON.stringify(item).includes('back in stock')).length, 1);
 });
 
