@@ -20,7 +20,10 @@ export async function serve() {
     throw error;
   }
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
-    if (err) shop.log.fatal({ err }, 'Stopping after an unexpected error');
+    if (err) {
+      shop.log.fatal({ err }, 'Stopping after an unexpected error');
+      shop.events.emit('fault', err);
+    }
     await shop.close();
   });
   console.log(await welcome(shop, address));

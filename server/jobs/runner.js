@@ -32,7 +32,10 @@ export function createRunner(shop) {
   /** @param {Promise<unknown>} work */
   function track(work) {
     const tracked = work
-      .catch((err) => shop.log.error({ err }, 'Background work failed'))
+      .catch((err) => {
+        shop.log.error({ err }, 'Background work failed');
+        shop.events.emit('fault', err);
+      })
       .finally(() => underWay.delete(tracked));
     underWay.add(tracked);
     return tracked;
@@ -42,11 +45,14 @@ export function createRunner(shop) {
   const occupy = ({ kind }, change) =>
     void busySlots.set(kind, (busySlots.get(kind) ?? 0) + change);
 
+  /** @returns {Promise<number>} How many it started. */
   async function startDueJobs() {
+    let started = 0;
     for (const job of jobs.values()) {
       const free = (job.concurrency ?? DEFAULT_CONCURRENCY) - (busySlots.get(job.kind) ?? 0);
       if (free <= 0 || !(await dueJobs(shop, job, 1).executeTakeFirst())) continue;
       for (const claim of await claimJobs(shop, job, free)) {
+        started += 1;
         occupy(job, 1);
         track(
           perform(shop, job, claim).finally(() => {
@@ -56,13 +62,14 @@ export function createRunner(shop) {
         );
       }
     }
+    return started;
   }
 
   return {
     /** Runs every job that is due, and those that they queue. */
     async runDueJobs() {
-      for (await startDueJobs(); underWay.size > 0; await startDueJobs())
-        await Promise.all(underWay);
+      do await Promise.all(underWay);
+      while ((await startDueJobs()) > 0);
     },
 
     async runChores() {
