@@ -7,7 +7,7 @@ import { isSandbox } from '../settings.js';
 import { perShop } from '../shop.js';
 
 /** Two attempts and the pause between them end well inside the app's 10 seconds. */
-const PATIENCE = { timeout: 3500, maxNetworkRetries: 1 };
+const PATIENCE = { timeout: 3000, maxNetworkRetries: 1 };
 
 /**
  * What the client talks through: the stand-in without keys, and otherwise its own HTTPS.
@@ -37,6 +37,7 @@ export class StripeFailure extends Refusal {
     );
     /** Stripe said no, and did nothing. After any other failure the call may have taken effect. */
     this.isRefused = isRefused;
+    this.isKeyRejected = statusCode === 401 || statusCode === 403;
     this.stripeCode = code;
   }
 }

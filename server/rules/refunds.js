@@ -58,15 +58,16 @@ export function taxInRefund(left, amountCents, taxCents) {
 }
 
 /**
- * @param {Pick<Order, 'totalCents' | 'disputeStatus'>} order One that has been paid.
+ * @param {Pick<Order, 'status' | 'totalCents' | 'disputeStatus'>} order One that has been paid.
  * @param {Pick<Refund, 'status' | 'amountCents'>[]} refunds Oldest first.
  * @returns {PaymentStatus}
  */
 export function paymentStatusOf(order, refunds) {
   if (isDisputed(order.disputeStatus)) return 'disputed';
+  if (order.totalCents === 0) return order.status === 'refunded' ? 'refunded' : 'paid';
   const accepted = refunds.filter(isAccepted);
   const refundedCents = sumOf(accepted, (refund) => refund.amountCents);
-  if (refundedCents > 0 && refundedCents >= order.totalCents) {
+  if (refundedCents >= order.totalCents) {
     return accepted.some(({ status }) => status === 'pending') ? 'refund_pending' : 'refunded';
   }
   // A failed refund is owed until later ones make it good.

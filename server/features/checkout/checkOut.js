@@ -125,8 +125,12 @@ async function startPayment(shop, order) {
  * Stripe repeats a key's first answer, even an error, so the next try needs a new order.
  * @type {(shop: Shop, order: StoredOrder, failure: StripeFailure) => Promise<void>}
  */
-async function giveUp(shop, { id, userId, customerRef }, { stripeCode }) {
+async function giveUp(shop, { id, userId, customerRef }, { stripeCode, isKeyRejected }) {
   if (stripeCode === 'idempotency_key_in_use') return;
+  if (isKeyRejected) {
+    const text = 'Shoppers cannot pay: Stripe rejects STRIPE_SECRET_KEY. Check it on the server.';
+    await alertStaff(shop, { key: 'stripe key rejected', text });
+  }
   if (stripeCode === 'resource_missing' && userId && customerRef) {
     await forgetCustomer(shop, userId, customerRef);
   }

@@ -205,6 +205,16 @@ for (const api of ['down', 'failing', 'losing_replies']) {
   });
 }
 
+test('staff are alerted when Stripe rejects the key', async (t) => {
+  const s = await openSellingShop(t);
+  const wire = s.stripe().getApiField('httpClient');
+  const send = wire.makeRequest;
+  wire.makeRequest = (host, port, path, method, headers, ...rest) =>
+    send(host, port, path, method, { ...headers, Authorization: 'Bearer revoked' }, ...rest);
+  await assert.rejects(s.startCheckout(), /payments_unavailable/);
+  assert.match((await s.alerts()).join(), /rejects STRIPE_SECRET_KEY/);
+});
+
 test('totals of 0 and 30 cents are paid without Stripe, and 50 cents is charged', async (t) => {
   const s = await openSellingShop(t, { priceCents: 8000 });
   const outcomes = [];

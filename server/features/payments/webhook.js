@@ -1,5 +1,6 @@
 /** @import { Stripe } from 'stripe' */
 /** @import { Shop } from '../../shop.js' */
+import { paymentMode } from '../../settings.js';
 import { readOrder } from '../orders/readOrders.js';
 import { syncDispute } from '../refunds/disputes.js';
 import { syncRefunds } from '../refunds/record.js';
@@ -14,6 +15,7 @@ const findOrderOf = (shop, intent) =>
     .selectFrom('orders')
     .select(['id', 'userId'])
     .where('paymentRef', '=', typeof intent === 'string' ? intent : (intent?.id ?? ''))
+    .where('paymentMode', '=', paymentMode(shop.settings))
     .executeTakeFirst();
 
 /**

@@ -76,6 +76,7 @@ function priceLines(order, unanswered, asked) {
       sumOf(reserved, (unit) => (unit.variantId === line.variantId ? unit.qty : 0)),
   }));
   const refuse = (/** @type {string} */ message) => brokenRule('bad_lines', message, 'lines');
+  if (order.status === 'cancelled') throw refuse('No items were sold. Refund an amount instead.');
   if (new Set(asked.map(({ variantId }) => variantId)).size < asked.length) {
     throw refuse('Name each item once.');
   }

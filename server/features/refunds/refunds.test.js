@@ -199,6 +199,17 @@ test('a refund that makes no sense is refused', async (t) => {
   assert.equal((await s.ledger()).refundedCents, 0);
 });
 
+test('money that reached a cancelled order cannot be refunded as units, which were never sold', async (t) => {
+  const s = await openSellingShop(t);
+  const checkout = await s.startCheckout();
+  s.setFaults({ api: 'down' });
+  await cancel(s, checkout.order);
+  await pay(s.shopper, checkout);
+  s.setFaults({ api: 'up' });
+  const lines = [{ variantId: s.variantId, qty: 1 }];
+  assertRefused(await refund(s.staff, checkout.order, { lines, restock: true }), 422, 'bad_lines');
+});
+
 test('a dispute shows on the order, alerts staff, and stops packing until it is won', async (t) => {
   const s = await openSellingShop(t);
   const order = await buy(s.shopper, s.variantId, { card: ODD_CARDS.disputed });
