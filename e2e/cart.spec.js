@@ -243,3 +243,29 @@ test('a damaged saved cart gives way to an empty one that works', async ({ page,
   await cartTab(page).click();
   await expectQty(page, 1);
 });
+
+test('two tabs that edit in the same instant lose nothing', async ({
+  page,
+  context,
+  staff,
+  shopper,
+}) => {
+  const mica = await addProduct(staff, { title: 'Teal Mica', stock: 99 });
+  await addToCart(shopper, mica.variants[0].id);
+  await openCartWith(page, { staff, shopper }, { stock: 99 });
+  const other = await context.newPage();
+  await other.goto('/cart');
+  await expectQty(other, 1, 'Teal Mica');
+
+  const tapFast = (stepper) =>
+    stepper.evaluate(async (element) => {
+      for (let tap = 0; tap < 40; tap += 1) {
+        element.click();
+        await new Promise((resolve) => setTimeout(resolve));
+      }
+    });
+  await Promise.all([tapFast(increase(page)), tapFast(increase(other, 'Teal Mica'))]);
+  await expectOnServer(shopper, [41, 41]);
+  await expectQty(page, 41, 'Teal Mica');
+  await expectQty(other, 41);
+});

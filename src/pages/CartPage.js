@@ -37,14 +37,14 @@ export function CartPage({ navigation }) {
         >
           <Button
             label="View order"
-            kind="quiet"
+            kind="secondary"
             small
             onPress={() => navigation.navigate('Order', { id: paidOrder.id })}
           />
         </Callout>
       )}
       <Callout tone="warn" text={notes.join('\n')}>
-        <Button label="Got it" kind="quiet" small onPress={() => keep({ notes: [] })} />
+        <Button label="Got it" kind="secondary" small onPress={() => keep({ notes: [] })} />
       </Callout>
     </>
   );

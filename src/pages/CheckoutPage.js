@@ -98,7 +98,7 @@ function Review({ store, addresses, checkout, payment }) {
           tone="warn"
           text={`We can't supply ${blockedLines.map(itemName).join(', ')} as it is in your cart.`}
         >
-          <Button label="Review cart" kind="quiet" small onPress={() => openPath('/cart')} />
+          <Button label="Review cart" kind="secondary" small onPress={() => openPath('/cart')} />
         </Callout>
       ) : (
         <Callout

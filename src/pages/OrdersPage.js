@@ -23,7 +23,7 @@ export function OrdersPage({ navigation }) {
       renderItem={(/** @type {Order} */ { id, number, createdAt, lines, status, totalCents }) => (
         <ListRow
           title={`Order ${number}`}
-          detail={`${formatDate(createdAt)} · ${counted(sum(lines.map(({ qty }) => qty)), 'item')}`}
+          detail={`${formatDate(createdAt)}\n${counted(sum(lines.map(({ qty }) => qty)), 'item')}`}
           before={<Photo url={lines[0].imageUrl} width={56} />}
           after={
             <Column gap="xs" align="flex-end">

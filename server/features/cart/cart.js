@@ -2,6 +2,7 @@
 /** @import { Shop } from '../../shop.js' */
 /** @import { Item } from './items.js' */
 import { sql } from 'kysely';
+import { prepared } from '../../adapters/database/prepared.js';
 import { malformed } from '../../refusals.js';
 import { applyEdits } from '../../rules/cart.js';
 import { timestamp, transact } from '../../shop.js';
@@ -9,6 +10,21 @@ import { claimChange, recallAdjustments, rememberAdjustments } from './changes.j
 import { readItems } from './items.js';
 import { lockShopper } from './lockShopper.js';
 import { priceItems } from './quote.js';
+
+/** A line that is there already keeps its place. */
+const saveLine = prepared(
+  /**
+   * @param {string} userId @param {string} variantId @param {number} qty
+   * @param {number} priceCentsAtAdd @param {number} position @param {string} addedAt
+   */
+  (db, userId, variantId, qty, priceCentsAtAdd, position, addedAt) =>
+    db
+      .insertInto('cartLines')
+      .values({ userId, variantId, qty, priceCentsAtAdd, position, addedAt })
+      .onConflict((clash) =>
+        clash.columns(['userId', 'variantId']).doUpdateSet({ qty, priceCentsAtAdd }),
+      ),
+);
 
 /** @type {(tx: Shop, userId: string, before: Item[], after: Item[]) => Promise<void>} */
 async function saveDifference(tx, userId, before, after) {
@@ -22,28 +38,20 @@ async function saveDifference(tx, userId, before, after) {
       .where('variantId', 'in', removedIds)
       .execute();
   }
-  const changed = after.filter((line) => !before.includes(line));
-  if (changed.length === 0) return;
-  const nextPosition = (before.at(-1)?.position ?? 0) + 1;
-  await tx.db
-    .insertInto('cartLines')
-    .values(
-      changed.map(({ variantId, qty, priceCentsAtAdd }, offset) => ({
-        userId,
-        variantId,
-        qty,
-        priceCentsAtAdd,
-        position: nextPosition + offset,
-        addedAt: timestamp(tx),
-      })),
-    )
-    .onConflict((clash) =>
-      clash.columns(['userId', 'variantId']).doUpdateSet((row) => ({
-        qty: row.ref('excluded.qty'),
-        priceCentsAtAdd: row.ref('excluded.priceCentsAtAdd'),
-      })),
-    )
-    .execute();
+  let position = before.at(-1)?.position ?? 0;
+  for (const line of after) {
+    if (before.includes(line)) continue;
+    position += 1;
+    await saveLine(
+      tx.db,
+      userId,
+      line.variantId,
+      line.qty,
+      line.priceCentsAtAdd,
+      position,
+      timestamp(tx),
+    );
+  }
 }
 
 /**

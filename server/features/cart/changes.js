@@ -1,20 +1,26 @@
 /** The uuids of applied cart changes, by which a replay is known. */
 /** @import { CartAdjustment } from '../../rules/shapes/cart.js' */
 /** @import { Shop } from '../../shop.js' */
+import { prepared } from '../../adapters/database/prepared.js';
+import { pruneUpTo } from '../../adapters/database/pruning.js';
 import { timestamp } from '../../shop.js';
 
 /** A device that lost a reply may stay offline this long before its replay would count again. */
 const KEPT_SECONDS = 90 * 24 * 3600;
-const PRUNE_BATCH = 500;
+
+const insertChange = prepared(
+  /** @param {string} userId @param {string} uuid @param {string} createdAt */
+  (db, userId, uuid, createdAt) =>
+    db
+      .insertInto('cartChanges')
+      .values({ userId, uuid, createdAt })
+      .onConflict((clash) => clash.doNothing()),
+);
 
 /** False when this change was applied before. @type {(tx: Shop, userId: string, uuid: string) => Promise<boolean>} */
 export async function claimChange(tx, userId, uuid) {
-  const { numInsertedOrUpdatedRows } = await tx.db
-    .insertInto('cartChanges')
-    .values({ userId, uuid, createdAt: timestamp(tx) })
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  return Boolean(numInsertedOrUpdatedRows);
+  const { numAffectedRows } = await insertChange(tx.db, userId, uuid, timestamp(tx));
+  return Boolean(numAffectedRows);
 }
 
 /**
@@ -40,14 +46,10 @@ export async function recallAdjustments(tx, userId, uuid) {
   return change?.adjustments ?? [];
 }
 
-/** In batches, so that other writers get their turn. @param {Shop} shop */
-export async function pruneChanges(shop) {
-  const oldest = shop.db
-    .selectFrom('cartChanges')
-    .select('createdAt')
-    .where('createdAt', '<', timestamp(shop, -KEPT_SECONDS))
-    .orderBy('createdAt')
-    .limit(PRUNE_BATCH);
-  const batch = shop.db.deleteFrom('cartChanges').where('createdAt', 'in', oldest);
-  while ((await batch.executeTakeFirstOrThrow()).numDeletedRows >= PRUNE_BATCH);
-}
+/** @param {Shop} shop */
+export const pruneChanges = (shop) =>
+  pruneUpTo(
+    shop.db,
+    { table: 'cartChanges', column: 'createdAt', key: 'createdAt' },
+    timestamp(shop, -KEPT_SECONDS),
+  );

@@ -1,6 +1,7 @@
 /** @import { Line } from '../../rules/cart.js' */
 /** @import { OrderLine } from '../../rules/shapes/order.js' */
 /** @import { Shop } from '../../shop.js' */
+import { prepared } from '../../adapters/database/prepared.js';
 import { isPublished } from '../../rules/catalog.js';
 import { timestamp } from '../../shop.js';
 import { ordersThatCount } from '../promotions/codes.js';
@@ -31,6 +32,34 @@ async function unitsBought(shop, userId, productIds) {
   return bought;
 }
 
+const selectItems = prepared(
+  (db, /** @type {string} */ userId, /** @type {string[]} */ ...variantIds) => {
+    const inCart = db.selectFrom('cartLines').select('variantId').where('userId', '=', userId);
+    const named = db.selectFrom('variants').select('id as variantId').where('id', 'in', variantIds);
+    return db
+      .selectFrom('variants')
+      .innerJoin('products', 'products.id', 'productId')
+      .leftJoin('cartLines', (join) =>
+        join.onRef('variantId', '=', 'variants.id').on('userId', '=', userId),
+      )
+      .select([
+        'variants.id',
+        'productId',
+        'label',
+        'sku',
+        'priceCents',
+        'stock',
+        'held',
+        'imageUrl',
+        'archived',
+      ])
+      .select(['title', 'imageUrls', 'status', 'publishAt', 'groundOnly', 'maxPerShopper'])
+      .select(['qty', 'priceCentsAtAdd', 'cartLines.position'])
+      .where('variants.id', 'in', variantIds.length > 0 ? inCart.union(named) : inCart)
+      .orderBy('cartLines.position');
+  },
+);
+
 /**
  * The shopper's cart in the order it was filled, and the named variants, usually in one query.
  * @param {Shop} shop
@@ -39,33 +68,7 @@ async function unitsBought(shop, userId, productIds) {
  * @returns {Promise<Item[]>}
  */
 export async function readItems(shop, userId = '', variantIds = []) {
-  const inCart = shop.db.selectFrom('cartLines').select('variantId').where('userId', '=', userId);
-  const named = shop.db
-    .selectFrom('variants')
-    .select('id as variantId')
-    .where('id', 'in', variantIds);
-  const rows = await shop.db
-    .selectFrom('variants')
-    .innerJoin('products', 'products.id', 'productId')
-    .leftJoin('cartLines', (join) =>
-      join.onRef('variantId', '=', 'variants.id').on('userId', '=', userId),
-    )
-    .select([
-      'variants.id',
-      'productId',
-      'label',
-      'sku',
-      'priceCents',
-      'stock',
-      'held',
-      'imageUrl',
-      'archived',
-    ])
-    .select(['title', 'imageUrls', 'status', 'publishAt', 'groundOnly', 'maxPerShopper'])
-    .select(['qty', 'priceCentsAtAdd', 'cartLines.position'])
-    .where('variants.id', 'in', variantIds.length > 0 ? inCart.union(named) : inCart)
-    .orderBy('cartLines.position')
-    .execute();
+  const { rows } = await selectItems(shop.db, userId, ...variantIds);
 
   const holds = rows.some(({ held }) => held > 0) ? await ownHolds(shop, userId) : undefined;
   const limited = rows.filter((row) => row.maxPerShopper !== null).map((row) => row.productId);

@@ -91,7 +91,12 @@ export const CartLine = memo(
         </Row>
         {news && (
           <Callout tone="warn" text={news.text}>
-            <Button label={news.action} kind="quiet" small onPress={() => setQty(line, news.qty)} />
+            <Button
+              label={news.action}
+              kind="secondary"
+              small
+              onPress={() => setQty(line, news.qty)}
+            />
           </Callout>
         )}
       </Column>
