@@ -5,7 +5,7 @@ import { sql } from 'kysely';
  * summed without a visit to their rows. A query uses an expression only if it spells it alike.
  */
 const INDEXES = [
-  'orders_standing on orders (status, "paymentStatus", voided, id)',
+  'orders_standing on orders (status, voided, id, "paymentStatus")',
   'orders_placed on orders ("createdAt", id)',
   `orders_words on orders (id,
     lower(number || ' ' || ("addressSnapshot" ->> 'name') || ' ' || coalesce(tracking, '')))`,

@@ -1,7 +1,7 @@
 /** @import { BoardCounts, BoardFilters, BoardTab } from '../../rules/shapes/fulfilment.js' */
 /** @import { Shop } from '../../shop.js' */
 import { sql } from 'kysely';
-import { pageOf } from '../../adapters/database/paging.js';
+import { countOf, pageOf } from '../../adapters/database/paging.js';
 import { awaitsShipping, BOARD_TABS, tabOf } from '../../rules/fulfilment.js';
 import { OrderStatus, PaymentStatus } from '../../rules/shapes/order.js';
 import { timestamp } from '../../shop.js';
@@ -40,23 +40,10 @@ export function ordersIn(shop, tabs) {
   return inStatus.where('paymentStatus', 'in', [...paymentStatuses]);
 }
 
-/**
- * @param {Shop} shop
- * @param {OrderStatus[]} [statuses] Counts only these, and leaves the other tabs at 0.
- */
-export async function countByTab(shop, statuses = STATUSES) {
-  const groups = await shop.db
-    .selectFrom('orders')
-    .select(['status', 'paymentStatus', 'voided', sql`count(*)`.$castTo().as('count')])
-    .where('status', 'in', statuses)
-    .groupBy(['status', 'paymentStatus', 'voided'])
-    .execute();
-  const counts = /** @type {BoardCounts} */ (Object.fromEntries(BOARD_TABS.map((tab) => [tab, 0])));
-  for (const group of groups) {
-    const tab = tabOf(group);
-    if (tab) counts[tab] += Number(group.count);
-    counts.all += Number(group.count);
-  }
+/** @param {Shop} shop */
+export async function countByTab(shop) {
+  const counts = /** @type {BoardCounts} */ ({});
+  for (const tab of BOARD_TABS) counts[tab] = await countOf(ordersIn(shop, [tab]));
   return counts;
 }
 

@@ -3,7 +3,7 @@
 import { countOf } from '../../adapters/database/paging.js';
 import { paymentMode } from '../../settings.js';
 import { countFailedJobs } from '../audit/failedJobs.js';
-import { countByTab } from '../fulfilment/board.js';
+import { ordersIn } from '../fulfilment/board.js';
 import { openAlerts } from '../notices/alerts.js';
 import { missedSearches } from '../search/missedSearches.js';
 import { readStoreSettings } from '../store/storeSettings.js';
@@ -19,7 +19,6 @@ const SHOWN = 8;
 export async function readDashboard(shop) {
   const { db, settings } = shop;
   const store = await readStoreSettings(shop);
-  const counts = await countByTab(shop, ['paid', 'fulfilling']);
   const onSale = db.selectFrom('products').select('id').where('status', '=', 'active').limit(1);
   return {
     setUp: {
@@ -29,8 +28,8 @@ export async function readDashboard(shop) {
       mail: Boolean(settings.SMTP_URL),
       products: Boolean(await onSale.executeTakeFirst()),
     },
-    toPack: counts.paid + counts.fulfilling,
-    onHold: counts.on_hold,
+    toPack: await countOf(ordersIn(shop, ['paid', 'fulfilling'])),
+    onHold: await countOf(ordersIn(shop, ['on_hold'])),
     openThreads: await countOf(db.selectFrom('threads').where('status', '=', 'open')),
     reportedReviews: await countOf(db.selectFrom('reviews').where('isReported', '=', true)),
     failedJobs: await countFailedJobs(shop),

@@ -6,6 +6,9 @@ import { storeCalendar } from './storeDays.js';
 
 const BEST_SELLERS = 5;
 
+/** A whole refund by amount names no lines, yet none of its units stays sold. */
+const IS_KEPT = sql`("refundedCents" = 0 or "refundedCents" < "totalCents")`.$castTo();
+
 /**
  * @param {Shop} shop
  * @param {number} dayCount
@@ -39,9 +42,7 @@ export async function bestSellers(shop, dayCount) {
   for await (const sales of salesInSlices(shop, (await storeCalendar(shop)).lastDays(dayCount))) {
     const products = await sales
       .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
-      .where((order) =>
-        order.or([order('refundedCents', '=', 0), sql`"refundedCents" < "totalCents"`.$castTo()]),
-      )
+      .where(IS_KEPT)
       .select(['productId', sql`sum(qty - "refundedQty")`.as('units')])
       .groupBy('productId')
       .execute();
