@@ -66,8 +66,7 @@ export function changeCollection(shop, id, given) {
       .where('id', '=', id)
       .execute()
       .catch(refuseTakenSlug('slug'));
-    // A product is also found by its collections' titles.
-    await noteCatalogChange(tx, title === current.title ? [] : await membersOf(tx, id));
+    await noteCatalogChange(tx, []);
     return { id, title, slug, imageUrl, sortOrder };
   });
 }
@@ -94,14 +93,13 @@ export async function reorderCollections(shop, ids) {
  */
 export const removeCollection = (shop, id) =>
   transact(shop, async (tx) => {
-    const members = await membersOf(tx, id);
     const removed = await tx.db
       .deleteFrom('collections')
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirst();
     if (!removed) throw notFound('collection');
-    await noteCatalogChange(tx, members);
+    await noteCatalogChange(tx, []);
     return removed;
   });
 
@@ -127,14 +125,4 @@ export async function joinCollections(tx, productId, collectionIds) {
   }
   const rows = collectionIds.map((collectionId) => ({ productId, collectionId }));
   await tx.db.insertInto('productCollections').values(rows).execute();
-}
-
-/** @type {(shop: Shop, collectionId: string) => Promise<string[]>} */
-async function membersOf(shop, collectionId) {
-  const rows = await shop.db
-    .selectFrom('productCollections')
-    .select('productId')
-    .where('collectionId', '=', collectionId)
-    .execute();
-  return rows.map(({ productId }) => productId);
 }

@@ -237,5 +237,12 @@ test('collections keep their order, and deleting one keeps its products', async 
   );
 
   await staff.delete(`/staff/collections/${molds.id}`);
+  await staff.patch(`/staff/collections/${inks.id}`, { title: 'Dyes', slug: 'dyes' });
+  for (const [search, total] of [
+    ['collection=molds', 0],
+    ['query=dyes', 1],
+    ['collection=dyes', 1],
+  ])
+    assert.equal((await store.guest.get(`/products?${search}`)).total, total);
   assert.deepEqual((await store.guest.get(`/products/${id}`)).collectionIds, [inks.id]);
 });

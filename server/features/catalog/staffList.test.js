@@ -45,6 +45,26 @@ test('staff find products of any status by title words or the start of a SKU', a
   );
 });
 
+test('matches by title, by SKU and by both are paged as one list', async (t) => {
+  const staff = await (await openTestShop(t)).signUpStaff();
+  const wanted = [];
+  for (let n = 0; n < 12; n += 1) {
+    const { id } = await addProduct(staff, {
+      title: n % 2 ? 'Mica' : 'Ink',
+      variants: withSku(n % 3 ? 'X' : `MICA-${n}`),
+    });
+    if (n % 2 === 1 || n % 3 === 0) wanted.unshift(id);
+  }
+  const found = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await staff.get(`/staff/products?query=mica&limit=3&cursor=${cursor}`);
+    assert.equal(page.total, wanted.length);
+    found.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+  }
+  assert.deepEqual(found, wanted);
+});
+
 test('bulk sales do not stack, end at the regular price, and are logged', async (t) => {
   const store = await openTestShop(t);
   const staff = await store.signUpStaff();

@@ -4,10 +4,13 @@
 import { sql } from 'kysely';
 import { pageOf, wholeList } from '../../adapters/database/paging.js';
 import { standingOf } from '../../rules/catalog.js';
+import { DEFAULT_PAGE_SIZE } from '../../rules/limits.js';
 import { timestamp } from '../../shop.js';
 import { asStockItems, selectStockItems } from '../stock/levels.js';
 
 const MAX_WORDS = 8;
+/** A store's SKUs may all start alike, and a start that common is still being typed. */
+const SKU_MATCHES = 1000;
 const SHELF_MATCHES = 30;
 const LAST_CHARACTER = '\u{10ffff}';
 
@@ -30,18 +33,14 @@ function titleHasEveryWord(query) {
   );
 }
 
+/** @typedef {{ query?: string, standing?: Standing, collectionId?: string, limit?: number, cursor?: string }} Asked */
+
 /**
- * Staff search drafts and the archive too, by words of the title or the start of a SKU.
  * @param {Shop} shop
- * @param {{ query?: string, standing?: Standing, collectionId?: string }} filters
+ * @param {Asked} asked
  */
-function matchingProducts(shop, { query = '', standing, collectionId }) {
+function filteredProducts(shop, { standing, collectionId }) {
   let products = shop.db.selectFrom('products').select('id');
-  const text = query.trim();
-  if (text) {
-    const bySku = shop.db.selectFrom('variants').select('productId').where(skuStartsWith(text));
-    products = products.where((row) => row.or([titleHasEveryWord(text), row('id', 'in', bySku)]));
-  }
   if (standing)
     products = products.where('status', '=', standing === 'scheduled' ? 'active' : standing);
   if (standing === 'active') products = products.where('publishAt', '<=', timestamp(shop));
@@ -57,17 +56,38 @@ function matchingProducts(shop, { query = '', standing, collectionId }) {
 }
 
 /**
+ * Staff search drafts and the archive too, by words of the title or the start of a SKU. The two
+ * are asked apart and merged, since an `or` would look up each product among the SKUs.
  * @param {Shop} shop
- * @param {Parameters<typeof matchingProducts>[1] & { limit?: number, cursor?: string }} asked
+ * @param {Asked} asked
  */
 export async function listStaffProducts(shop, asked) {
-  const page = await pageOf(matchingProducts(shop, asked), asked);
+  const { query = '', limit = DEFAULT_PAGE_SIZE, cursor } = asked;
+  const text = query.trim();
+  const products = filteredProducts(shop, asked);
+  const byTitle = await pageOf(text ? products.where(titleHasEveryWord(text)) : products, asked);
+  const skuOwners = shop.db
+    .selectFrom('variants')
+    .select('productId')
+    .where(skuStartsWith(text))
+    .orderBy(sql`lower(sku)`)
+    .limit(SKU_MATCHES);
+  const bySkuAlone = text
+    ? await products
+        .where('id', 'in', skuOwners)
+        .where(({ not }) => not(titleHasEveryWord(text)))
+        .execute()
+    : [];
+
+  const ids = [...byTitle.items, ...bySkuAlone]
+    .map(({ id }) => id)
+    .filter((id) => !cursor || id < cursor)
+    .sort()
+    .reverse();
   return {
-    ...page,
-    items: await summariesOf(
-      shop,
-      page.items.map(({ id }) => id),
-    ),
+    items: await summariesOf(shop, ids.slice(0, limit)),
+    total: byTitle.total + bySkuAlone.length,
+    nextCursor: byTitle.nextCursor || ids.length > limit ? ids[limit - 1] : null,
   };
 }
 

@@ -75,14 +75,6 @@ export function CollectionsPage({ navigation }) {
           <Fragment key={collection.id}>
             {at > 0 && <Stitch />}
             <Row gap="none">
-              <Column fill>
-                <ListRow
-                  title={collection.title}
-                  detail={counted(collection.productCount, 'product')}
-                  before={<Photo url={collection.imageUrl} width={52} />}
-                  onPress={() => open(collection)}
-                />
-              </Column>
               <IconButton
                 icon="arrow-up"
                 label={`Move ${collection.title} up`}
@@ -95,6 +87,14 @@ export function CollectionsPage({ navigation }) {
                 disabled={isBusy || at === items.length - 1}
                 onPress={() => move(at, 1)}
               />
+              <Column fill>
+                <ListRow
+                  title={collection.title}
+                  detail={counted(collection.productCount, 'product')}
+                  before={<Photo url={collection.imageUrl} width={52} />}
+                  onPress={() => open(collection)}
+                />
+              </Column>
             </Row>
           </Fragment>
         ))}

@@ -1,5 +1,4 @@
 /** @import { StaffProduct } from '../../../server/rules/shapes/catalog.js' */
-import { useWindowDimensions } from 'react-native';
 import { isPublished } from '../../../server/rules/catalog.js';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -7,6 +6,7 @@ import { Field, FieldNote } from '../../components/Field';
 import { Column, Row, Section } from '../../components/Layout';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
+import { SideBySide } from '../../components/SideBySide';
 import { Text } from '../../components/Text';
 import { useIsWide } from '../../components/theme';
 import { useStaffProductQuery } from '../../state/staffCatalog';
@@ -19,10 +19,6 @@ import { CollectionsSection, SellingSection, StatusSection } from './productEdit
 import { TagsFields } from './productEditor/TagsFields';
 import { useProductForm } from './productEditor/useProductForm';
 import { VariantsSection } from './productEditor/VariantsSection';
-
-/** The sidebar and both columns need this much of a window. */
-const TWO_COLUMN_WINDOW = 1180;
-const SIDE_WIDTH = 330;
 
 /** @param {import('../navigation').PageProps} props */
 export function ProductEditorPage({ route }) {
@@ -52,45 +48,47 @@ function Editor({ product, timeZone }) {
     form.set(({ imageUrls }) => ({ imageUrls: [...new Set([...imageUrls, url])] })),
   );
   useDiscardQuestion(form.hasUnsavedChanges || uploads.waiting > 0);
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_WINDOW;
-  const Columns = hasTwoColumns ? Row : Column;
 
   return (
     <Page
       width="wide"
       footer={<SaveBar form={form} product={product} isUploading={uploads.waiting > 0} />}
     >
-      <Columns gap="xxl" align="stretch">
-        <Column gap="xl" fill={hasTwoColumns}>
-          <Column>
-            <Field
-              label="Title"
-              placeholder="Rose Gold Fine Glitter"
-              autoCapitalize="words"
-              {...form.field('title')}
-            />
-            <Field label="Description" multiline {...form.field('description')} />
-          </Column>
-          <PhotosSection form={form} uploads={uploads} />
-          <VariantsSection form={form} product={product} />
-        </Column>
-        <Column gap="xl" style={hasTwoColumns && { width: SIDE_WIDTH }}>
-          <StatusSection form={form} timeZone={timeZone} />
-          <CollectionsSection form={form} />
-          <Section title="Tags">
-            <TagsFields
-              value={form.draft.tags}
-              error={form.errors.tags}
-              onChange={(tags) => form.set({ tags })}
-            />
-          </Section>
-          <Section title="Craft facts">
-            <FieldNote hint="Shoppers see, and filter by, only those that you fill in." />
-            <FactsFields value={form.draft.facts} onChange={(facts) => form.set({ facts })} />
-          </Section>
-          <SellingSection form={form} />
-        </Column>
-      </Columns>
+      <SideBySide
+        main={
+          <>
+            <Column>
+              <Field
+                label="Title"
+                placeholder="Rose Gold Fine Glitter"
+                autoCapitalize="words"
+                {...form.field('title')}
+              />
+              <Field label="Description" multiline {...form.field('description')} />
+            </Column>
+            <PhotosSection form={form} uploads={uploads} />
+            <VariantsSection form={form} product={product} />
+          </>
+        }
+        aside={
+          <>
+            <StatusSection form={form} timeZone={timeZone} />
+            <CollectionsSection form={form} />
+            <Section title="Tags">
+              <TagsFields
+                value={form.draft.tags}
+                error={form.errors.tags}
+                onChange={(tags) => form.set({ tags })}
+              />
+            </Section>
+            <Section title="Craft facts">
+              <FieldNote hint="Shoppers see, and filter by, only those that you fill in." />
+              <FactsFields value={form.draft.facts} onChange={(facts) => form.set({ facts })} />
+            </Section>
+            <SellingSection form={form} />
+          </>
+        }
+      />
     </Page>
   );
 }
@@ -101,7 +99,7 @@ function SaveBar({ form, product, isUploading }) {
   const openPath = useOpenPath();
   if (form.hasClash) {
     return (
-      <Callout tone="warn" text={`${form.problem} Your other changes are saved either way.`}>
+      <Callout tone="warn" text={`${form.problem} Choose, and your other changes are saved too.`}>
         <Row wrap>
           <Button
             small

@@ -4,6 +4,7 @@ import { MAX_BULK_PRODUCTS } from '../../../server/rules/catalog.js';
 import { MAX_QUERY_LENGTH } from '../../../server/rules/limits.js';
 import { counted } from '../../../server/rules/wording.js';
 import { Button } from '../../components/Button';
+import { ChipTabs } from '../../components/ChipTabs';
 import { Chip, Choice } from '../../components/Choice';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
@@ -19,6 +20,11 @@ import { useStaffProductsInfiniteQuery } from '../../state/staffCatalog';
 import { BulkActions } from './catalog/BulkActions';
 import { PRODUCT_COLUMNS, ProductRow, STANDINGS } from './catalog/ProductRow';
 import { useSettled } from './catalog/useSettled';
+
+const TABS = [
+  { value: undefined, label: 'All' },
+  ...Object.entries(STANDINGS).map(([value, { label }]) => ({ value, label })),
+];
 
 /** @param {import('../navigation').PageProps} props */
 export function ProductListPage({ navigation, route }) {
@@ -64,23 +70,21 @@ export function ProductListPage({ navigation, route }) {
         />
         {isWide && addButton}
       </Row>
-      <Row wrap gap="xs">
-        {Object.entries(STANDINGS).map(([name, { label }]) => (
-          <Chip
-            key={name}
-            label={label}
-            selected={name === standing}
-            onPress={() => navigation.setParams({ standing: name === standing ? undefined : name })}
-          />
-        ))}
-        {collectionId ? (
+      <ChipTabs
+        label="Status"
+        options={TABS}
+        value={standing}
+        onChange={(next) => navigation.setParams({ standing: next })}
+      />
+      {collectionId ? (
+        <Row>
           <Chip
             label={`In ${collection?.title ?? 'one collection'}`}
             icon="close"
             onPress={() => navigation.setParams({ collectionId: undefined })}
           />
-        ) : null}
-      </Row>
+        </Row>
+      ) : null}
       {shownIds.length > 0 && (
         <Row gap="xs">
           <Choice

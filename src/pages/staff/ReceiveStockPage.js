@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Field, FieldNote } from '../../components/Field';
 import { Column, Row, Section } from '../../components/Layout';
 import { Page } from '../../components/Page';
+import { SideBySide } from '../../components/SideBySide';
 import { useIsWide } from '../../components/theme';
 import { useReceiveDeliveryMutation } from '../../state/staffCatalog';
 import { useDiscardQuestion } from '../navigation';
@@ -79,14 +80,11 @@ export function ReceiveStockPage() {
     </>
   );
 
-  const Halves = isWide ? Row : Column;
   return (
     <Page width="wide" footer={footer}>
-      <Halves gap={isWide ? 'xxl' : 'xl'} align="stretch">
-        <Column fill={isWide}>
-          <StockFinder onPick={addOne} />
-        </Column>
-        <Column fill={isWide}>
+      <SideBySide
+        main={<StockFinder onPick={addOne} />}
+        aside={
           <Section title="This delivery">
             <Callout {...outcome} />
             {lines.length === 0 && (
@@ -107,8 +105,8 @@ export function ReceiveStockPage() {
               />
             ))}
           </Section>
-        </Column>
-      </Halves>
+        }
+      />
     </Page>
   );
 }

@@ -1,13 +1,13 @@
 /** @import { StockItem, StockMove } from '../../../server/rules/shapes/catalog.js' */
 import { formatTime } from '../../components/dates';
 import { EmptyState } from '../../components/EmptyState';
-import { Card, Column, Row, Section } from '../../components/Layout';
+import { Card, Column, Section } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Loadable } from '../../components/Loadable';
 import { PagedList } from '../../components/PagedList';
 import { Photo } from '../../components/Photo';
+import { SideBySide } from '../../components/SideBySide';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../components/theme';
 import { useStockItemQuery, useStockMovesInfiniteQuery } from '../../state/staffCatalog';
 import { usePageNavigation } from '../navigation';
 import { StockForm } from './catalog/StockForm';
@@ -53,8 +53,6 @@ export function StockHistoryPage({ route }) {
 /** @param {{ item: StockItem }} props */
 function Summary({ item }) {
   const navigation = usePageNavigation();
-  const isWide = useIsWide();
-  const Halves = isWide ? Row : Column;
   return (
     <Column gap="l">
       <ListRow
@@ -64,14 +62,7 @@ function Summary({ item }) {
         onPress={() => navigation.navigate('ProductEditor', { id: item.productId })}
       />
       <Card>
-        <Halves gap="xl" align="stretch">
-          <Column fill={isWide}>
-            <StockLevels variant={item} />
-          </Column>
-          <Column fill={isWide}>
-            <StockForm variant={item} />
-          </Column>
-        </Halves>
+        <SideBySide main={<StockLevels variant={item} />} aside={<StockForm variant={item} />} />
       </Card>
       <Section title="Movements" />
     </Column>

@@ -76,15 +76,18 @@ export function ProductRow({ product, isChosen, onChoose, onOpen }) {
         ) : (
           <Row gap="m" style={{ paddingVertical: space.m }}>
             <Photo url={imageUrl} width={60} />
-            <Column gap="xs" align="flex-start" fill>
+            <Column gap="none" fill>
               <Text variant="strong" numberOfLines={2}>
                 {title}
               </Text>
               <Text variant="small" color="muted">
-                {`${priceRange(product)} · ${variantCount > 1 ? `${counted(variantCount, 'variant')} · ` : ''}`}
-                <StockText product={product} />
+                {priceRange(product) +
+                  (variantCount > 1 ? ` · ${counted(variantCount, 'variant')}` : '')}
               </Text>
-              {standing !== 'active' && <StandingTag product={product} />}
+              <Row wrap>
+                <StockText product={product} />
+                {standing !== 'active' && <StandingTag product={product} />}
+              </Row>
             </Column>
           </Row>
         )}

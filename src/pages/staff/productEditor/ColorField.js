@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { Chip } from '../../../components/Choice';
 import { Field } from '../../../components/Field';
 import { Row } from '../../../components/Layout';
-import { radius, TOUCH_SIZE, useTheme } from '../../../components/theme';
+import { Swatch } from '../../../components/Swatch';
+import { TOUCH_SIZE } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 
 // prettier-ignore
@@ -14,10 +14,7 @@ const PALETTE = {
 
 /** Nothing is drawn until the color is whole. @param {{ hex: string, size?: number }} props */
 export function ColorDot({ hex, size = 20 }) {
-  const { colors } = useTheme();
-  if (!/^#[0-9a-f]{6}$/i.test(hex)) return null;
-  const edge = { borderRadius: radius.round, borderWidth: 1, borderColor: colors.outline };
-  return <View style={{ ...edge, width: size, height: size, backgroundColor: hex }} />;
+  return /^#[0-9a-f]{6}$/i.test(hex) ? <Swatch colorHex={hex} size={size} /> : null;
 }
 
 /** @param {{ value: string, suggestion: string | null, error?: string, onChange: (hex: string) => void }} props */

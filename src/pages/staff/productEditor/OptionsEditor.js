@@ -47,6 +47,7 @@ function Option({ form: { draft, set }, axis }) {
   const values = valuesOf(variants, axis);
 
   function addTyped() {
+    if (!typed) return;
     set({
       variants: typedList(typed).reduce((all, value) => addValue(all, axis, value), variants),
     });
@@ -98,6 +99,7 @@ function Option({ form: { draft, set }, axis }) {
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={addTyped}
+          onBlur={addTyped}
           blurOnSubmit={false}
         />
         <Button

@@ -33,38 +33,39 @@ export function PhotosSection({ form: { draft, set, errors }, uploads }) {
     <Section title="Photos">
       {imageUrls.length > 0 && (
         <Row wrap gap="m" onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>
-          {imageUrls.map((url, at) => {
-            const name = `photo ${at + 1}`;
-            const move = (/** @type {number} */ by) => () =>
-              set({ imageUrls: moved(imageUrls, at, by) });
-            return (
-              <Column key={url} gap="none">
-                <Photo url={url} width={width} label={`Photo ${at + 1}`} />
-                <Row gap="none" justify="space-between">
-                  <IconButton
-                    icon="arrow-back"
-                    size={18}
-                    label={`Move ${name} earlier`}
-                    disabled={at === 0}
-                    onPress={move(-1)}
-                  />
-                  <IconButton
-                    icon="trash-outline"
-                    size={18}
-                    label={`Remove ${name}`}
-                    onPress={() => remove(url)}
-                  />
-                  <IconButton
-                    icon="arrow-forward"
-                    size={18}
-                    label={`Move ${name} later`}
-                    disabled={at === imageUrls.length - 1}
-                    onPress={move(1)}
-                  />
-                </Row>
-              </Column>
-            );
-          })}
+          {rowWidth > 0 &&
+            imageUrls.map((url, at) => {
+              const name = `photo ${at + 1}`;
+              const move = (/** @type {number} */ by) => () =>
+                set({ imageUrls: moved(imageUrls, at, by) });
+              return (
+                <Column key={url} gap="none">
+                  <Photo url={url} width={width} label={`Photo ${at + 1}`} />
+                  <Row gap="none" justify="space-between">
+                    <IconButton
+                      icon="arrow-back"
+                      size={18}
+                      label={`Move ${name} earlier`}
+                      disabled={at === 0}
+                      onPress={move(-1)}
+                    />
+                    <IconButton
+                      icon="trash-outline"
+                      size={18}
+                      label={`Remove ${name}`}
+                      onPress={() => remove(url)}
+                    />
+                    <IconButton
+                      icon="arrow-forward"
+                      size={18}
+                      label={`Move ${name} later`}
+                      disabled={at === imageUrls.length - 1}
+                      onPress={move(1)}
+                    />
+                  </Row>
+                </Column>
+              );
+            })}
         </Row>
       )}
       <AddPhotoButton

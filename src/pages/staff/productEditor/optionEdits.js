@@ -27,21 +27,33 @@ export const addOption = ({ optionNames, variants }) => ({
   }),
 });
 
-/** @type {(matrix: Matrix, axis: number) => Matrix} */
+/**
+ * Of the variants that only this option told apart, the first on sale stays. The other saved ones
+ * are archived, with the lost value in brackets, since no two may have one name.
+ * @type {(matrix: Matrix, axis: number) => Matrix}
+ */
 export function removeOption({ optionNames, variants }, axis) {
   const without = (/** @type {string[]} */ list) => list.filter((_, at) => at !== axis);
-  const flattened = variants.map((variant) => ({
+  const flatten = (/** @type {VariantDraft} */ variant) => ({
     ...variant,
     label: labelOf(variant),
     options: without(variant.options),
-  }));
-  // A new variant that only this option told apart goes with it.
-  const isFirst = (/** @type {VariantDraft} */ variant) =>
-    flattened.find((other) => labelOf(other) === labelOf(variant)) === variant;
-  return {
-    optionNames: without(optionNames),
-    variants: flattened.filter((variant) => variant.id || isFirst(variant)),
-  };
+  });
+  /** @type {Map<string, VariantDraft>} */
+  const heirs = new Map();
+  for (const variant of variants) {
+    const name = labelOf(flatten(variant));
+    if (heirs.get(name)?.archived !== false) heirs.set(name, variant);
+  }
+  const remaining = variants.flatMap((variant) => {
+    const flat = flatten(variant);
+    if (heirs.get(labelOf(flat)) === variant) return [flat];
+    const options = flat.options.map((value, at) =>
+      at === 0 ? `${value} (${variant.options[axis]})` : value,
+    );
+    return variant.id ? [{ ...flat, options, archived: true }] : [];
+  });
+  return { optionNames: without(optionNames), variants: remaining };
 }
 
 /**
