@@ -65,7 +65,8 @@ export const describeChanges = (stored, changes) =>
     .join('; ');
 
 /** @type {(facts: Facts, changes?: FactChanges) => Facts} */
-export function changedFacts(facts, changes = {}) {
+export function changedFacts(facts, changes) {
+  if (!changes) return facts;
   // An empty list is written as a blank cell, so a blank cell is no change to it.
   const suits = facts.suits?.length === 0 && !changes.suits ? { suits: [] } : {};
   const all = Object.entries({ ...facts, ...changes, ...suits });

@@ -48,16 +48,16 @@ export function planProduct(planning, match) {
   const optionNames = listing.fields.optionNames ?? stored?.optionNames ?? unnamedOptions(listing);
   /** @type {ProductPlan} */
   const plan = {
-    ...match,
     id,
     changes: {},
     addedVariants: [],
     changedVariants: [],
     stockMoves: [],
     ...planCollections(planning, match, title),
+    ...match,
   };
-  const isSellable = planVariants({ ...planning, plan, optionNames, title });
-  const wanted = { ...wantedFields(planning, match, isSellable, title), optionNames };
+  const isSellable = planVariants({ plan, optionNames, title, ...planning });
+  const wanted = { optionNames, ...wantedFields(planning, match, isSellable, title) };
   const images = [
     ...(wanted.imageUrls ?? []),
     ...plan.addedVariants.flatMap((one) => one.imageUrl ?? []),
@@ -76,9 +76,12 @@ export function planProduct(planning, match) {
   if (listing.variants.length === 0)
     notes.fault(listing.row, 'Price', `${quoted(title)} needs a price.`);
   plan.added = {
-    ...wanted,
     id,
     title,
+    optionNames,
+    status: wanted.status,
+    publishAt: wanted.publishAt,
+    facts: wanted.facts,
     handle: match.isHandleTaken ? `${listing.handle}-${id.slice(-8)}` : listing.handle,
     description: wanted.description ?? '',
     tags: wanted.tags ?? [],
@@ -118,7 +121,11 @@ function wantedFields({ notes, now, imageUrlOf }, { listing, stored }, isSellabl
   const status = isSellable ? asked : 'archived';
   const publishAt = fields.publishAt === undefined ? stored?.publishAt : fields.publishAt;
   return {
-    ...fields,
+    title: fields.title,
+    description: fields.description,
+    tags: fields.tags,
+    groundOnly: fields.groundOnly,
+    maxPerShopper: fields.maxPerShopper,
     status,
     publishAt: publishAt ?? (status === 'active' ? (stored?.publishAt ?? now) : null),
     imageUrls: fields.imageUrls?.map(imageUrlOf),

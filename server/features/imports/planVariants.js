@@ -4,6 +4,7 @@
 import { newId } from '../../adapters/database/database.js';
 import { labelOfOptions } from '../../rules/catalog.js';
 import { MAX_VARIANTS } from '../../rules/limits.js';
+import { itemName } from '../../rules/variantChoice.js';
 import { changedFacts, describeChanges, differences } from './differences.js';
 import { NO_OPTION, ONLY_LABEL } from './listing.js';
 import { quoted } from './notes.js';
@@ -81,7 +82,11 @@ function wantedFields({ optionNames, imageUrlOf }, listed, current) {
   const tags = fields.tags ?? current?.tags ?? [];
   const lacksColor = impliedTag && !tags.some((tag) => tag.startsWith('color:'));
   return {
-    ...fields,
+    sku: fields.sku,
+    priceCents: fields.priceCents,
+    compareAtCents: fields.compareAtCents,
+    colorHex: fields.colorHex,
+    archived: fields.archived,
     options,
     label: fields.label ?? (keepsLabel ? current?.label : labelOfOptions(values)),
     imageUrl: fields.imageUrl && imageUrlOf(fields.imageUrl),
@@ -129,7 +134,7 @@ function planChange(planning, listed, current) {
   if (current.priceCents === 0 && wanted.priceCents) wanted.archived ??= false;
   const changes = differences(current, wanted);
   const result = { ...current, ...changes };
-  const name = `${title} (${current.label})`;
+  const name = itemName({ title, label: current.label });
   const isChanged = Object.keys(changes).length > 0;
   if (isChanged) {
     plan.changedVariants.push({ id: current.id, changes });
@@ -187,6 +192,6 @@ function planAbsent({ plan, notes, tally, optionNames, title }, variant) {
   plan.changedVariants.push({ id: variant.id, changes });
   tally.variantsChanged += 1;
   if (changes.archived)
-    notes.atRow('optionsChanged', plan.listing.row, `${title} (${variant.label})`);
+    notes.atRow('optionsChanged', plan.listing.row, itemName({ title, label: variant.label }));
   return { ...variant, ...changes };
 }

@@ -35,12 +35,12 @@ export async function writePlans(tx, plans, staffId) {
     variants
       .filter(({ stock }) => stock > 0)
       .map(({ id, stock }) => ({
-        ...cause,
         id: newId(),
         variantId: id,
         stockChange: stock,
         heldChange: 0,
         createdAt,
+        ...cause,
       })),
   );
   for (const { id, changes, changedVariants } of plans) {

@@ -22,9 +22,9 @@ const tags = (/** @type {string} */ cell) => tidyTags(list(cell.replaceAll('_', 
 /**
  * One row a listing, with one price and one quantity for all its variations.
  * @param {Sheet} sheet
- * @returns {Listing[]}
+ * @returns {Generator<Listing>}
  */
-export function readEtsy(sheet) {
+export function* readEtsy(sheet) {
   const cells = {
     title: sheet.column('TITLE', ...TITLE),
     description: sheet.column('DESCRIPTION', text, productRules.description),
@@ -46,7 +46,7 @@ export function readEtsy(sheet) {
   };
   const nameByTitle = titleNamer();
 
-  return sheet.rows.map((row) => {
+  for (const row of sheet.rows) {
     cells.currency(row);
     const title = cells.title(row);
     const { handle, titleKey } = nameByTitle(title ?? '');
@@ -90,6 +90,6 @@ export function readEtsy(sheet) {
       })),
     };
     implyTags(listing, sheet.notes);
-    return listing;
-  });
+    yield listing;
+  }
 }

@@ -4,12 +4,16 @@ import { brokenRule } from '../../../refusals.js';
 import { productRules } from '../../../rules/catalog.js';
 import { fieldErrors } from '../../../rules/fields.js';
 import { MAX_VARIANTS } from '../../../rules/limits.js';
+import { itemName } from '../../../rules/variantChoice.js';
 import { Notes, quoted } from '../notes.js';
 import { TOO_MANY_VARIANTS } from './combinations.js';
 import { isEtsy, readEtsy } from './etsy.js';
 import { Sheet } from './sheet.js';
 import { isShopify, readShopify } from './shopify.js';
 import { isWooCommerce, readWooCommerce } from './woocommerce.js';
+
+/** Rows to write in one transaction: a few milliseconds' worth. */
+const BATCH_ROWS = 250;
 
 const FORMATS = /** @type {const} */ ([
   { name: 'Shopify', recognizes: isShopify, read: readShopify },
@@ -25,6 +29,7 @@ const formatOf = (headers) => FORMATS.find((format) => format.recognizes(headers
 
 /**
  * Reads and checks all that can be checked without the store. Refuses a file with any fault.
+ * Each batch of listings is kept as JSON, which takes far less memory.
  * @param {Uint8Array} bytes
  * @param {number} now
  */
@@ -36,10 +41,30 @@ export async function readCatalog(bytes, now) {
     throw brokenRule('bad_file', 'The file has a header, but no products.');
 
   const notes = new Notes();
-  const listings = format.read(new Sheet(table, notes), now);
-  for (const listing of listings) finish(listing, notes);
+  const batches = [];
+  let total = 0;
+  for (const batch of inBatches(format.read(new Sheet(table, notes), now))) {
+    for (const listing of batch) finish(listing, notes);
+    total += batch.length;
+    batches.push(JSON.stringify(batch));
+  }
   notes.refuseFaults();
-  return { format: format.name, listings, notes: notes.groups };
+  return { about: { format: format.name, total, notes: notes.groups }, batches };
+}
+
+/** @param {Iterable<Listing>} listings */
+function* inBatches(listings) {
+  /** @type {Listing[]} */
+  let batch = [];
+  let rows = 0;
+  for (const listing of listings) {
+    batch.push(listing);
+    rows += 1 + listing.variants.length;
+    if (rows < BATCH_ROWS) continue;
+    yield batch;
+    [batch, rows] = [[], 0];
+  }
+  if (batch.length > 0) yield batch;
 }
 
 const { optionNames, imageUrls } = productRules;
@@ -60,7 +85,7 @@ function finish({ row, handle, fields, variants }, notes) {
   const rowByName = new Map();
   for (const variant of variants) {
     const { sku = '', label = variant.values.join(' / '), priceCents, archived } = variant.fields;
-    const described = label ? `${name} (${label})` : name;
+    const described = itemName({ title: name, label });
     const earlier = rowByName.get(label.toLowerCase());
     if (earlier) {
       const cause = `${quoted(described)} is also on row ${earlier}. Each variant needs option values of its own.`;

@@ -7,6 +7,9 @@ import { fieldErrors } from '../../../rules/fields.js';
 import { quoted } from '../notes.js';
 import { BadValue } from '../values.js';
 
+/** Sizes, types and tags repeat all the way down, and need checking only once. */
+const CELLS_REMEMBERED = 2000;
+
 /** A table whose columns are read by name. A cell that cannot be read is noted as a fault. */
 export class Sheet {
   #table;
@@ -46,13 +49,17 @@ export class Sheet {
     if (this.headers.lastIndexOf(header) !== index) {
       throw brokenRule('bad_file', `The file has two columns named "${written}". Remove one.`);
     }
+    const passed = new Set();
     return ({ number, cells }) => {
       const cell = cells[index];
       try {
         if (cell.includes('\0')) throw new BadValue('holds a character that is not text.');
         const value = read(cell);
-        const broken = cell && rule && fieldErrors({ value: rule }, { value });
-        if (broken) throw new BadValue(`cannot be used. ${broken.value}`);
+        if (cell && rule && !passed.has(cell)) {
+          const broken = fieldErrors({ value: rule }, { value });
+          if (broken) throw new BadValue(`cannot be used. ${broken.value}`);
+          if (passed.size < CELLS_REMEMBERED) passed.add(cell);
+        }
         return value;
       } catch (error) {
         if (!(error instanceof BadValue)) throw error;

@@ -30,9 +30,9 @@ export function isShopify(headers) {
 /**
  * Reads the older headers and the newer, and the columns that this store's export adds.
  * @param {Sheet} sheet
- * @returns {Listing[]}
+ * @returns {Generator<Listing>}
  */
-export function readShopify(sheet) {
+export function* readShopify(sheet) {
   const handleOf = sheet.column(['Handle', 'URL handle'], text);
   const titleOf = sheet.column('Title', text);
   /** @type {Map<string, Row[]>} */
@@ -48,12 +48,12 @@ export function readShopify(sheet) {
   const isOwnExport = sheet.has('Variant Tags');
   const readProduct = productReader(sheet);
   const readVariant = variantReader(sheet, isOwnExport);
-  return [...groups].map(([handle, rows]) => {
+  for (const [handle, rows] of groups) {
     const variants = rows.map(readVariant).filter((variant) => variant !== undefined);
     const listing = readProduct(handle, rows.find(titleOf) ?? rows[0], rows, variants);
     if (!isOwnExport) implyTags(listing, sheet.notes);
-    return listing;
-  });
+    yield listing;
+  }
 }
 
 /** @param {Sheet} sheet */

@@ -77,14 +77,14 @@ const columnsOf = (sheet) => ({
 /**
  * @param {Sheet} sheet
  * @param {number} now Decides which sales are on.
- * @returns {Listing[]}
+ * @returns {Generator<Listing>}
  */
-export function readWooCommerce(sheet, now) {
+export function* readWooCommerce(sheet, now) {
   const cells = columnsOf(sheet);
   const reading = { sheet, cells, now };
   const nameByTitle = titleNamer();
 
-  return families(reading).map(({ row, variations }) => {
+  for (const { row, variations } of families(reading)) {
     const title = cells.title(row);
     const { handle, titleKey } = nameByTitle(title ?? '');
     const [id, sku, isPublished] = [cells.id(row), cells.sku(row), cells.isLive(row)];
@@ -113,8 +113,8 @@ export function readWooCommerce(sheet, now) {
       variants,
     };
     implyTags(listing, sheet.notes, variations ? undefined : attributesOf(reading, row));
-    return listing;
-  });
+    yield listing;
+  }
 }
 
 /**
