@@ -1,4 +1,13 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
+
+// By default the keychain refuses while an iPhone is locked, which would read as signed out, and
+// a backup carries the session to another phone.
+const KEYCHAIN = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /**
  * The keychain on iOS, the keystore on Android.
@@ -10,7 +19,8 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
  */
 export const secureStorage = {
   read: (key) => getItemAsync(key),
-  write: (key, value) => (value === null ? deleteItemAsync(key) : setItemAsync(key, value)),
+  write: (key, value) =>
+    value === null ? deleteItemAsync(key) : setItemAsync(key, value, KEYCHAIN),
   // Only this app writes here, so there is nothing to hear of.
   watch: () => () => {},
 };

@@ -1,0 +1,5 @@
+/**
+ * A browser announces `role="alert"` by itself.
+ * @type {typeof import('./screenReader').useAnnouncement}
+ */
+export const useAnnouncement = () => {};
