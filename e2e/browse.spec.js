@@ -1,6 +1,6 @@
 import { addProduct } from '../server/testing/shopping.js';
 import { cards, expectCards } from './support/browsing.js';
-import { DESKTOP, expect, openAs, seen, test } from './support/test.js';
+import { DESKTOP, expect, openAs, seen, submitSignIn, test } from './support/test.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -99,28 +99,46 @@ test('a shopper hides what they own', async ({ page, staff, shopper }) => {
 });
 
 test('a long grid keeps few cells, and Back returns to the same place', async ({ page, staff }) => {
-  for (let number = 1; number <= 130; number++)
+  for (let number = 1; number <= 250; number++)
     await addProduct(staff, { title: `Bead ${number}` });
   await page.goto('/products?sort=oldest');
   const target = cards(page).filter({ hasText: 'Bead 120' });
-  await cards(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 600);
-    await expect(target).toBeInViewport({ timeout: 50 });
-  }).toPass({ intervals: [0] });
+  async function scrollTo(card) {
+    await page.mouse.move(100, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, 600);
+      await expect(card).toBeAttached({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+    await card.scrollIntoViewIfNeeded();
+  }
+  await expect(cards(page).first()).toBeVisible();
+  await scrollTo(target);
   expect(await cards(page).count()).toBeLessThan(40);
 
-  const prefetch = page.waitForResponse(/\/api\/products\/[\w-]+$/);
-  await target.scrollIntoViewIfNeeded();
-  await page.mouse.move(0, 0);
-  await cards(page).filter({ hasText: 'Bead 119' }).hover();
-  await prefetch;
+  await target.hover();
   const { y } = await target.boundingBox();
   await target.click();
   await expect(page.getByRole('heading', { name: 'Bead 120' }).first()).toBeVisible();
   await page.goBack();
   await expect(target).toBeInViewport();
   expect(Math.abs((await target.boundingBox()).y - y)).toBeLessThan(2);
+  await scrollTo(cards(page).filter({ hasText: 'Bead 250' }));
+});
+
+test('a product starts loading when the pointer reaches its card', async ({ page, staff }) => {
+  const { id } = await addProduct(staff);
+  await page.goto('/products');
+  const reply = page.waitForResponse(`/api/products/${id}`);
+  await cards(page).hover();
+  expect((await reply).status()).toBe(200);
+});
+
+test("a guest's heart tap in a grid completes after sign-in", async ({ page, staff, shopper }) => {
+  const { title } = await addProduct(staff);
+  await page.goto('/products');
+  await button(page, `Save ${title} to wishlist`).click();
+  await submitSignIn(page, shopper);
+  await expect(button(page, `Remove ${title} from wishlist`)).toBeVisible();
 });
 
 test('a wide window has more columns', async ({ page, staff }) => {
@@ -142,6 +160,9 @@ test('a grid that was seen before shows while the store is out of reach', async 
   await stockGlitter(staff);
   await page.goto('/collections/glitter');
   await expect(cards(page)).toHaveCount(3);
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => /products.*glitter/.test(key)),
+  );
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
   await expect(seen(page, 'Offline').first()).toBeVisible();

@@ -1,6 +1,7 @@
 /** @import { Card, ProductQuery } from '../../../server/rules/shapes/search.js' */
-import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Activity, useCallback, useEffect, useMemo, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { gridBlocks, LongGrid, useGrid } from '../../components/Grid';
 import { Column } from '../../components/Layout';
@@ -36,6 +37,8 @@ export function ProductBrowser({ fixed = {}, header, empty, onOpen }) {
   const { columns } = useGrid();
 
   const grid = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Card>?} */ (null));
+  // In a browser a covered page has no size. A grid that measured itself then would lose its place.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   const askedKey = JSON.stringify(asked);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [askedKey]);
 
@@ -65,23 +68,25 @@ export function ProductBrowser({ fixed = {}, header, empty, onOpen }) {
       <View style={{ ...pageContent('wide'), paddingTop: space.xs, paddingBottom: space.m }}>
         <FilterBar filters={filters} found={found} fixed={fixed} />
       </View>
-      <LongGrid
-        ref={grid}
-        data={cards}
-        renderItem={renderItem}
-        ListHeaderComponent={
-          <Column style={Boolean(header || found?.correctedQuery) && styles.header}>
-            {header}
-            <Callout
-              text={found?.correctedQuery && `Showing results for “${found.correctedQuery}”`}
-            />
-          </Column>
-        }
-        ListEmptyComponent={inPlaceOfCards()}
-        ListFooterComponent={<MoreToLoad query={query} />}
-        onEndReached={() => loadMore(query)}
-        refreshControl={useRefreshControl(query.refetch)}
-      />
+      <Activity mode={isCovered ? 'hidden' : 'visible'}>
+        <LongGrid
+          ref={grid}
+          data={cards}
+          renderItem={renderItem}
+          ListHeaderComponent={
+            <Column style={Boolean(header || found?.correctedQuery) && styles.header}>
+              {header}
+              <Callout
+                text={found?.correctedQuery && `Showing results for “${found.correctedQuery}”`}
+              />
+            </Column>
+          }
+          ListEmptyComponent={inPlaceOfCards()}
+          ListFooterComponent={<MoreToLoad query={query} />}
+          onEndReached={() => loadMore(query)}
+          refreshControl={useRefreshControl(query.refetch)}
+        />
+      </Activity>
     </View>
   );
 }
