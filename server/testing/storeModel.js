@@ -127,6 +127,13 @@ const ACTIONS = {
     { uuid: fc.constantFrom('a', 'b'), amountCents: fc.integer({ min: 1, max: 2000 }) },
     ({ staff }, { order }, { uuid, amountCents }) => refund(staff, order, { uuid, amountCents }),
   ),
+  refundAndRetry: onPurchase(1, {}, async ({ staff, setFaults }, { order }) => {
+    const request = { uuid: randomUUID(), amountCents: 75 };
+    setFaults({ api: 'losing_replies' });
+    await refund(staff, order, request);
+    setFaults({ api: 'up' });
+    return refund(staff, order, request);
+  }),
   refundUnit: onPurchase(
     3,
     { uuid: fc.constantFrom('c', 'd', 'e'), restock: fc.boolean() },

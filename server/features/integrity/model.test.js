@@ -55,6 +55,14 @@ async function assertAtRest(world) {
   }
   assert.deepEqual(await world.rows('refunds').where('status', '=', 'requested').execute(), []);
 
+  const late = await world.rows('refunds').where('kind', '=', 'late').execute();
+  for (const { orderId } of late) {
+    assert.equal(orders.find(({ id }) => id === orderId).status, 'cancelled', 'refunded unasked');
+  }
+  const sent = await world.rows('sandboxRefunds').execute();
+  const requests = sent.map(({ id, metadata }) => metadata.refundId ?? id);
+  assert.equal(new Set(requests).size, sent.length, 'one request was refunded twice');
+
   const sold = paid.filter(({ status }) => status !== 'cancelled').map(({ id }) => id);
   const receipts = await world.rows('notices').where('kind', '=', 'receipt').execute();
   assert.equal(receipts.length, sold.length);
