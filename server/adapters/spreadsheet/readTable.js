@@ -23,6 +23,7 @@ const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r＝＋－＠])/;
 /** @param {string} header */
 export const foldHeader = (header) =>
   header
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s_]+/g, ' ')
     .trim();

@@ -65,6 +65,7 @@ test('newer headers, and the ways that spreadsheets save, give the same catalog'
   for (const content of [
     newer,
     semicolons,
+    `${text}Total,,,,,,,,,,,,,1210,1330.84,,,,\n`,
     `\ufeffProducts for spring\r\n\r\n${text.replaceAll('\n', '\r\n')},,,\r\n`,
     text
       .replace('1299.00', '"$1,299.00"')
@@ -109,6 +110,11 @@ test('a WooCommerce product is known again by its id or its SKU, whatever its na
     );
     assert.deepEqual([report.productsAdded, report.productsChanged], [0, 1]);
   }
+  const resaved = fixture('woocommerce')
+    .replace('2020-01-31,0', '1/31/2020 23:59,0.0')
+    .replace('id:20,Color', 'id:20,COLOR')
+    .replace('Coaster Mold', 'Slab Mold');
+  assert.equal((await importText(store, resaved)).productsUnchanged, 2);
   await importText(store, 'ID,SKU,Name,Regular price\n77,OTHER,Coaster Mold,2');
   const titles = Object.values(await catalogOf(store)).map(({ title }) => title);
   assert.deepEqual(titles, ['Alcohol Ink', 'Slab Mold', 'Coaster Mold']);
@@ -144,6 +150,8 @@ test('a bad file is refused with its row, column and cause, and changes nothing'
     [shopify.replace('Vendor', 'Title'), /two columns named "Title"/],
     [fixture('etsy').replace('USD', 'CAD'), /Row 2, CURRENCY_CODE: "CAD" is another currency/],
     [fixture('woocommerce').replace('id:20', 'id:9'), /Row 2, Parent/],
+    [fixture('woocommerce').replace('2020-01-31', '3/4/2020'), /Row 5, .* more than one date/],
+    [fixture('woocommerce').replace('id:20,Color', 'id:20,Hue'), /Row 2, .* parent has no "Hue"/],
     ['Item,Cost\nMica,4\n', /not a Shopify, WooCommerce or Etsy/],
     ['Handle,Title\n', /no products/],
   ]) {

@@ -15,6 +15,9 @@ export const unlessBlank = (read) => (cell) => (cell ? read(cell) : undefined);
 /** A blank cell clears the value. @type {<Value>(read: Reader<Value>) => Reader<Value | null>} */
 export const orNull = (read) => (cell) => (cell ? read(cell) : null);
 
+/** Some programs write the 1 of an id or a flag as 1.0. @type {Reader<string>} */
+export const withoutPointZero = (cell) => cell.replace(/(?<=\d)\.0$/, '');
+
 const DOLLAR_MARK = /^(?:US ?\$|USD|\$)|(?:USD|\$)$/i;
 const OTHER_CURRENCY = /\p{Sc}|^[A-Z]{3}\b|\b[A-Z]{3}$|^kr|kr\.?$|zł/u;
 const DIGIT_SPACING = /(?<=\d)[\s'’](?=\d{3})/g;
@@ -69,7 +72,7 @@ export function count(cell) {
 export const wordFor =
   (meanings, expected = `one of ${Object.keys(meanings).join(', ')}`) =>
   (cell) => {
-    const word = cell.toLowerCase();
+    const word = withoutPointZero(cell).toLowerCase();
     if (!Object.hasOwn(meanings, word)) throw new BadValue(`is not ${expected}.`);
     return meanings[word];
   };

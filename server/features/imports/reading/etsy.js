@@ -79,7 +79,7 @@ export function* readEtsy(sheet) {
         description: cells.description(row),
         tags: named && tidyTags([...named, ...(cells.materials(row) ?? [])]),
         imageUrls: imageUrls.length > 0 ? imageUrls : undefined,
-        optionNames: axes.map(({ name }) => name),
+        optionNames: sheet.has('VARIATION 1 VALUES') ? axes.map(({ name }) => name) : undefined,
       },
       collections: [],
       variants: choices.map((values) => ({

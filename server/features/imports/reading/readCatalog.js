@@ -41,6 +41,7 @@ export async function readCatalog(bytes, now) {
     throw brokenRule('bad_file', 'The file has a header, but no products.');
 
   const notes = new Notes();
+  dropTotals(table.rows, notes);
   const batches = [];
   let total = 0;
   for (const batch of inBatches(format.read(new Sheet(table, notes), now))) {
@@ -50,6 +51,19 @@ export async function readCatalog(bytes, now) {
   }
   notes.refuseFaults();
   return { about: { format: format.name, total, notes: notes.groups }, batches };
+}
+
+/**
+ * A line of sums added under a sheet would otherwise go on sale as a product.
+ * @param {import('../../../adapters/spreadsheet/readTable.js').Row[]} rows
+ * @param {Notes} notes
+ */
+function dropTotals(rows, notes) {
+  const { number, cells } = rows[rows.length - 1];
+  const words = cells.filter((cell) => /\p{L}/u.test(cell));
+  if (words.length !== 1 || !/^(?:grand )?totals?:?$/i.test(words[0])) return;
+  rows.pop();
+  notes.atRow('skipped', number, 'a row of totals');
 }
 
 /** @param {Iterable<Listing>} listings */

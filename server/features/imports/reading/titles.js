@@ -12,6 +12,6 @@ export function titleNamer() {
   }
   return (/** @type {string} */ title) => ({
     handle: numbered(toSlug(title) || 'item'),
-    titleKey: numbered(`title:${title.toLowerCase()}:`),
+    titleKey: numbered(`title:${title.normalize('NFKC').toLowerCase()}:`),
   });
 }

@@ -1,12 +1,23 @@
 /** @import { Row } from '../../../adapters/spreadsheet/readTable.js' */
 /** @import { ListedVariant, Listing } from '../listing.js' */
 /** @import { Sheet } from './sheet.js' */
+import { foldHeader } from '../../../adapters/spreadsheet/readTable.js';
 import { productRules } from '../../../rules/catalog.js';
 import { fromHtml } from '../descriptions.js';
 import { quoted } from '../notes.js';
-import { BadValue, count, link, list, money, text, unlessBlank, wordFor } from '../values.js';
+import {
+  count,
+  link,
+  list,
+  money,
+  text,
+  unlessBlank,
+  withoutPointZero,
+  wordFor,
+} from '../values.js';
 import { NAME, NAMES, SKU, TAGS } from './columns.js';
 import { combinations, TOO_MANY_VARIANTS } from './combinations.js';
+import { day } from './day.js';
 import { implyTags } from './impliedTags.js';
 import { titleNamer } from './titles.js';
 
@@ -23,21 +34,13 @@ const categories = (/** @type {string} */ cell) =>
     .flatMap((path) => path.split('>').map((name) => fromHtml(name.trim())))
     .filter((name) => name && name !== 'Uncategorized');
 
-/** @param {string} cell */
-function date(cell) {
-  if (!/^\d{4}-\d\d-\d\d/.test(cell) || Number.isNaN(Date.parse(cell.slice(0, 10)))) {
-    throw new BadValue('could be more than one date. Write it like 2027-03-01.');
-  }
-  return Date.parse(cell.slice(0, 10));
-}
-
 /** @param {string[]} headers */
 export const isWooCommerce = (headers) =>
-  headers.includes('name') && headers.includes('regular price');
+  headers.includes('regular price') && ['name', 'id', 'sku'].some((name) => headers.includes(name));
 
 /** @param {Sheet} sheet */
 const columnsOf = (sheet) => ({
-  id: sheet.column('ID', ...SKU),
+  id: sheet.column('ID', withoutPointZero, SKU[1]),
   sku: sheet.column('SKU', ...SKU),
   types: sheet.column('Type', (cell) => list(cell.toLowerCase())),
   parent: sheet.column('Parent', text),
@@ -53,8 +56,8 @@ const columnsOf = (sheet) => ({
   visibility: sheet.column('Visibility in catalog', text),
   regular: sheet.column('Regular price', (cell) => (cell ? money(cell) : 0)),
   sale: sheet.column('Sale price', unlessBlank(money)),
-  saleStarts: sheet.column('Date sale price starts', unlessBlank(date)),
-  saleEnds: sheet.column('Date sale price ends', unlessBlank(date)),
+  saleStarts: sheet.column('Date sale price starts', unlessBlank(day)),
+  saleEnds: sheet.column('Date sale price ends', unlessBlank(day)),
   isInStock: sheet.column('In stock?', unlessBlank(isInStock)),
   stock: sheet.column('Stock', (cell) => (cell && cell !== 'parent' ? count(cell) : undefined)),
   categories: sheet.column('Categories', categories, NAMES[1]),
@@ -66,6 +69,7 @@ const columnsOf = (sheet) => ({
   ),
   attributes: sheet.headers
     .flatMap((header) => /^attribute (\d+) name$/.exec(header)?.[1] ?? [])
+    .sort((a, b) => Number(a) - Number(b))
     .map((number) => ({
       name: sheet.column(`Attribute ${number} name`, ...NAME),
       values: sheet.column(`Attribute ${number} value(s)`, ...NAMES),
@@ -92,7 +96,7 @@ export function* readWooCommerce(sheet, now) {
     const texts = [cells.summary(row), cells.description(row)].filter((part) => part !== undefined);
     const { optionNames, variants } = variations
       ? readVariations(reading, row, variations)
-      : { optionNames: [], variants: [readOffer(reading, row)] };
+      : { optionNames: sheet.has('Type') ? [] : undefined, variants: [readOffer(reading, row)] };
     if (isPublished === false) sheet.notes.atRow('draft', row.number, title);
     else if (cells.visibility(row) === 'hidden') sheet.notes.atRow('hidden', row.number, title);
 
@@ -172,24 +176,39 @@ const attributesOf = ({ cells }, row) =>
   );
 
 /**
+ * A variation's attributes, under the names that its parent has for them.
+ * @type {(reading: Reading, row: Row, offered: string[]) => Map<string, string[]>}
+ */
+function choicesOf(reading, row, offered) {
+  const chosen = new Map();
+  for (const [written, values] of attributesOf(reading, row)) {
+    const name = offered.find((one) => foldHeader(one) === foldHeader(written));
+    if (!name && offered.length > 0) {
+      reading.sheet.notes.fault(row.number, 'Attributes', `Its parent has no ${quoted(written)}.`);
+    }
+    chosen.set(name ?? written, values.length > 0 ? [values.join(', ')] : []);
+  }
+  return chosen;
+}
+
+/**
  * A variation that leaves an attribute blank stands for each of its parent's values.
  * @type {(reading: Reading, parent: Row, rows: Row[]) => { optionNames: string[], variants: ListedVariant[] }}
  */
 function readVariations(reading, parent, rows) {
   const { sheet, cells } = reading;
   const offered = attributesOf(reading, parent);
-  const variations = rows.map((row) => ({ row, chosen: attributesOf(reading, row) }));
+  const variations = rows.map((row) => ({
+    row,
+    chosen: choicesOf(reading, row, [...offered.keys()]),
+  }));
   const optionNames = [...new Set(variations.flatMap(({ chosen }) => [...chosen.keys()]))];
   /** @type {Map<string, ListedVariant>} */
   const variants = new Map();
 
   for (const { row, chosen } of variations) {
-    const choices = optionNames.map((name) =>
-      chosen.get(name)?.length
-        ? [String(chosen.get(name)?.join(', '))]
-        : offered.get(name)?.length
-          ? (offered.get(name) ?? [])
-          : ['Any'],
+    const choices = optionNames.map(
+      (name) => [chosen.get(name), offered.get(name)].find((values) => values?.length) ?? ['Any'],
     );
     const covered = combinations(choices) ?? [];
     if (covered.length === 0) sheet.notes.fault(row.number, 'Attributes', TOO_MANY_VARIANTS);
