@@ -37,7 +37,7 @@ test.describe('at a desk', () => {
       addEventListener('pointerdown', (event) => (window.actions += event.isTrusted), true);
     });
 
-    await page.getByRole('link', { name: 'Orders to pack: 60' }).click();
+    await page.getByRole('link', { name: '60 Orders to pack' }).click();
     await page.getByRole('checkbox', { name: 'Select all 60' }).click();
 
     await button(page, 'Packing slips').click();

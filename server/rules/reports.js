@@ -12,7 +12,7 @@ export const REPORT_COLUMNS = [
   ['discountCents', 'Discounts'],
   ['shippingCents', 'Shipping'],
   ['taxCents', 'Tax charged'],
-  ['totalCents', 'Total charged'],
+  ['totalCents', 'Charged'],
   ['refundedCents', 'Refunded'],
   ['refundedTaxCents', 'Tax refunded'],
   ['netSalesCents', 'Net sales'],

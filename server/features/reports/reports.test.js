@@ -76,7 +76,7 @@ test("a day runs from midnight to midnight on the store's clock, when the clocks
   }
   const day = 'from=2027-03-14&to=2027-03-14';
   assert.deepEqual((await staff.get(`/staff/reports/sales.csv?${day}`)).split('\r\n'), [
-    'From,To,State,Orders,Goods,Discounts,Shipping,Tax charged,Total charged,Refunded,Tax refunded,Net sales,Net tax,Net total',
+    'From,To,State,Orders,Goods,Discounts,Shipping,Tax charged,Charged,Refunded,Tax refunded,Net sales,Net tax,Net total',
     '2027-03-14,2027-03-14,OR,2,60.00,0.00,13.90,0.00,73.90,0.00,0.00,73.90,0.00,73.90',
     '2027-03-14,2027-03-14,Total,2,60.00,0.00,13.90,0.00,73.90,0.00,0.00,73.90,0.00,73.90',
     '',

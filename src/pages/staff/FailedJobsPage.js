@@ -78,7 +78,7 @@ function Job({ job }) {
       <Text variant="small" color="bad" selectable>
         {job.lastError}
       </Text>
-      <Row gap="l">
+      <Row gap="l" style={{ paddingTop: space.s }}>
         <Button
           kind="secondary"
           small

@@ -1,3 +1,4 @@
+/** @import { BoardOrder } from '../../../server/rules/shapes/fulfilment.js' */
 import { useCallback, useState } from 'react';
 import { MAX_ORDERS_AT_ONCE } from '../../../server/rules/fulfilment.js';
 import { Button } from '../../components/Button';

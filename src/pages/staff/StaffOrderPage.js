@@ -10,6 +10,7 @@ import { Page } from '../../components/Page';
 import { SideBySide } from '../../components/SideBySide';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useIsWide } from '../../components/theme';
 import { useStaffOrderQuery } from '../../state/fulfilment';
 import { usePageNavigation, usePageTitle } from '../navigation';
 import { canMoveOn, NextStep } from './orders/NextStep';
@@ -27,6 +28,7 @@ const HOLD_REASONS = {
 
 /** @param {import('../navigation').PageProps} props */
 export function StaffOrderPage({ route }) {
+  const isWide = useIsWide();
   const query = useStaffOrderQuery(route.params?.id ?? '', { refetchOnMountOrArgChange: true });
   usePageTitle(query.data && `Order ${query.data.number}`);
   return (
@@ -42,12 +44,13 @@ export function StaffOrderPage({ route }) {
             main={
               <>
                 <Items order={order} />
+                {!isWide && <Shipping order={order} />}
                 <Payment order={order} />
               </>
             }
             aside={
               <>
-                <Shipping order={order} />
+                {isWide && <Shipping order={order} />}
                 <Timeline order={order} />
               </>
             }

@@ -24,6 +24,14 @@ function scaleFor(cents) {
 const wholeDollars = (/** @type {number} */ cents) => formatCents(cents).replace(/\.00$/, '');
 const shortDay = (/** @type {string} */ day) => moment(day).format('MMM D');
 
+/** @type {(best: SalesTrend['days'][number], today: SalesTrend['days'][number]) => string} */
+function describe(best, today) {
+  if (best.netTotalCents === 0) return 'No sales in these days yet.';
+  const soFar = `${formatCents(today.netTotalCents)} so far`;
+  if (best === today) return `Today is the best day, with ${soFar}.`;
+  return `The best day was ${shortDay(best.day)}, with ${formatCents(best.netTotalCents)}. Today has ${soFar}.`;
+}
+
 /** A bar for each day. @param {Pick<SalesTrend, 'days'>} props */
 export function SalesChart({ days }) {
   const { colors } = useTheme();
@@ -33,10 +41,7 @@ export function SalesChart({ days }) {
   const scale = scaleFor(best.netTotalCents);
   const slot = width / days.length;
   const barWidth = Math.min(slot * 0.7, 40);
-  const summary =
-    best.netTotalCents > 0
-      ? `The best day was ${shortDay(best.day)}, with ${formatCents(best.netTotalCents)}. Today has ${formatCents(today.netTotalCents)}.`
-      : 'No sales in these days yet.';
+  const summary = describe(best, today);
 
   return (
     <Column gap="s">

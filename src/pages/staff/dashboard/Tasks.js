@@ -36,7 +36,6 @@ export function Tasks({ today }) {
           <Touchable
             key={name}
             role="link"
-            aria-label={`${label}: ${count}`}
             onPress={() => navigation.navigate(page, params)}
             style={[styles.task, count > 0 && styles.waiting]}
           >

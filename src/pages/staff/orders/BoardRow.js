@@ -58,7 +58,7 @@ export function BoardTitles({ selectAll }) {
 function OrderRow({ order, isTicked, onTick, onOpen }) {
   const isWide = useIsWide();
   return (
-    <Row gap="none">
+    <Row gap="none" style={onTick && !isWide && styles.flush}>
       {onTick && (
         <Choice
           label={`Select order ${order.number}`}
@@ -97,6 +97,8 @@ function Summary({ order }) {
 
 const styles = StyleSheet.create({
   titles: { marginBottom: -space.m },
+  // Lines the box up with the gutter, though its target is wider than it.
+  flush: { marginLeft: -10 },
   link: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, justifyContent: 'center' },
   summary: { paddingVertical: space.m },
   name: { flex: 1 },

@@ -144,8 +144,8 @@ function LineChoices({ order, form, taxCents }) {
       ))}
       <Toggle label="Put these back in stock" {...form.choice('restock')} />
       <Text variant="small" color="muted">
-        The refund is what the shopper paid for them, after any discount and with{' '}
-        {formatCents(taxCents)} of tax. Refund shipping by amount.
+        The refund is what the shopper paid for them, after any discount
+        {taxCents > 0 && ` and with ${formatCents(taxCents)} of tax`}. Refund shipping by amount.
       </Text>
     </>
   );
