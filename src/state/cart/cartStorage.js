@@ -2,10 +2,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { v4 as uuid } from 'uuid';
 import { inTurn } from '../../platform/inTurn';
+import { announcedRevision, announceRevision } from '../../platform/otherTabs';
 import { emptyCart } from './deviceCart';
 
 export const CART_KEY = 'cart';
 const FORMAT = 1;
+const CATCH_UP_MS = 10;
 
 /** @typedef {{ format: number, deviceId: string, revision: number, cart: DeviceCart }} SavedCart */
 
@@ -44,6 +46,16 @@ export async function readSavedCart() {
   }
 }
 
+/** Waits for another tab's write that is still on its way here. */
+async function readLatestCart() {
+  for (;;) {
+    const awaited = await announcedRevision(CART_KEY);
+    const stored = await readSavedCart();
+    if ((stored?.revision ?? 0) >= awaited) return stored;
+    await new Promise((resolve) => setTimeout(() => resolve(null), CATCH_UP_MS));
+  }
+}
+
 /**
  * Changes the cart as it is in storage, not as this tab last saw it, so no tab undoes another.
  * @param {(cart: DeviceCart) => DeviceCart} change
@@ -52,7 +64,7 @@ export async function readSavedCart() {
  */
 export const changeSavedCart = (change, inMemory) =>
   inTurn(CART_KEY, async () => {
-    const stored = await readSavedCart();
+    const stored = await readLatestCart();
     const newest = stored && stored.revision >= (inMemory?.revision ?? 0) ? stored : inMemory;
     const before = newest ?? {
       format: FORMAT,
@@ -63,6 +75,9 @@ export const changeSavedCart = (change, inMemory) =>
     const cart = change(before.cart);
     if (before === stored && JSON.stringify(cart) === JSON.stringify(before.cart)) return before;
     const after = { ...before, revision: before.revision + 1, cart };
-    await AsyncStorage.setItem(CART_KEY, JSON.stringify(after)).catch(() => {});
+    await AsyncStorage.setItem(CART_KEY, JSON.stringify(after)).then(
+      () => announceRevision(CART_KEY, after.revision),
+      () => {},
+    );
     return after;
   });
