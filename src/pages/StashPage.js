@@ -29,6 +29,7 @@ export function StashPage() {
   const total = query.data?.pages[0].total ?? 0;
   return (
     <PagedList
+      width="wide"
       query={query}
       header={
         total > 0 && (

@@ -41,6 +41,7 @@ function SavedItems() {
   return (
     <>
       <PagedList
+        width="wide"
         query={query}
         renderItem={(item) => <WishlistRow item={item} onMove={() => moveToCart(item)} />}
         empty={

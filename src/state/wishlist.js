@@ -37,6 +37,13 @@ const showHeart = ({ productId, isWished }) =>
     wished.productIds = isWished ? [...others, productId] : others;
   });
 
+/** If the removal fails, the reload that follows brings the item back. @param {string} productId */
+const dropFromList = (productId) =>
+  reads.util.updateQueryData('wishlist', undefined, ({ pages }) => {
+    for (const page of pages)
+      page.items = page.items.filter((item) => item.productId !== productId);
+  });
+
 const writes = api.injectEndpoints({
   endpoints: (build) => ({
     setWish: /** @type {Mutation<Wish, unknown>} */ (
@@ -48,6 +55,7 @@ const writes = api.injectEndpoints({
           ),
         async onQueryStarted(wish, { dispatch, queryFulfilled }) {
           dispatch(showHeart(wish));
+          if (!wish.isWished) dispatch(dropFromList(wish.productId));
           await queryFulfilled.catch(() =>
             dispatch(showHeart({ ...wish, isWished: !wish.isWished })),
           );

@@ -82,6 +82,7 @@ export function ReviewForm({ product, review }) {
 
   const footer = (
     <>
+      {!review && <Terms {...form.choice('acceptsTerms')} />}
       <Callout tone="bad" text={form.error} />
       <Callout text={isOffline && "You're offline. You can post this once you're back."} />
       <Button
@@ -103,7 +104,7 @@ export function ReviewForm({ product, review }) {
           multiline
           label="Your review"
           placeholder="What did you make with it? How did it turn out?"
-          hint={`${countCodePoints(form.values.body)} of ${MAX_BODY_LENGTH} characters`}
+          hint={`Shown with your name. ${countCodePoints(form.values.body)} of ${MAX_BODY_LENGTH} characters.`}
           {...form.field('body')}
         />
         <PhotoField
@@ -111,7 +112,7 @@ export function ReviewForm({ product, review }) {
           max={MAX_REVIEW_PHOTOS}
           hint={`Show what you made, in up to ${MAX_REVIEW_PHOTOS} photos.`}
         />
-        {review ? (
+        {review && (
           <Button
             kind="danger"
             label="Delete review"
@@ -119,8 +120,6 @@ export function ReviewForm({ product, review }) {
             disabled={isOffline}
             onPress={() => remove(review)}
           />
-        ) : (
-          <Terms {...form.choice('acceptsTerms')} />
         )}
       </Column>
     </Page>
@@ -131,22 +130,21 @@ export function ReviewForm({ product, review }) {
 function Terms({ error, ...choice }) {
   const navigation = usePageNavigation();
   return (
-    <Column gap="xs">
-      <Choice
-        label="I accept the terms"
-        hint="My review is honest, holds nothing abusive, and will show under my name."
-        {...choice}
-      />
-      <FieldNote error={error} />
+    <Column gap="none">
       <Row>
+        <Column fill>
+          <Choice label="I accept the terms" {...choice} />
+        </Column>
         <Button
           small
           kind="quiet"
           role="link"
-          label="Read the terms"
+          label="Read them"
+          aria-label="Read them: the terms"
           onPress={() => navigation.navigate('Policy', { name: 'terms' })}
         />
       </Row>
+      <FieldNote error={error} />
     </Column>
   );
 }

@@ -1,4 +1,5 @@
 /** @import { WishlistItem } from '../../../server/rules/shapes/lists.js' */
+import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Price } from '../../components/Price';
 import { Tag } from '../../components/Tag';
@@ -7,12 +8,18 @@ import { useSetWish } from '../../state/wishlist';
 import { NotifyMeButton } from '../product/NotifyMeButton';
 import { SavedRow } from '../product/SavedRow';
 
-/** @param {{ item: WishlistItem, onMove: () => void }} props */
+/** @param {{ item: WishlistItem, onMove: () => Promise<void> }} props */
 export function WishlistRow({ item, onMove }) {
   const setWish = useSetWish();
   const isOffline = useIsOffline();
+  const [isMoving, setIsMoving] = useState(false);
   const { productId, variantId, title, available, inStock, priceCents } = item;
   const isSoldOut = available && !inStock;
+
+  function move() {
+    setIsMoving(true);
+    onMove().finally(() => setIsMoving(false));
+  }
 
   const actions = (
     <>
@@ -31,7 +38,8 @@ export function WishlistRow({ item, onMove }) {
           icon="bag-add-outline"
           label="Move to cart"
           disabled={isOffline}
-          onPress={onMove}
+          busy={isMoving}
+          onPress={move}
         />
       )}
     </>
