@@ -1,5 +1,6 @@
 /** @import { SqlBool } from 'kysely' */
 /** @import { Shop } from '../../shop.js' */
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 const MAX_MATCHES = 500;
@@ -32,6 +33,7 @@ export async function findOrderIds(shop, query) {
         .orderBy('id', 'desc')
         .execute();
   if (words.length === 1) {
+    await yieldToOthers();
     const accounts = shop.db
       .selectFrom('users')
       .select('id')

@@ -2,7 +2,7 @@
 /** @import { Shop } from '../../shop.js' */
 import { sql } from 'kysely';
 import { salesInSlices } from './slices.js';
-import { storeCalendar } from './storeDays.js';
+import { storeDays } from './storeDays.js';
 
 const BEST_SELLERS = 5;
 
@@ -16,7 +16,7 @@ const IS_KEPT = sql`("refundedCents" = 0 or "refundedCents" < "totalCents")`.$ca
  */
 export async function salesTrend(shop, dayCount) {
   const days = [];
-  for (const { day, period } of (await storeCalendar(shop)).eachOfLastDays(dayCount)) {
+  for (const { day, period } of (await storeDays(shop)).eachOfLastDays(dayCount)) {
     const figures = { day, orders: 0, netTotalCents: 0 };
     for await (const sales of salesInSlices(shop, period)) {
       const { orders, cents } = await sales
@@ -39,7 +39,7 @@ export async function salesTrend(shop, dayCount) {
 export async function bestSellers(shop, dayCount) {
   /** @type {Map<string, number>} */
   const sold = new Map();
-  for await (const sales of salesInSlices(shop, (await storeCalendar(shop)).lastDays(dayCount))) {
+  for await (const sales of salesInSlices(shop, (await storeDays(shop)).lastDays(dayCount))) {
     const products = await sales
       .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
       .where(IS_KEPT)

@@ -6,7 +6,7 @@ import { enforce } from '../../refusals.js';
 import { plainDollars } from '../../rules/money.js';
 import { dateRangeRules, REPORT_COLUMNS } from '../../rules/reports.js';
 import { salesInSlices } from './slices.js';
-import { storeCalendar } from './storeDays.js';
+import { storeDays } from './storeDays.js';
 
 /** As the `orders_sales` index spells it. */
 const STATE = sql`"addressSnapshot" ->> 'state'`;
@@ -50,7 +50,7 @@ function addUp(parts) {
  */
 export async function salesByState(shop, { from, to }) {
   enforce(dateRangeRules, { from, to });
-  const { timeZone, between } = await storeCalendar(shop);
+  const { timeZone, between } = await storeDays(shop);
   /** @type {Map<string, Record<string, unknown>[]>} */
   const partsByState = new Map();
   for await (const sales of salesInSlices(shop, between(from, to))) {

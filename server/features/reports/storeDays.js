@@ -9,7 +9,7 @@ const wholeDays = (first, last) => [
 ];
 
 /** Days as the store's clock counts them, the 23- and 25-hour ones included. @param {Shop} shop */
-export async function storeCalendar(shop) {
+export async function storeDays(shop) {
   const [{ DateTime }, { timeZone }] = await Promise.all([
     import('luxon'),
     readStoreSettings(shop),

@@ -5,7 +5,7 @@ import { Cents, Count, Flag, Id, nullable, oneOf, Text, Time } from './common.js
 import { Order } from './order.js';
 
 /** @typedef {typeof BoardTab.static} BoardTab */
-export const BoardTab = oneOf(BOARD_TABS);
+const BoardTab = oneOf(BOARD_TABS);
 
 /** @typedef {Record<BoardTab, number>} BoardCounts */
 export const BoardCounts = Type.Object(Object.fromEntries(BOARD_TABS.map((tab) => [tab, Count])));
@@ -125,7 +125,7 @@ export const DateRange = Type.Object(
 );
 
 /** @typedef {typeof SalesFigures.static} SalesFigures */
-export const SalesFigures = Type.Object({
+const SalesFigures = Type.Object({
   orders: Count,
   subtotalCents: Cents,
   discountCents: Cents,

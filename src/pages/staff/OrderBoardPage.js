@@ -101,9 +101,7 @@ export function OrderBoardPage({ navigation, route }) {
             {isWide && orders.length > 0 ? <BoardTitles selectAll={selectAll} /> : selectAll}
           </>
         }
-        renderItem={(
-          /** @type {import('../../../server/rules/shapes/fulfilment.js').BoardOrder} */ order,
-        ) => (
+        renderItem={(/** @type {BoardOrder} */ order) => (
           <BoardRow
             order={order}
             isTicked={ticked.has(order.id)}
