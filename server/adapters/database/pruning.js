@@ -17,5 +17,5 @@ export async function pruneUpTo(db, { table, column, key }, time) {
     delete from ${sql.table(table)} where ${id} in (
       select ${id} from ${sql.table(table)} where ${sql.ref(column)} <= ${time} limit ${BATCH_SIZE}
     )`;
-  while (Number((await batch.execute(db)).numAffectedRows) === BATCH_SIZE);
+  while (Number((await batch.execute(db)).numAffectedRows) >= BATCH_SIZE);
 }
