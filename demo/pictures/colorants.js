@@ -20,16 +20,15 @@ const GOLD = fromHex('#d9ae52');
 /** A heap of powder, with a swipe of it burnished across the table. */
 export async function mica(relief, random, { color, words, finish }) {
   const seed = 200 * random();
-  const side = random() < 0.5 ? -1 : 1;
   const pearl = mix(scale(color, 1.3), WHITE, 0.45);
   const luster = finish === 'matte' ? 0.1 : 1;
   layTable(relief, color, 0.08);
-  relief.lay({ x: 0.5, y: 0.7, angle: 0.3 * side, reach: 0.6 }, (x, y) => {
+  relief.lay({ x: 0.48, y: 0.72, angle: -0.2 - 0.15 * random(), reach: 0.6 }, (x, y) => {
     const across = y - 0.35 * x * x;
     if (Math.abs(across) > 0.16) return null;
     const streaks = clouds(x * 2.5 + seed, across * 70);
     const grain = noise(x * 420, y * 420);
-    const sheen = ramp(0.2, 0, Math.abs(x * side - 0.17 + 0.14 * streaks));
+    const sheen = ramp(0.2, 0, Math.abs(x + 0.17 + 0.14 * streaks));
     return {
       cover:
         ramp(0.13, 0.09, Math.abs(across) + 0.03 * streaks + 0.02 * grain) *
@@ -37,24 +36,42 @@ export async function mica(relief, random, { color, words, finish }) {
       color: scale(mix(color, pearl, luster * sheen), 0.95 + 0.1 * streaks + 0.14 * grain),
     };
   });
-  await layLid(relief, { x: 0.5 + 0.31 * side, y: 0.18, angle: 0.2 * side }, words);
-  relief.lay({ x: 0.5 - 0.13 * side, y: 0.48, reach: 0.45 }, (x, y) => {
-    const out = 1.12 * length(x, y) + 0.1 * clouds(x * 5 + seed, y * 5);
-    if (out > 0.42) return null;
-    const clumps = clouds(x * 17 + seed, y * 17);
-    const grain = clouds(x * 210, y * 210 + seed);
-    const body = ramp(0.36, -0.06, out);
-    const dust = ramp(0.43, 0.2, out);
-    const cover = ramp(0.25, 0.95, dust + 0.4 * grain + 0.2 * clumps + body);
-    const sheen = clamp(0.2 - 1.3 * (x + y) * body + 0.5 * clumps) * luster;
-    const speck = random() > 0.985 ? 0.5 * luster : 0;
+  await layLid(relief, { x: 0.2, y: 0.2, angle: -0.2 }, words);
+
+  const powder = (sheen) => {
+    const speck = random() > 0.97 ? 0.45 : 0.14 * (random() - 0.5);
+    return mix(deepen(color, 1.12), pearl, luster * clamp(sheen + speck));
+  };
+  const heap = { x: 0.62, y: 0.49, reach: 0.4 };
+  const heapAt = (x, y) => {
+    const out = length(x, y) + 0.045 * clouds(x * 6 + seed, y * 6);
+    const inward = 1 - Math.sqrt(out * out + 0.0006) / 0.28;
+    return 0.17 * inward * Math.abs(inward) ** 0.5;
+  };
+  relief.lay(heap, (x, y) => {
+    const height = heapAt(x, y);
+    if (height < 0) return { cover: Number(random() < ramp(-0.03, 0.004, height) ** 5), color };
+    const slides = Math.abs(clouds(x * 11 + seed, y * 11));
     return {
-      cover,
-      color: mix(deepen(color, 1.1 + 0.9 * (x + y)), pearl, clamp(0.75 * sheen + speck)),
-      height: 0.15 * body + 0.03 * body * Math.abs(clumps) + 0.0012 * grain,
-      gloss: 0.3 * luster,
+      cover: 1,
+      color: powder(0.12 + 0.55 * ramp(0.06, -0.14, x + y) * ramp(0, 0.05, height)),
+      height: height + ramp(0, 0.02, height) * (0.01 * slides + 0.0026 * clouds(x * 110, y * 110)),
+      gloss: 0.25 * luster,
     };
   });
+  for (let crumb = 0; crumb < 1100; crumb += 1) {
+    const [turn, out] = [2 * Math.PI * random(), 0.34 * random() ** 0.6];
+    const [dx, dy] = [out * Math.cos(turn), out * Math.sin(turn)];
+    const size = 0.0025 + 0.017 * random() ** 14;
+    relief.lay({ x: heap.x + dx, y: heap.y + dy, reach: size * 1.6 }, (x, y) => {
+      const depth = size * (1 + 0.7 * clouds(x / size + crumb, y / size)) - length(x, y);
+      return {
+        cover: coverage(depth),
+        color: powder(0.35 - 0.6 * (dx + dy)),
+        height: Math.max(0, heapAt(dx + x, dy + y)) + 0.004 + 0.6 * size * rounded(depth, size),
+      };
+    });
+  }
 }
 
 /** A jar of paste, stirred to a peak. */

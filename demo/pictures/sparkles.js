@@ -64,14 +64,11 @@ const spilled = (random, { x, y }) =>
 
 /** An open jar with its lid and a spill beside it, or the jar's contents close up. */
 async function layJarful(relief, random, { color, words, closeUp }, layPieces) {
-  const side = random() < 0.5 ? -1 : 1;
-  const jar = closeUp
-    ? { x: 0.5, y: 0.5, radius: 0.72 }
-    : { x: 0.5 - 0.05 * side, y: 0.54, radius: 0.33 };
+  const jar = closeUp ? { x: 0.5, y: 0.5, radius: 0.72 } : { x: 0.55, y: 0.54, radius: 0.33 };
   layTable(relief, color);
   if (!closeUp) {
-    await layLid(relief, { x: 0.5 + 0.3 * side, y: 0.19, angle: 0.25 * side }, words);
-    layPieces(() => spilled(random, { x: 0.5 + 0.33 * side, y: 0.85 }), 0.035);
+    await layLid(relief, { x: 0.2, y: 0.19, angle: -0.25 }, words);
+    layPieces(() => spilled(random, { x: 0.17, y: 0.85 }), 0.035);
   }
   relief.lay({ ...jar, reach: jar.radius + 0.01 }, (x, y) => ({
     cover: coverage(jar.radius + 0.004 - length(x, y)),

@@ -50,7 +50,9 @@ export class Sheet {
       throw brokenRule('bad_file', `The file has two columns named "${written}". Remove one.`);
     }
     const passed = new Set();
+    const faultyRows = new Set();
     return ({ number, cells }) => {
+      if (faultyRows.has(number)) return undefined;
       const cell = cells[index];
       try {
         if (cell.includes('\0')) throw new BadValue('holds a character that is not text.');
@@ -63,6 +65,7 @@ export class Sheet {
         return value;
       } catch (error) {
         if (!(error instanceof BadValue)) throw error;
+        faultyRows.add(number);
         this.notes.fault(number, written, `${quoted(cell)} ${error.message}`);
         return undefined;
       }
