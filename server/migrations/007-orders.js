@@ -49,7 +49,7 @@ export async function up(db) {
       indexes: [
         ['userId', 'id'],
         ['userId', 'status'],
-        ['promotionId', 'userId'],
+        ['promotionId', 'userId', 'status', 'voided'],
         ['status', 'id'],
         ['paidAt'],
       ],
