@@ -1,7 +1,6 @@
 /** @import { Card, ProductQuery } from '../../../server/rules/shapes/search.js' */
-import { useIsFocused } from '@react-navigation/native';
-import { Activity, useCallback, useEffect, useMemo, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { gridBlocks, LongGrid, useGrid } from '../../components/Grid';
 import { Column } from '../../components/Layout';
@@ -13,6 +12,7 @@ import { space } from '../../components/theme';
 import { useProductGridInfiniteQuery } from '../../state/search';
 import { FilterBar } from './FilterBar';
 import { NoMatches } from './NoMatches';
+import { PausedWhenCovered } from './PausedWhenCovered';
 import { ProductTile } from './ProductTile';
 import { useFilters } from './useFilters';
 
@@ -37,8 +37,6 @@ export function ProductBrowser({ fixed = {}, header, empty, onOpen }) {
   const { columns } = useGrid();
 
   const grid = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Card>?} */ (null));
-  // In a browser a covered page has no size. A grid that measured itself then would lose its place.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
   const askedKey = JSON.stringify(asked);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [askedKey]);
 
@@ -68,7 +66,7 @@ export function ProductBrowser({ fixed = {}, header, empty, onOpen }) {
       <View style={{ ...pageContent('wide'), paddingTop: space.xs, paddingBottom: space.m }}>
         <FilterBar filters={filters} found={found} fixed={fixed} />
       </View>
-      <Activity mode={isCovered ? 'hidden' : 'visible'}>
+      <PausedWhenCovered>
         <LongGrid
           ref={grid}
           data={cards}
@@ -86,7 +84,7 @@ export function ProductBrowser({ fixed = {}, header, empty, onOpen }) {
           onEndReached={() => loadMore(query)}
           refreshControl={useRefreshControl(query.refetch)}
         />
-      </Activity>
+      </PausedWhenCovered>
     </View>
   );
 }
