@@ -1,7 +1,9 @@
 /** @import { BottomTabBarProps } from '@react-navigation/bottom-tabs' */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar } from '../src/components/TabBar';
 import { useIsWide } from '../src/components/theme';
+import { useIsKeyboardOpen } from '../src/platform/keyboard';
 import { useUnreadCount } from '../src/state/notices';
 import { useCartCount } from '../src/state/cart/useCart';
 import { useUser } from '../src/state/session';
@@ -13,10 +15,16 @@ const Tab = createBottomTabNavigator();
 
 export function Tabs() {
   const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'top' : 'bottom' }}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isWide ? 'top' : 'bottom',
+        // With the tabs on top, nothing else keeps a page clear of a tablet's home bar.
+        sceneStyle: { paddingBottom: isWide ? bottom : 0 },
+      }}
       tabBar={(props) => <ShopTabBar {...props} />}
     >
       {SCREENS.map((screen) => (
@@ -34,6 +42,9 @@ function ShopTabBar({ state, navigation, insets }) {
   const { data: store } = useStoreDetailsQuery();
   /** @type {Record<string, number>} */
   const counts = { Cart: useCartCount(), Account: useUnreadCount() };
+  const isWide = useIsWide();
+  // The tabs would ride on the keyboard, and take their room from the form.
+  if (useIsKeyboardOpen() && !isWide) return null;
 
   const tabs = SCREENS.flatMap(({ label, icons, isForStaff }, position) => {
     const route = state.routes[position];
@@ -54,11 +65,6 @@ function ShopTabBar({ state, navigation, insets }) {
   });
 
   return (
-    <TabBar
-      tabs={tabs}
-      isWide={useIsWide()}
-      storeName={store?.name ?? ''}
-      bottomInset={insets.bottom}
-    />
+    <TabBar tabs={tabs} isWide={isWide} storeName={store?.name ?? ''} bottomInset={insets.bottom} />
   );
 }

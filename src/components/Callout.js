@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../platform/screenReader';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ const ICONS = {
  */
 export function Callout({ text, tone = 'muted', icon = ICONS[tone], children }) {
   const { tint } = useTheme();
+  useAnnouncement(tone === 'bad' && text);
   if (!text) return null;
   return (
     <Row

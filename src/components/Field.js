@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { useAnnouncement } from '../platform/screenReader';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { radius, space, themedStyles, useTheme } from './theme';
@@ -36,6 +37,8 @@ export function Field({ label, hideLabel, hint, error, fill, before, after, ...i
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           style={[styles.input, input.multiline && styles.multiline]}
+          // It grows instead, so that iOS scrolls the page to keep the caret in view.
+          scrollEnabled={input.multiline ? false : undefined}
           {...input}
           onFocus={(event) => {
             setHasFocus(true);
@@ -55,6 +58,7 @@ export function Field({ label, hideLabel, hint, error, fill, before, after, ...i
 
 /** @param {{ error?: string, hint?: string }} props */
 export function FieldNote({ error, hint }) {
+  useAnnouncement(error);
   if (error)
     return (
       <Text variant="small" color="bad" role="alert">

@@ -1,7 +1,7 @@
 /** @import { Block } from './Skeleton' */
 import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { pageWidths, space } from './theme';
 
 const GAP = space.m;
@@ -80,6 +80,8 @@ export function LongGrid({ renderItem, ...list }) {
       // Anchoring would follow a product to its new place when the order changes.
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      // A browser would also drop the focus when new results scroll the grid to its top.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: space.l }}
       ListHeaderComponentStyle={styles.header}
       {...list}

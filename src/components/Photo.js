@@ -49,6 +49,7 @@ export function Photo({ url, width, height = width, label = '', fit = 'cover', t
         <Image
           source={source}
           alt={label}
+          accessible={Boolean(label)}
           accessibilityLabel={label}
           contentFit={fit}
           recyclingKey={url}

@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -32,7 +38,8 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onClosed}
+      // On iOS the library says "hidden" while the system is still dismissing it.
+      {...(Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed })}
       animationIn={isWide ? 'fadeIn' : 'slideInUp'}
       animationOut={isWide ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={ANIMATION_MS}
@@ -43,32 +50,40 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
       useNativeDriver={Platform.OS !== 'web'}
       deviceWidth={width}
       deviceHeight={Platform.OS === 'web' ? height : undefined}
-      avoidKeyboard
-      style={[styles.modal, { paddingTop: insets.top + space.xxl }, isWide && styles.centered]}
+      style={[styles.modal, isWide && styles.aboveEdge]}
     >
-      <View style={[styles.sheet, { paddingBottom: insets.bottom }, isWide && styles.dialog]}>
-        <Row style={styles.header}>
-          <Text variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer && (
-          <Column gap="s" style={styles.footer}>
-            {footer}
-          </Column>
-        )}
-      </View>
+      {/* The library's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS !== 'web'}
+        style={[styles.room, { paddingTop: insets.top + space.xxl }, isWide && styles.centered]}
+      >
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }, isWide && styles.dialog]}>
+          <Row style={styles.header}>
+            <Text variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="s" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  modal: { margin: 0, justifyContent: 'flex-end' },
-  centered: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xxl },
+  modal: { margin: 0 },
+  aboveEdge: { paddingBottom: space.xxl },
+  room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centered: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     maxHeight: '100%',
     borderTopLeftRadius: space.xl,

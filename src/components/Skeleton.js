@@ -29,6 +29,7 @@ export function Skeleton({ blocks = rows, width: pageWidth = 'reading' }) {
   return (
     <View
       role="progressbar"
+      accessible
       aria-label="Loading"
       style={[pageContent(pageWidth), { flexShrink: 1, overflow: 'hidden' }]}
     >
