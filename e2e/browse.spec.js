@@ -104,9 +104,12 @@ test('a long grid keeps few cells, and Back returns to the same place', async ({
   await page.goto('/products?sort=oldest');
   const target = cards(page).filter({ hasText: 'Bead 120' });
   async function scrollTo(card) {
-    await page.mouse.move(100, 500);
     await expect(async () => {
-      await page.mouse.wheel(0, 600);
+      await cards(page).evaluateAll((links) =>
+        links
+          .sort((a, b) => b.getBoundingClientRect().top - a.getBoundingClientRect().top)[0]
+          .scrollIntoView({ block: 'center' }),
+      );
       await expect(card).toBeAttached({ timeout: 100 });
     }).toPass({ intervals: [0] });
     await card.scrollIntoViewIfNeeded();

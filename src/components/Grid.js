@@ -1,7 +1,7 @@
 /** @import { Block } from './Skeleton' */
 import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { pageWidths, space } from './theme';
 
 const GAP = space.m;
@@ -75,6 +75,7 @@ export function LongGrid({ renderItem, ...list }) {
       numColumns={columns}
       keyExtractor={idOf}
       renderItem={renderCell}
+      renderScrollComponent={Scroller}
       drawDistance={500}
       onEndReachedThreshold={2}
       // Anchoring would follow a product to its new place when the order changes.
@@ -85,6 +86,20 @@ export function LongGrid({ renderItem, ...list }) {
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: space.l }}
       ListHeaderComponentStyle={styles.header}
       {...list}
+    />
+  );
+}
+
+/**
+ * A browser reports the end of a scroll a moment late. If the page is covered by then, the report
+ * says that it is at the top, and the list would drop the cells that Back returns to.
+ * @param {import('react-native').ScrollViewProps} props
+ */
+function Scroller({ onScroll, ...props }) {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => event.nativeEvent.layoutMeasurement.height !== 0 && onScroll?.(event)}
     />
   );
 }
