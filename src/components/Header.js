@@ -4,10 +4,16 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { pageWidths, space } from './theme';
 
-/** @param {{ title: string, onBack?: () => void, actions?: React.ReactNode }} props */
-export function Header({ title, onBack, actions }) {
+/**
+ * @param {{ title: string, width?: import('./Page').PageWidth, onBack?: () => void, actions?: React.ReactNode }} props
+ *   `width` is that of the page below, so that the two line up.
+ */
+export function Header({ title, width = 'wide', onBack, actions }) {
   return (
-    <Row gap="none" style={[styles.header, !onBack && styles.flush]}>
+    <Row
+      gap="none"
+      style={[styles.header, { maxWidth: pageWidths[width] }, !onBack && styles.flush]}
+    >
       {onBack && <IconButton icon="chevron-back" size={26} label="Back" onPress={onBack} />}
       <Text variant={onBack ? 'heading' : 'title'} numberOfLines={1} style={styles.title}>
         {title || ' '}
@@ -20,7 +26,6 @@ export function Header({ title, onBack, actions }) {
 const styles = StyleSheet.create({
   header: {
     width: '100%',
-    maxWidth: pageWidths.wide,
     minHeight: 56,
     alignSelf: 'center',
     paddingHorizontal: space.xs,

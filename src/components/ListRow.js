@@ -9,10 +9,11 @@ import { Touchable } from './Touchable';
  * A row of a list or menu. With `onPress` it leads somewhere, so `before` and `after`
  * must not hold controls.
  * @param {{
- *   title: string, detail?: string, icon?: string, before?: React.ReactNode, after?: React.ReactNode, onPress?: () => void,
+ *   title: string, detail?: string, icon?: string, before?: React.ReactNode, after?: React.ReactNode,
+ *   href?: string, onPress?: () => void,
  * }} props
  */
-export function ListRow({ title, detail, icon, before, after, onPress }) {
+export function ListRow({ title, detail, icon, before, after, href, onPress }) {
   const row = (
     <Row gap="m" style={styles.row}>
       {icon ? <Icon name={icon} color="accent" /> : before}
@@ -29,7 +30,7 @@ export function ListRow({ title, detail, icon, before, after, onPress }) {
     </Row>
   );
   return onPress ? (
-    <Touchable role="link" onPress={onPress}>
+    <Touchable role="link" href={href} onPress={onPress}>
       {row}
     </Touchable>
   ) : (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { CountBadge } from './Tag';
+import { CountBadge, countText } from './Tag';
 import { Text } from './Text';
 import { pageWidths, radius, space, themedStyles, TOUCH_SIZE } from './theme';
 import { Touchable } from './Touchable';
@@ -30,7 +30,7 @@ export function TabBar({ tabs, isWide, storeName, bottomInset }) {
   return (
     <View role="navigation" style={styles.topBar}>
       <Row justify="space-between" style={styles.topContent}>
-        <Touchable role="link" onPress={tabs[0].onPress} style={styles.name}>
+        <Touchable href="/" onPress={tabs[0].onPress} style={styles.name}>
           <Text variant="title" role="none" color="accent" numberOfLines={1}>
             {storeName}
           </Text>
@@ -49,7 +49,7 @@ function TabButton({ label, icon, count, isCurrent, onPress, isWide }) {
     <Touchable
       role="tab"
       aria-selected={isCurrent}
-      aria-label={count > 0 ? `${label}, ${count}` : label}
+      aria-label={count > 0 ? `${label}, ${countText(count)}` : label}
       onPress={onPress}
       style={isWide ? [styles.wideTab, isCurrent && styles.current] : styles.tab}
     >
@@ -60,7 +60,8 @@ function TabButton({ label, icon, count, isCurrent, onPress, isWide }) {
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
       >
-        {label}
+        {/* The space keeps the count from reading as part of the word. */}
+        {count > 0 ? `${label} ` : label}
       </Text>
       {count > 0 && (
         <View style={!isWide && styles.badge}>

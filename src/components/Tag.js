@@ -18,6 +18,9 @@ export function Tag({ label, tone = 'muted' }) {
   );
 }
 
+/** @param {number} count */
+export const countText = (count) => (count > 99 ? '99+' : String(count));
+
 /** A number of new things. Nothing is drawn for none. @param {{ count: number }} props */
 export function CountBadge({ count }) {
   const styles = useStyles();
@@ -25,7 +28,7 @@ export function CountBadge({ count }) {
   return (
     <View style={styles.badge}>
       <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1.3}>
-        {count > 99 ? '99+' : count}
+        {countText(count)}
       </Text>
     </View>
   );

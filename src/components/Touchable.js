@@ -1,22 +1,28 @@
 import { Pressable } from 'react-native';
+import { pressingProps } from '../platform/pressing';
 
 /**
  * @typedef {Omit<import('react-native').PressableProps, 'style' | 'children'> & {
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>, children?: React.ReactNode,
- * }} TouchableProps
+ *   href?: string,
+ * }} TouchableProps `href` is where `onPress` leads, so that a browser can open it in a new tab.
  */
 
 /**
- * The base of every control: a button, unless `role` says otherwise, that dims when pressed.
+ * The base of every control: a button, unless `role` or `href` says otherwise, that dims when pressed.
  * @param {TouchableProps} props
  */
-export function Touchable({ style, disabled, ...rest }) {
+export function Touchable({ href, role = href ? 'link' : 'button', style, ...rest }) {
   return (
     <Pressable
-      role="button"
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && { opacity: 0.6 }, disabled && { opacity: 0.45 }]}
+      role={role}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: 0.6 },
+        rest.disabled && { opacity: 0.45 },
+      ]}
       {...rest}
+      {...pressingProps({ href, role, onPress: rest.onPress, disabled: rest.disabled })}
     />
   );
 }

@@ -31,6 +31,7 @@ export function OrdersPage({ navigation }) {
               <OrderStatusTag status={status} />
             </Column>
           }
+          href={`/orders/${id}`}
           onPress={() => navigation.navigate('Order', { id })}
         />
       )}

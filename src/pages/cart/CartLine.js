@@ -48,7 +48,12 @@ export const CartLine = memo(
     return (
       <Column role="listitem" aria-label={itemName(line)}>
         <Row gap="m" align="flex-start">
-          <Touchable role="link" aria-label={`View ${title}`} disabled={!isOnSale} onPress={open}>
+          <Touchable
+            href={`/products/${line.productId}`}
+            aria-label={`View ${title}`}
+            disabled={!isOnSale}
+            onPress={open}
+          >
             <Photo url={line.imageUrl} width={96} />
           </Touchable>
           <Column gap="s" fill>

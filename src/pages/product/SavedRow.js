@@ -43,7 +43,7 @@ export function SavedRow({ item, actions, children }) {
     <Frame gap="m" role="group" aria-label={item.title} style={styles.frame}>
       <Column fill={isWide}>
         {item.available ? (
-          <Touchable role="link" onPress={open}>
+          <Touchable href={`/products/${item.productId}`} onPress={open}>
             {summary}
           </Touchable>
         ) : (
