@@ -1,5 +1,6 @@
 /** @import { Shop } from '../shop.js' */
 import { hash } from 'node:crypto';
+import { isIPv6 } from 'node:net';
 import { sql } from 'kysely';
 import { Refusal } from '../refusals.js';
 import { timestamp } from '../shop.js';
@@ -8,6 +9,20 @@ import { timestamp } from '../shop.js';
 
 /** Keys name email and network addresses, which need not be stored. */
 const hashKey = (/** @type {string} */ key) => hash('sha256', key, 'base64url');
+
+/**
+ * Whom a guest's attempts count against. One IPv6 subscriber has a whole /64 to send from.
+ * @param {{ ip: string }} request
+ */
+export function networkOf({ ip }) {
+  if (!isIPv6(ip) || ip.includes('.')) return ip;
+  const [head, tail = []] = ip.split('::').map((half) => half.split(':').filter(Boolean));
+  const groups = [...head, ...Array(8 - head.length - tail.length).fill('0'), ...tail];
+  return groups
+    .slice(0, 4)
+    .map((group) => parseInt(group, 16))
+    .join(':');
+}
 
 /**
  * Counts one attempt under `key`, and refuses it past the limit. The count is in the database,

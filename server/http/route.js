@@ -16,7 +16,7 @@
  * @property {Body} [body]
  * @property {number} [maxBytes] Takes the body as raw `bytes` of any type, up to this size.
  * @property {Reply} [reply] Only what it names is sent. Leave it out to send a file.
- * @property {import('./rateLimits.js').RateLimit} [rateLimit] For each shopper, or guest's address.
+ * @property {import('./rateLimits.js').RateLimit} [rateLimit] For each account, or on a public route for each network.
  */
 
 /**

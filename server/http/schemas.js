@@ -20,9 +20,10 @@ export function compileSchemasLazily(app) {
   app.setValidatorCompiler(({ schema, httpPart }) => {
     /** @type {import('ajv').ValidateFunction} */
     let isValid;
-    return (data) => {
+    return (given) => {
+      const data = given ?? {};
       isValid ??= (httpPart === 'body' ? bodyChecker : queryChecker).compile(schema);
-      if (isValid(data)) return true;
+      if (isValid(data)) return { value: data };
       const dataVar = httpPart === 'body' ? 'body' : 'query';
       return { error: malformed(`${bodyChecker.errorsText(isValid.errors, { dataVar })}.`) };
     };
@@ -32,6 +33,17 @@ export function compileSchemasLazily(app) {
     let serialize;
     return (data) => (serialize ??= buildSerializer(/** @type {object} */ (schema)))(data);
   });
+}
+
+/**
+ * Many clients name a content type on every request. With no body it describes nothing, and the
+ * request is taken as `{}`.
+ * @type {import('fastify').onRequestHookHandler}
+ */
+export function ignoreTypeOfEmptyBody({ raw: { headers } }, _reply, done) {
+  const isEmpty = !headers['transfer-encoding'] && (headers['content-length'] ?? '0') === '0';
+  if (isEmpty && headers['content-type']) headers['content-type'] = undefined;
+  done();
 }
 
 /** With the `u` flag, the surrogate range matches only unpaired halves. */
