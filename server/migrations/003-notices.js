@@ -64,6 +64,6 @@ export async function up(db) {
       text: required('text'),
       createdAt: required('text'),
     },
-    { indexes: [['createdAt']] },
+    { indexes: [['createdAt'], ['recipient']] },
   );
 }

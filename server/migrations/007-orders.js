@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   belongsTo,
   createTable,
@@ -6,6 +7,16 @@ import {
   required,
   withDefault,
 } from '../adapters/database/columns.js';
+
+/**
+ * A column that the database fills. PostgreSQL answers from an index alone only if that holds
+ * columns, not expressions.
+ * @type {(expression: string) => import('../adapters/database/columns.js').Column}
+ */
+const derived = (expression) => ({
+  type: 'text',
+  constrain: (column) => column.generatedAlwaysAs(sql.raw(expression)).stored(),
+});
 
 /** @param {import('kysely').Kysely<unknown>} db */
 export async function up(db) {
@@ -43,15 +54,17 @@ export async function up(db) {
       paidAt: optional('text'),
       shippedAt: optional('text'),
       deliveredAt: optional('text'),
+      shipState: derived(`"addressSnapshot" ->> 'state'`),
+      searchText: derived(
+        `lower(number || ' ' || ("addressSnapshot" ->> 'name') || ' ' || coalesce(tracking, ''))`,
+      ),
     },
     {
       unique: [['number'], ['paymentRef']],
       indexes: [
         ['userId', 'id'],
         ['userId', 'status'],
-        ['promotionId', 'userId', 'status', 'voided'],
-        ['status', 'id'],
-        ['paidAt'],
+        ['status', 'voided', 'id', 'paymentStatus'],
       ],
     },
   );

@@ -30,11 +30,16 @@ export async function up(db) {
     { unique: [['intentId']] },
   );
   await createTable(db, 'sandboxCustomers', { id: primaryKey });
-  await createTable(db, 'sandboxReplies', {
-    key: primaryKey,
-    request: required('text'),
-    status: required('integer'),
-    body: required('text'),
-    createdAt: required('text'),
-  });
+  await createTable(
+    db,
+    'sandboxReplies',
+    {
+      key: primaryKey,
+      request: required('text'),
+      status: required('integer'),
+      body: required('text'),
+      createdAt: required('text'),
+    },
+    { indexes: [['createdAt']] },
+  );
 }

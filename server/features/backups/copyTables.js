@@ -1,42 +1,47 @@
 /** @import { Kysely } from 'kysely' */
 import { sql } from 'kysely';
+import { encodeJson } from '../../adapters/database/parameters.js';
 
 /** @typedef {Kysely<Record<string, Record<string, unknown>>>} AnyDatabase */
+/** @typedef {{ name: string, columns: string[] }} Table */
 
 /** Even the widest table then stays under both engines' limits on parameters. */
 const BATCH_ROWS = 500;
 
 /**
  * The store's tables in the order they were made, so each comes after those that it refers to.
+ * Columns that the database derives are left out, as they cannot be written.
  * @param {AnyDatabase} sqlite
+ * @returns {Promise<Table[]>}
  */
 export async function tablesOf(sqlite) {
-  const { rows } =
-    await sql`select name from sqlite_master where type = 'table' order by rowid`.execute(sqlite);
-  const names = /** @type {{ name: string }[]} */ (rows).map(({ name }) => name);
-  return names.filter((name) => !/^(sqlite|kysely|backup)_/.test(name));
+  const { rows } = await sql`
+    select name, (select json_group_array(c.name) from pragma_table_info(t.name) c) as columns
+    from sqlite_master t where type = 'table' order by rowid`.execute(sqlite);
+  return /** @type {{ name: string, columns: string }[]} */ (rows)
+    .filter(({ name }) => !/^(sqlite|kysely|backup)_/.test(name))
+    .map(({ name, columns }) => ({ name, columns: JSON.parse(columns) }));
 }
 
-/** @type {(db: AnyDatabase, table: string) => AsyncIterable<Record<string, unknown>[]>} */
-export async function* sqliteRows(db, table) {
+/** @type {(db: AnyDatabase, table: Table) => AsyncIterable<Record<string, unknown>[]>} */
+export async function* sqliteRows(db, { name, columns }) {
   for (let after = -1; ;) {
     const rows = await db
-      .selectFrom(table)
-      .selectAll()
-      .select(sql`rowid`.as('rowid'))
+      .selectFrom(name)
+      .select([...columns, sql`rowid`.as('rowid')])
       .where('rowid', '>', after)
       .orderBy('rowid')
       .limit(BATCH_ROWS)
       .execute();
     if (rows.length === 0) return;
     after = Number(rows[rows.length - 1].rowid);
-    yield rows.map(({ rowid, ...row }) => row);
+    yield rows;
   }
 }
 
 /** Needs a transaction. @type {typeof sqliteRows} */
-export async function* postgresRows(db, table) {
-  await sql`declare copied cursor for select * from ${sql.table(table)}`.execute(db);
+export async function* postgresRows(db, { name, columns }) {
+  await sql`declare copied cursor for ${db.selectFrom(name).select(columns)}`.execute(db);
   for (;;) {
     const { rows } = await sql`fetch ${sql.lit(BATCH_ROWS)} from copied`.execute(db);
     if (rows.length === 0) break;
@@ -46,16 +51,38 @@ export async function* postgresRows(db, table) {
 }
 
 /**
+ * Writes a table's rows, a batch at a time. Building a statement costs more than running it, so
+ * one serves every batch of its size.
+ * @type {(db: AnyDatabase, table: Table) => (rows: Record<string, unknown>[]) => Promise<unknown>}
+ */
+export function rowWriter(db, { name, columns }) {
+  /** @type {import('kysely').CompiledQuery | undefined} */
+  let insert;
+  const blank = Object.fromEntries(columns.map((column) => [column, '']));
+  return (rows) => {
+    const parameters = rows.flatMap((row) => columns.map((column) => encodeJson(row[column])));
+    if (insert?.parameters.length !== parameters.length) {
+      insert = db
+        .insertInto(name)
+        .values(rows.map(() => blank))
+        .compile();
+    }
+    return db.executeQuery({ ...insert, parameters });
+  };
+}
+
+/**
  * Replaces what `target` holds, such as rows that a migration put there, in one transaction.
  * @param {AnyDatabase} target
- * @param {string[]} tables
- * @param {(table: string) => AsyncIterable<Record<string, unknown>[]>} rowsOf
+ * @param {Table[]} tables
+ * @param {(table: Table) => AsyncIterable<Record<string, unknown>[]>} rowsOf
  */
 export const copyTables = (target, tables, rowsOf) =>
   target.transaction().execute(async (db) => {
-    for (const table of [...tables].reverse()) await db.deleteFrom(table).execute();
+    for (const { name } of tables.toReversed()) await db.deleteFrom(name).execute();
     for (const table of tables) {
-      for await (const rows of rowsOf(table)) await db.insertInto(table).values(rows).execute();
+      const write = rowWriter(db, table);
+      for await (const rows of rowsOf(table)) await write(rows);
     }
   });
 

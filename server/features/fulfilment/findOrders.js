@@ -6,9 +6,6 @@ import { sql } from 'kysely';
 const MAX_MATCHES = 500;
 const MAX_WORDS = 8;
 
-/** As the `orders_words` index spells it. */
-const ORDER_WORDS = sql`lower(number || ' ' || ("addressSnapshot" ->> 'name') || ' ' || coalesce(tracking, ''))`;
-
 /** @type {(text: import('kysely').Expression<unknown>, word: string) => import('kysely').RawBuilder<SqlBool>} */
 const contains = (text, word) =>
   sql`${text} like lower(${`%${word.replace(/[!%_]/g, '!$&')}%`}) escape '!'`;
@@ -29,7 +26,7 @@ export async function findOrderIds(shop, query) {
   const found = text.includes('@')
     ? []
     : await orders
-        .where((where) => where.and(words.map((word) => contains(ORDER_WORDS, word))))
+        .where((where) => where.and(words.map((word) => contains(sql.ref('searchText'), word))))
         .orderBy('id', 'desc')
         .execute();
   if (words.length === 1) {

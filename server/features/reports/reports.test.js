@@ -92,7 +92,10 @@ test("a day runs from midnight to midnight on the store's clock, when the clocks
 test('thousands of orders, many paid in one millisecond, are each counted once', async (t) => {
   const { store, staff, order } = await openPackingShop(t);
   const { totalCents } = await order();
-  const row = await store.shop.db.selectFrom('orders').selectAll().executeTakeFirstOrThrow();
+  const { shipState, searchText, ...row } = await store.shop.db
+    .selectFrom('orders')
+    .selectAll()
+    .executeTakeFirstOrThrow();
   for (let batch = 0; batch < 10; batch += 1) {
     const copies = Array.from({ length: 500 }, (_, position) => ({
       ...row,
@@ -105,6 +108,11 @@ test('thousands of orders, many paid in one millisecond, are each counted once',
   }
   const { total } = await staff.get(`/staff/reports/sales?${EVER}`);
   assert.deepEqual([total.orders, total.totalCents], [5001, 5001 * totalCents]);
+  const { days } = await staff.get('/staff/reports/trend?days=7');
+  assert.equal(
+    sumOf(days, (day) => day.orders),
+    5001,
+  );
 });
 
 test('the dashboard follows the first steps, and what waits for staff', async (t) => {

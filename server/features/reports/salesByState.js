@@ -1,15 +1,18 @@
 /** @import { DateRange, SalesFigures, SalesReport } from '../../rules/shapes/fulfilment.js' */
 /** @import { Shop } from '../../shop.js' */
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { toCsv } from '../../adapters/spreadsheet/writeCsv.js';
 import { enforce } from '../../refusals.js';
 import { plainDollars } from '../../rules/money.js';
 import { dateRangeRules, REPORT_COLUMNS } from '../../rules/reports.js';
-import { salesInSlices } from './slices.js';
+import { STATE_NAMES } from '../../rules/states.js';
+import { salesIn } from './slices.js';
 import { storeDays } from './storeDays.js';
 
-/** As the `orders_sales` index spells it. */
-const STATE = sql`"addressSnapshot" ->> 'state'`;
+/** The index is in the order of states, so a few at a time make a short query that sorts nothing. */
+const STATES_AT_ONCE = 4;
+const STATES = Object.keys(STATE_NAMES).sort();
 
 /** In the same statement as `refundedCents`, so that a refund is seen in both or in neither. */
 const REFUNDED_TAX = sql`case when "refundedCents" = 0 then 0 else (
@@ -51,26 +54,22 @@ function addUp(parts) {
 export async function salesByState(shop, { from, to }) {
   enforce(dateRangeRules, { from, to });
   const { timeZone, between } = await storeDays(shop);
-  /** @type {Map<string, Record<string, unknown>[]>} */
-  const partsByState = new Map();
-  for await (const sales of salesInSlices(shop, between(from, to))) {
-    const parts = await sales
-      .select([
-        STATE.as('state'),
-        sql`count(*)`.as('orders'),
-        sql`sum(${REFUNDED_TAX})`.as('refundedTaxCents'),
-        ...SUMMED.map((name) => sql`sum(${sql.ref(name)})`.as(name)),
-      ])
-      .groupBy(STATE)
-      .execute();
-    for (const part of parts) {
-      const state = String(part.state);
-      partsByState.set(state, [...(partsByState.get(state) ?? []), part]);
-    }
+  const sums = salesIn(shop, between(from, to))
+    .select([
+      'shipState',
+      sql`count(*)`.as('orders'),
+      sql`sum(${REFUNDED_TAX})`.as('refundedTaxCents'),
+      ...SUMMED.map((name) => sql`sum(${sql.ref(name)})`.as(name)),
+    ])
+    .groupBy('shipState')
+    .orderBy('shipState');
+  const states = [];
+  for (let start = 0; start < STATES.length; start += STATES_AT_ONCE) {
+    const group = STATES.slice(start, start + STATES_AT_ONCE);
+    const rows = await sums.where('shipState', 'in', group).execute();
+    states.push(...rows.map((row) => ({ state: row.shipState, ...addUp([row]) })));
+    await yieldToOthers();
   }
-  const states = [...partsByState]
-    .map(([state, parts]) => ({ state, ...addUp(parts) }))
-    .sort((a, b) => (a.state < b.state ? -1 : 1));
   return { from, to, timeZone, states, total: addUp(states) };
 }
 

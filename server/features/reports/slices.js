@@ -1,5 +1,6 @@
 /** @import { Shop } from '../../shop.js' */
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { sql } from 'kysely';
 
 /** A few milliseconds of work for SQLite, which runs on the thread that serves shoppers. */
 const ORDERS_A_SLICE = 2000;
@@ -7,15 +8,18 @@ const ORDERS_A_SLICE = 2000;
 /** @typedef {[start: string, end: string]} Period The start counts, and the end does not. */
 
 /**
- * Money that reached a cancelled order went back, and was never a sale.
- * @type {(shop: Shop, period: Period) => ReturnType<typeof paidIn>}
+ * As the indexes of sales spell it. Money that reached a cancelled order went back, and was never
+ * a sale.
  */
-const salesIn = (shop, period) =>
-  paidIn(shop, period).where('orders.voided', '=', false).where('orders.status', '!=', 'cancelled');
+const IS_SALE = sql`not voided and status != 'cancelled'`.$castTo();
 
 /** @param {Shop} shop @param {Period} period */
-const paidIn = (shop, [start, end]) =>
-  shop.db.selectFrom('orders').where('orders.paidAt', '>=', start).where('orders.paidAt', '<', end);
+export const salesIn = (shop, [start, end]) =>
+  shop.db
+    .selectFrom('orders')
+    .where('paidAt', '>=', start)
+    .where('paidAt', '<', end)
+    .where(IS_SALE);
 
 /**
  * The orders that count as sales in a period, as a run of short queries with pauses between.
@@ -25,7 +29,7 @@ const paidIn = (shop, [start, end]) =>
 export async function* salesInSlices(shop, [start, end]) {
   while (start < end) {
     // The next slice starts strictly later, however many orders were paid in one millisecond.
-    const next = await paidIn(shop, [new Date(Date.parse(start) + 1).toISOString(), end])
+    const next = await salesIn(shop, [new Date(Date.parse(start) + 1).toISOString(), end])
       .select('paidAt')
       .orderBy('paidAt')
       .limit(1)

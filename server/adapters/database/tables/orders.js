@@ -8,6 +8,8 @@
  * @property {Generated<'sandbox' | 'test' | 'live'>} paymentMode Where `paymentRef` can be found.
  * @property {string | null} customerRef The Stripe customer whose saved cards may pay it.
  * @property {string | null} fingerprint Of the lines, address and price, to recognise a retry.
+ * @property {Generated<string>} shipState Derived from the address, by the database.
+ * @property {Generated<string>} searchText Likewise, from the number, recipient and tracking.
  */
 
 /**
