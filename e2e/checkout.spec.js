@@ -67,6 +67,24 @@ test('Acceptance 7: Declined payment', async ({ page, staff, shopper }) => {
   expect(await statuses(shopper)).toEqual(['paid']);
 });
 
+test('Acceptance 8: Successful payment', async ({ page, newDevice, staff, shopper }) => {
+  await openCheckout(page, { staff, shopper });
+  await toPayment(page).click();
+  await pay(page).click();
+  await expect(thanks(page)).toBeVisible();
+  await page.getByRole('tab', { name: /^Account/ }).click();
+  await page.getByRole('link', { name: 'Orders' }).click();
+  const [order] = (await shopper.get('/orders')).items;
+  await expect(page.getByRole('link', { name: order.number })).toContainText('Paid');
+
+  const desk = await newDevice();
+  await openAs(desk, staff, `/staff/orders/${order.id}`);
+  await button(desk, 'Start packing').click();
+  await button(desk, 'Mark shipped').click();
+  await expect(desk.getByRole('alert')).toHaveText('Enter a tracking number to mark it shipped.');
+  expect(await statuses(shopper)).toEqual(['fulfilling']);
+});
+
 test('closing the sheet untouched shows no error', async ({ page, staff, shopper }) => {
   await openCheckout(page, { staff, shopper });
   await toPayment(page).click();

@@ -15,9 +15,20 @@ const KINDS = {
 };
 
 /**
- * @param {TouchableProps & { label: string, kind?: keyof typeof KINDS, icon?: string, small?: boolean, busy?: boolean }} props
+ * @param {TouchableProps & { label: string, kind?: keyof typeof KINDS, icon?: string, small?: boolean, flush?: boolean, busy?: boolean }} props
+ *   `flush` lines a quiet button's label up with the text above it.
  */
-export function Button({ label, kind = 'primary', icon, small, busy, disabled, style, ...rest }) {
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  small,
+  flush,
+  busy,
+  disabled,
+  style,
+  ...rest
+}) {
   const { colors } = useTheme();
   const { ink, fill, edge } = KINDS[kind];
   const paint = {
@@ -26,7 +37,14 @@ export function Button({ label, kind = 'primary', icon, small, busy, disabled, s
   };
   return (
     <Touchable
-      style={[styles.button, small && styles.small, !fill && styles.quiet, paint, style]}
+      style={[
+        styles.button,
+        small && styles.small,
+        !fill && styles.quiet,
+        flush && styles.flush,
+        paint,
+        style,
+      ]}
       disabled={disabled || busy}
       aria-busy={busy}
       {...rest}
@@ -66,6 +84,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: TOUCH_SIZE, paddingHorizontal: space.l },
   quiet: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, paddingHorizontal: space.xs },
+  flush: { justifyContent: 'flex-start', paddingHorizontal: 0, borderWidth: 0 },
   label: { flexShrink: 1 },
   iconButton: {
     width: TOUCH_SIZE,

@@ -22,7 +22,11 @@ export function EmptyState({ icon, title, text, children }) {
           {text}
         </Text>
       ) : null}
-      {children}
+      {children ? (
+        <Column align="center" style={styles.ways}>
+          {children}
+        </Column>
+      ) : null}
     </Column>
   );
 }
@@ -37,5 +41,6 @@ const useStyles = themedStyles(({ colors, tint }) => ({
     borderStyle: 'dashed',
     borderColor: colors.accent,
   },
+  ways: { alignSelf: 'stretch', paddingTop: space.s },
   text: { maxWidth: 360 },
 }));

@@ -10,15 +10,15 @@ import { Touchable } from './Touchable';
  * must not hold controls.
  * @param {{
  *   title: string, detail?: string, icon?: string, before?: React.ReactNode, after?: React.ReactNode,
- *   href?: string, onPress?: () => void,
- * }} props
+ *   isPlain?: boolean, href?: string, onPress?: () => void,
+ * }} props `isPlain` suits a title that is a sentence.
  */
-export function ListRow({ title, detail, icon, before, after, href, onPress }) {
+export function ListRow({ title, detail, icon, before, after, isPlain, href, onPress }) {
   const row = (
     <Row gap="m" style={styles.row}>
       {icon ? <Icon name={icon} color="accent" /> : before}
       <Column gap="none" fill>
-        <Text variant="strong">{title}</Text>
+        <Text variant={isPlain ? 'body' : 'strong'}>{title}</Text>
         {detail ? (
           <Text variant="small" color="muted">
             {detail}

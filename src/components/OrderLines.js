@@ -4,7 +4,13 @@ import { isPlaceholderLabel } from '../../server/rules/variantChoice.js';
 import { Column, Row } from './Layout';
 import { Photo } from './Photo';
 import { Text } from './Text';
+import { space } from './theme';
 import { Touchable } from './Touchable';
+
+const PHOTO_WIDTH = 60;
+
+/** Tucks a row of quiet buttons from `renderExtra` under the line's words. */
+export const UNDER_LINE_TITLE = { marginLeft: PHOTO_WIDTH + space.m, marginTop: -space.l };
 
 /**
  * @template {Pick<OrderLine, 'variantId' | 'title' | 'label' | 'imageUrl' | 'qty' | 'unitPriceCents'> & { refundedQty?: number }} Line
@@ -17,7 +23,7 @@ export function OrderLines({ lines, onOpen, renderExtra }) {
       {lines.map((line) => {
         const summary = (
           <Row gap="m" align="flex-start">
-            <Photo url={line.imageUrl} width={60} />
+            <Photo url={line.imageUrl} width={PHOTO_WIDTH} />
             <Column gap="none" fill>
               <Text variant="strong">{line.title}</Text>
               <Text variant="small" color="muted">

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { Column } from './Layout';
-import { pageWidths, space, themedStyles, useTheme } from './theme';
+import { pageWidths, space, themedStyles, useIsWide, useTheme } from './theme';
 
 /** @typedef {keyof typeof pageWidths} PageWidth */
 
@@ -52,12 +52,14 @@ export function useRefreshControl(onRefresh) {
 
 /**
  * A scrolling page. Its `footer`, the main action, stays under the thumb and above the keyboard.
+ * In a wide window a form's comes right after its last field.
  * @param {{
  *   width?: PageWidth, footer?: React.ReactNode, onRefresh?: () => unknown,
  *   scrollRef?: React.Ref<ScrollView>, children?: React.ReactNode,
  * }} props
  */
 export function Page({ width = 'reading', footer, onRefresh, scrollRef, children }) {
+  const isFooterInline = useIsWide() && width === 'form';
   return (
     <View style={layout.fill}>
       <ScrollView
@@ -68,8 +70,9 @@ export function Page({ width = 'reading', footer, onRefresh, scrollRef, children
         contentContainerStyle={[pageContent(width), layout.content]}
       >
         {children}
+        {footer && isFooterInline ? <Column gap="s">{footer}</Column> : null}
       </ScrollView>
-      {footer ? <PageFooter width={width}>{footer}</PageFooter> : null}
+      {footer && !isFooterInline ? <PageFooter width={width}>{footer}</PageFooter> : null}
     </View>
   );
 }

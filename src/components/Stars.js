@@ -18,7 +18,7 @@ export function Stars({ rating, size = 16 }) {
       aria-label={`${Number(rating.toFixed(1))} out of 5 stars`}
     >
       {RATINGS.map((star) => (
-        <Icon key={star} name={iconFor(star)} size={size} color="warn" />
+        <Icon key={star} name={iconFor(star)} size={size} color="star" />
       ))}
     </Row>
   );

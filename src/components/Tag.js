@@ -34,6 +34,8 @@ export function CountBadge({ count }) {
   );
 }
 
+export const NewDot = () => <View role="img" accessible aria-label="New" style={useStyles().dot} />;
+
 const useStyles = themedStyles(({ colors }) => ({
   tag: {
     flexDirection: 'row',
@@ -48,6 +50,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   hole: { width: 6, height: 6, borderRadius: radius.round, borderWidth: 1.5 },
   label: { flexShrink: 1 },
+  dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.accent },
   badge: {
     minWidth: 18,
     alignItems: 'center',

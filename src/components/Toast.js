@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Animated, Platform } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { radius, space, themedStyles, TOUCH_SIZE } from './theme';
 import { Touchable } from './Touchable';
+
+const ARRIVAL = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
 
 /**
  * Floats near the top, where it covers neither the main action nor the tabs.
@@ -11,8 +14,10 @@ import { Touchable } from './Touchable';
  */
 export function Toast({ text, isError, top, action }) {
   const styles = useStyles();
+  const [translateY] = useState(() => new Animated.Value(-space.l));
+  useEffect(() => Animated.timing(translateY, ARRIVAL).start(), [translateY]);
   return (
-    <View style={[styles.layer, { top }]}>
+    <Animated.View style={[styles.layer, { top, transform: [{ translateY }] }]}>
       <Row role="alert" aria-live="polite" style={styles.toast}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={20} color="ground" />
         <Text variant="small" color="ground" style={styles.text}>
@@ -26,7 +31,7 @@ export function Toast({ text, isError, top, action }) {
           </Touchable>
         )}
       </Row>
-    </View>
+    </Animated.View>
   );
 }
 

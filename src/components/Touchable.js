@@ -16,8 +16,9 @@ export function Touchable({ href, role = href ? 'link' : 'button', style, ...res
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [
+      style={(/** @type {{ pressed: boolean, hovered?: boolean }} */ { pressed, hovered }) => [
         style,
+        hovered && { opacity: 0.88 },
         pressed && { opacity: 0.6 },
         rest.disabled && { opacity: 0.45 },
       ]}

@@ -61,7 +61,12 @@ function AddressCard({ address }) {
   const [remove] = useRemoveAddressMutation();
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const quiet = /** @type {const} */ ({ kind: 'quiet', small: true, disabled: useIsOffline() });
+  const quiet = /** @type {const} */ ({
+    kind: 'quiet',
+    small: true,
+    flush: true,
+    disabled: useIsOffline(),
+  });
 
   async function askToRemove() {
     const text = `${line1} leaves your saved addresses. Orders already placed still go there.`;

@@ -5,7 +5,7 @@ import { formatAge } from '../components/dates';
 import { EmptyState } from '../components/EmptyState';
 import { ListRow } from '../components/ListRow';
 import { PagedList, useItems } from '../components/PagedList';
-import { Tag } from '../components/Tag';
+import { NewDot } from '../components/Tag';
 import { useMarkNoticesReadMutation, useNoticesInfiniteQuery } from '../state/notices';
 import { useOpenPath } from './navigation';
 
@@ -38,7 +38,8 @@ export function NoticesPage() {
           icon={ICONS[notice.kind] ?? 'notifications-outline'}
           title={notice.text}
           detail={formatAge(notice.createdAt)}
-          after={isNew(notice) && <Tag label="New" tone="accent" />}
+          after={isNew(notice) && <NewDot />}
+          isPlain
           onPress={notice.link ? () => openPath(inThisTab(String(notice.link))) : undefined}
         />
       )}

@@ -8,7 +8,7 @@ import { useConfirm } from '../components/Confirm';
 import { formatDate } from '../components/dates';
 import { Card, Column, Row, Section } from '../components/Layout';
 import { Loadable } from '../components/Loadable';
-import { OrderLines } from '../components/OrderLines';
+import { OrderLines, UNDER_LINE_TITLE } from '../components/OrderLines';
 import { OrderStatusTag } from '../components/OrderStatusTag';
 import { Text } from '../components/Text';
 import { useIsOffline } from '../state/connection';
@@ -19,6 +19,8 @@ import { useOpenPath, usePageNavigation, usePageTitle } from './navigation';
 import { OrderProgress } from './orders/OrderProgress';
 import { OrderSummary } from './orders/OrderSummary';
 import { BuyAgainButton } from './stash/BuyAgainButton';
+
+const SETTLED = ['delivered', 'cancelled', 'refunded'];
 
 /** @param {import('./navigation').PageProps} props */
 export function OrderPage({ route }) {
@@ -84,7 +86,7 @@ function Tracking({ order: { tracking, carrier, trackingUrl } }) {
   const attempt = useAttempt();
   if (!tracking) return null;
   return (
-    <Card>
+    <Card wrap align="center" justify="space-between" style={{ flexDirection: 'row' }}>
       <Column gap="none">
         <Text variant="small" color="muted">
           {carrier ? `${carrier} tracking number` : 'Tracking number'}
@@ -110,7 +112,7 @@ function Tracking({ order: { tracking, carrier, trackingUrl } }) {
 /** @param {{ order: Order }} props */
 function Items({ order: { lines, status } }) {
   const navigation = usePageNavigation();
-  const canBuySingly = lines.length > 1 && status !== 'pending_payment';
+  const canBuySingly = lines.length > 1 && SETTLED.includes(status);
   const isDelivered = status === 'delivered';
   return (
     <Section title="Items">
@@ -119,16 +121,18 @@ function Items({ order: { lines, status } }) {
         onOpen={({ productId }) => navigation.navigate('Product', { id: productId })}
         renderExtra={(line) =>
           (canBuySingly || isDelivered) && (
-            <Row justify="flex-end" wrap>
+            <Row gap="l" wrap style={UNDER_LINE_TITLE}>
               {isDelivered && (
                 <Button
                   label="Write review"
+                  icon="star-outline"
+                  flush
                   kind="quiet"
                   small
                   onPress={() => navigation.navigate('WriteReview', { id: line.productId })}
                 />
               )}
-              {canBuySingly && <BuyAgainButton lines={[line]} small />}
+              {canBuySingly && <BuyAgainButton lines={[line]} small quiet />}
             </Row>
           )
         }

@@ -30,6 +30,7 @@ export function PolicyPage({ navigation, route }) {
           <Column gap="s" align="flex-start">
             <Button
               kind="quiet"
+              flush
               role="link"
               label="Questions? Contact us"
               onPress={() => navigation.navigate('Contact')}
@@ -37,6 +38,7 @@ export function PolicyPage({ navigation, route }) {
             {policy === POLICIES.privacy && (
               <Button
                 kind="quiet"
+                flush
                 role="link"
                 label="Delete your account"
                 onPress={() => navigation.navigate('DeleteAccount')}

@@ -60,6 +60,9 @@ function StashRow({ item }) {
   const [isEditing, setIsEditing] = useState(false);
   const actions = (
     <>
+      {item.available && (
+        <BuyAgainButton small lines={[{ ...item, qty: 1, unitPriceCents: item.paidCents }]} />
+      )}
       <Button
         small
         kind="quiet"
@@ -68,9 +71,6 @@ function StashRow({ item }) {
         disabled={useIsOffline()}
         onPress={() => setIsEditing(true)}
       />
-      {item.available && (
-        <BuyAgainButton small lines={[{ ...item, qty: 1, unitPriceCents: item.paidCents }]} />
-      )}
     </>
   );
   return (

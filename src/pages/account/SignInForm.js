@@ -3,10 +3,10 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Column, Row } from '../../components/Layout';
+import { Card, Column, Row } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../components/theme';
+import { space, useIsWide } from '../../components/theme';
 import { useAuthenticateMutation, userOf } from '../../state/account';
 import { signedIn, useHasSessionExpired } from '../../state/session';
 import { usePageNavigation } from '../navigation';
@@ -22,7 +22,15 @@ const BLANK = { displayName: '', email: '', code: '', password: '' };
  */
 export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
   const [modeName, setModeName] = useState(firstMode);
-  const { title, text, action, call, rules, next, links } = MODES[modeName];
+  const {
+    title,
+    text,
+    action,
+    call,
+    rules,
+    next,
+    links: [other, aside],
+  } = MODES[modeName];
   const dispatch = useDispatch();
   const isWide = useIsWide();
   const hasExpired = useHasSessionExpired() && modeName === 'sign-in';
@@ -54,38 +62,39 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
     ...form.field(name),
     ...fieldProps(name),
   });
-  const submit = <Button label={action} busy={form.isBusy} onPress={form.submit} />;
+  const Frame = isWide ? Card : Column;
 
   return (
-    <Page width="form" footer={!isWide && submit}>
-      <Column gap="s">
-        <Text variant="heading">{title}</Text>
-        <Text color="muted">{text}</Text>
-      </Column>
-      <Column gap="l">
-        <Callout
-          tone="warn"
-          text={hasExpired && 'Your session has ended. Sign in again; your cart is safe.'}
-        />
-        {'displayName' in rules && <NameField {...field('displayName')} />}
-        <EmailField {...field('email')} />
-        {'code' in rules && <CodeField {...field('code')} />}
-        {'password' in rules && (
-          <PasswordField
-            label={'code' in rules ? 'New password' : 'Password'}
-            isNew={modeName !== 'sign-in'}
-            {...field('password')}
+    <Page width="form">
+      <Frame gap="xl" style={isWide && { padding: space.xxl }}>
+        <Column gap="s">
+          <Text variant="heading">{title}</Text>
+          <Text color="muted">{text}</Text>
+        </Column>
+        <Column gap="l">
+          <Callout
+            tone="warn"
+            text={hasExpired && 'Your session has ended. Sign in again; your cart is safe.'}
           />
-        )}
-        <Callout tone="bad" text={form.error} />
-        {isWide && submit}
-        <Row justify="space-between" wrap>
-          {links.map(([label, name]) => (
-            <Button key={label} kind="quiet" small label={label} onPress={() => switchTo(name)} />
-          ))}
-        </Row>
-        {modeName === 'sign-up' && <Agreement />}
-      </Column>
+          {'displayName' in rules && <NameField {...field('displayName')} />}
+          <EmailField {...field('email')} />
+          {'code' in rules && <CodeField {...field('code')} />}
+          {'password' in rules && (
+            <PasswordField
+              label={'code' in rules ? 'New password' : 'Password'}
+              isNew={modeName !== 'sign-in'}
+              {...field('password')}
+            />
+          )}
+          <Callout tone="bad" text={form.error} />
+          <Button label={action} busy={form.isBusy} onPress={form.submit} />
+          <Button kind="secondary" label={other[0]} onPress={() => switchTo(other[1])} />
+          {aside && (
+            <Button kind="quiet" small label={aside[0]} onPress={() => switchTo(aside[1])} />
+          )}
+          {modeName === 'sign-up' && <Agreement />}
+        </Column>
+      </Frame>
       {children}
     </Page>
   );

@@ -16,7 +16,7 @@ import {
  * @property {import('../../state/account').AuthCall} call
  * @property {import('../../../server/rules/fields.js').Constraints} rules Also name its fields.
  * @property {ModeName} [next] Where it leads instead of signing in.
- * @property {[label: string, mode: ModeName][]} links
+ * @property {[label: string, mode: ModeName][]} links The main way out, then a rarer one.
  */
 
 /** @type {Record<ModeName, Mode>} */

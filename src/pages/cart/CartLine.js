@@ -59,7 +59,9 @@ export const CartLine = memo(
           <Column gap="s" fill>
             <Row align="flex-start">
               <Column gap="none" fill>
-                <Text variant="strong">{title}</Text>
+                <Text variant="strong" numberOfLines={3}>
+                  {title}
+                </Text>
                 <Text variant="small" color="muted">
                   {[
                     !isPlaceholderLabel(label) && label,

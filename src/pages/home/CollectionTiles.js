@@ -65,7 +65,7 @@ function Tile({ collection: { slug, title, imageUrl }, width }) {
   };
   return (
     <Touchable
-      role="link"
+      href={`/collections/${slug}`}
       onPress={() => navigation.navigate('Collection', { slug })}
       onPressIn={() => prefetch({ collection: slug })}
       onHoverIn={() => prefetch({ collection: slug })}

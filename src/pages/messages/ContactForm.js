@@ -5,9 +5,11 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { formatDate } from '../../components/dates';
 import { Field } from '../../components/Field';
+import { Column } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { useItems } from '../../components/PagedList';
 import { RadioList, Select } from '../../components/Select';
+import { Text } from '../../components/Text';
 import { useOrdersInfiniteQuery } from '../../state/orders';
 import { useStartThreadMutation } from '../../state/threads';
 import { usePageNavigation } from '../navigation';
@@ -52,7 +54,17 @@ export function ContactForm({ aboutOrderId, askedSubject, children }) {
         </>
       }
     >
-      <RadioList label="Subject" options={SUBJECT_OPTIONS} value={subject} onChange={setSubject} />
+      <Column gap="xs">
+        <Text variant="label" aria-hidden>
+          Subject
+        </Text>
+        <RadioList
+          label="Subject"
+          options={SUBJECT_OPTIONS}
+          value={subject}
+          onChange={setSubject}
+        />
+      </Column>
       {orders.length > 0 && (
         <Select
           label="About an order"

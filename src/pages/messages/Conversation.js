@@ -9,7 +9,7 @@ import { Page } from '../../components/Page';
 import { PhotoStrip } from '../../components/PhotoStrip';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { radius, space, themedStyles } from '../../components/theme';
+import { radius, space, themedStyles, useIsWide } from '../../components/theme';
 import { useToken } from '../../state/session';
 import { useReplyToThreadMutation } from '../../state/threads';
 import { usePageNavigation, usePageTitle } from '../navigation';
@@ -24,6 +24,7 @@ import { useMessageForm } from './useMessageForm';
 export function Conversation({ thread, asStaff = false, onRefresh, action }) {
   const { id, orderId } = thread;
   const navigation = usePageNavigation();
+  const isWide = useIsWide();
   const [reply] = useReplyToThreadMutation();
   const { form, photos, problem, sendButton } = useMessageForm(replyRules, (draft) =>
     reply({ ...draft, id, asStaff }).unwrap(),
@@ -31,17 +32,15 @@ export function Conversation({ thread, asStaff = false, onRefresh, action }) {
   usePageTitle(SUBJECTS[thread.subject]);
   const ownSide = asStaff ? 'staff' : 'user';
   const names = { user: asStaff ? thread.shopperName : 'you', staff: 'the store' };
+  const send = (
+    <>
+      <Callout tone="bad" text={problem} />
+      <Button label="Send reply" {...sendButton} />
+    </>
+  );
 
   return (
-    <Page
-      onRefresh={onRefresh}
-      footer={
-        <>
-          <Callout tone="bad" text={problem} />
-          <Button label="Send reply" {...sendButton} />
-        </>
-      }
-    >
+    <Page onRefresh={onRefresh} footer={!isWide && send}>
       <Row justify="space-between" wrap>
         <Tag {...STATUS_TAGS[thread.status]} />
         {orderId && (
@@ -69,6 +68,7 @@ export function Conversation({ thread, asStaff = false, onRefresh, action }) {
       <Column>
         <Field label="Your reply" multiline {...form.field('text')} />
         <PhotoField field={photos} max={MAX_MESSAGE_PHOTOS} />
+        {isWide && send}
       </Column>
     </Page>
   );

@@ -72,7 +72,8 @@ function AddToStash({ variant }) {
       label="I already own this"
       busy={isLoading}
       onPress={() => attempt(saveToStash({ variantId: variant.id }), 'Added to your stash')}
-      style={{ alignSelf: 'flex-start', paddingHorizontal: 0, borderWidth: 0 }}
+      flush
+      style={{ alignSelf: 'flex-start' }}
     />
   );
 }

@@ -24,7 +24,7 @@ export function ProductHeading({ product, variant }) {
       <Text variant={useIsWide() ? 'hero' : 'title'}>{product.title}</Text>
       {product.ratingCount > 0 && (
         <Touchable
-          role="link"
+          href={`/products/${product.id}/reviews`}
           onPress={() => navigation.navigate('Reviews', { id: product.id })}
           style={styles.rating}
         >

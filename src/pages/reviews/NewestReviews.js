@@ -39,12 +39,12 @@ export function NewestReviews({ productId }) {
       )}
       {page && (
         <Columns gap={isWide ? 'xxxl' : 's'} align={isWide ? 'flex-start' : 'stretch'}>
-          <Column gap="l" style={isWide && { width: SUMMARY_WIDTH }}>
+          <Column gap="l" style={isWide && page.ratingCount > 0 && { width: SUMMARY_WIDTH }}>
             {page.ratingCount > 0 ? (
               <RatingSummary summary={page} />
             ) : (
               <Text color="muted">
-                No reviews yet. Only shoppers who got it here can write one.
+                No reviews yet. Every review here comes from someone who bought it.
               </Text>
             )}
             <OwnReviewPrompt productId={productId} />

@@ -54,5 +54,5 @@ const useStyles = themedStyles(({ colors }) => ({
   stars: { minWidth: 10 },
   count: { minWidth: 36 },
   track: { flex: 1, borderRadius: radius.round, backgroundColor: colors.sunken },
-  bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.warn },
+  bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.star },
 }));

@@ -27,7 +27,7 @@ export function StarPicker({ value, onChange, error }) {
             onPress={() => onChange(stars)}
             style={styles.star}
           >
-            <Icon name={stars <= value ? 'star' : 'star-outline'} size={36} color="warn" />
+            <Icon name={stars <= value ? 'star' : 'star-outline'} size={36} color="star" />
           </Touchable>
         ))}
       </Row>

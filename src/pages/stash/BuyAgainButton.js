@@ -24,9 +24,9 @@ function nullIfGone(error) {
 
 /**
  * Puts past lines in the cart at today's prices, and says what has changed since.
- * @param {{ lines: PastLine[], label?: string, small?: boolean }} props
+ * @param {{ lines: PastLine[], label?: string, small?: boolean, quiet?: boolean }} props
  */
-export function BuyAgainButton({ lines, label = 'Buy again', small }) {
+export function BuyAgainButton({ lines, label = 'Buy again', small, quiet }) {
   const loadProduct = useLoadProduct();
   const addToCart = useAddToCart();
   const cart = useCart();
@@ -57,7 +57,8 @@ export function BuyAgainButton({ lines, label = 'Buy again', small }) {
   return (
     <>
       <Button
-        kind="secondary"
+        kind={quiet ? 'quiet' : 'secondary'}
+        flush={quiet}
         icon="repeat"
         label={label}
         aria-label={lines.length === 1 && small ? `${label}: ${itemName(lines[0])}` : undefined}

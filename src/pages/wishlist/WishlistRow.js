@@ -23,13 +23,6 @@ export function WishlistRow({ item, onMove }) {
 
   const actions = (
     <>
-      <IconButton
-        icon="trash-outline"
-        color="muted"
-        label={`Remove ${title}`}
-        disabled={isOffline}
-        onPress={() => setWish({ productId, isWished: false }, 'Removed from your wishlist')}
-      />
       {isSoldOut && variantId && <NotifyMeButton small variantId={variantId} />}
       {inStock && (
         <Button
@@ -42,6 +35,14 @@ export function WishlistRow({ item, onMove }) {
           onPress={move}
         />
       )}
+      <IconButton
+        icon="trash-outline"
+        color="muted"
+        label={`Remove ${title}`}
+        disabled={isOffline}
+        onPress={() => setWish({ productId, isWished: false }, 'Removed from your wishlist')}
+        style={{ marginLeft: 'auto' }}
+      />
     </>
   );
   return (
