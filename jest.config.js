@@ -7,13 +7,13 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
+    // Each test looks its last screen over, and then quits the app by itself.
+    '@testing-library/react-native/dont-cleanup-after-each',
     '<rootDir>/phone-tests/support/nativeEdges.js',
   ],
   moduleNameMapper: {
     // The preset would swap in Expo's own icon package.
     '^react-native-vector-icons/(.*)': '<rootDir>/node_modules/react-native-vector-icons/$1.js',
-    // A phone's XMLHttpRequest is native. Node's HTTP client stands in for it.
-    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@reduxjs|immer|react-redux|uuid))',
@@ -21,4 +21,5 @@ const project = (platform) => ({
   ],
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+// With a cold cache, the first test of a run also waits for the whole app to be compiled.
+export default { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };

@@ -1,109 +1,89 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+/** Importing this gives each test a new phone, and fails it for anything that a phone would reject. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
-import { PASSWORD } from '../../server/testing/apiClient.js';
-import { startServer } from '../../server/testing/serverProcess.js';
+import { disk } from '../doubles/disk';
 import { phone as firebase } from '../doubles/firebase';
 import { setConnected } from '../doubles/netInfo';
-import { keychain } from '../doubles/secureStore';
+import { network } from '../doubles/network';
+import { person } from '../doubles/pickers';
+import { keychain, screenLock, setItemAsync } from '../doubles/secureStore';
+import '../doubles/system';
+import { nativeFaults } from './nativeFaults';
 
-configure({ asyncUtilTimeout: 20_000 });
-const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
-Dimensions.set({ window: PHONE, screen: PHONE });
+configure({ asyncUtilTimeout: Number(process.env.PATIENCE ?? 30_000) });
 
-/** The real server of the test that is running. */
-export let store;
-
-async function serve(env) {
-  store = await startServer(env);
-  // The app reads its server's address once, so every server of this file takes the same port.
-  globalThis.testServerUrl = store.url;
-}
+export const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Replies arrive whenever the server sends them, which React would report as outside `act`. */
 const IGNORED = /not wrapped in act|not configured to support act/;
-let errors;
+let errors = [];
+let running;
 
 beforeEach(async () => {
   errors = [];
+  jest.clearAllMocks();
   jest.spyOn(console, 'error').mockImplementation((...words) => {
     if (!IGNORED.test(words[0])) errors.push(words.join(' '));
   });
   // Libraries warn of React Native's deprecations at import.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  await wipePhone();
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'craft-shop-'));
-  await serve({
-    DATA_DIR,
-    PORT: store ? new URL(store.url).port : '0',
-    RATE_LIMITS: 'off',
-    LOG_LEVEL: 'error',
-  });
+  await takeNewPhone();
 });
 
 afterEach(async () => {
   await quit();
-  await store.stop();
-  rmSync(store.env.DATA_DIR, { recursive: true });
   expect(errors).toEqual([]);
 });
 
-export async function wipePhone() {
-  keychain.clear();
-  firebase.reset();
+export async function takeNewPhone() {
+  await quit();
+  Dimensions.set({ window: PHONE, screen: PHONE });
+  for (const storage of [keychain, disk, AsyncStorage]) await storage.clear();
+  for (const double of [firebase, network, person]) double.reset();
+  screenLock.isLocked = false;
   setConnected(true);
-  await AsyncStorage.clear();
 }
 
-let running;
-
 export async function quit() {
-  await running?.unmountAsync();
+  if (!running) return;
+  errors.push(...nativeFaults(running.UNSAFE_root));
+  network.dropAll();
+  await running.unmountAsync();
   running = null;
 }
 
 /** Starts the app, from a link if there is a `path`, and already signed in if there is an `account`. */
-export async function launch({ path, account } = {}) {
+export async function launch({ path, account, url = path && `craftsupply:/${path}`, Root } = {}) {
   await quit();
-  if (account)
-    keychain.set('session', JSON.stringify({ token: account.token, user: account.user }));
-  Linking.getInitialURL.mockResolvedValue(path ? `craftsupply:/${path}` : null);
-  const { App } = require('../../screens/App');
+  if (account) {
+    await setItemAsync('session', JSON.stringify({ token: account.token, user: account.user }));
+  }
+  Linking.getInitialURL.mockResolvedValue(url ?? null);
+  // Not imported above, because the app reads its server's address as it loads.
+  const App = Root ?? require('../../screens/App').App;
   running = render(<App />);
   await screen.findByRole('tab', { name: 'Home' });
 }
 
-/** Airplane mode: the phone says so, and the store really cannot be reached. */
-export async function goOffline() {
-  await store.stop();
-  act(() => setConnected(false));
+/** Waits until the app has stopped asking the server for things. */
+export async function settle() {
+  let before;
+  await waitFor(() => {
+    const isQuiet = network.isIdle() && before === network.calls.length;
+    before = network.isIdle() ? network.calls.length : undefined;
+    expect(isQuiet).toBe(true);
+  });
 }
 
-export async function goOnline() {
-  await serve({ ...store.env, PORT: new URL(store.url).port });
-  act(() => setConnected(true));
+function connect(isUp) {
+  network.isUp = isUp;
+  return act(async () => setConnected(isUp));
 }
 
-export const see = async (text) => (await screen.findAllByText(text))[0];
-export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text)).toEqual([]));
+export const goOffline = () => connect(false);
+export const goOnline = () => connect(true);
 
-/** Taps the control once it is there and enabled. The last is the one on top. */
-export async function tap(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(controls.at(-1));
-}
-
-export async function fill(values) {
-  for (const [label, text] of Object.entries(values)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
-}
-
-export async function signIn({ user }) {
-  await fill({ Email: user.email, Password: PASSWORD });
-  await tap('Sign in');
-  await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
-}
+/** All that the app keeps outside the keychain, by key. */
+export const storedValues = async () =>
+  Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

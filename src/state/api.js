@@ -99,5 +99,7 @@ export const upload = (url, file, params) => ({
   params,
   data: file,
   headers: { 'Content-Type': 'application/octet-stream' },
+  // axios does not know React Native's Blob, and would send it as JSON.
+  transformRequest: [],
   timeout: 300_000,
 });

@@ -5,7 +5,7 @@ const TIMEOUT_MS = 10_000;
 
 /**
  * @typedef {Pick<import('axios').AxiosRequestConfig,
- *   'method' | 'data' | 'params' | 'headers' | 'timeout' | 'responseType'> & { url: string }} Request
+ *   'method' | 'data' | 'params' | 'headers' | 'timeout' | 'responseType' | 'transformRequest'> & { url: string }} Request
  */
 
 /**

@@ -2,7 +2,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { inTurn } from '../platform/inTurn';
 
-const INDEX_KEY = 'cache.1.index';
+const PREFIX = 'cache.1.';
+const INDEX_KEY = `${PREFIX}index`;
 /** In characters. Android's store holds 6 MB and a browser's 5, and the cart needs its share. */
 const BUDGETS = { orders: 500_000, other: 1_200_000 };
 const MAX_REPLY_SIZE = 200_000;
@@ -11,7 +12,7 @@ const MAX_REPLIES = 400;
 /** @typedef {[key: string, size: number][]} Index Oldest first. */
 
 /** @param {string | undefined} userId */
-const prefixOf = (userId) => `cache.1.${userId ?? 'guest'}.`;
+const prefixOf = (userId) => `${PREFIX}${userId ?? 'guest'}.`;
 
 /** @type {(userId: string | undefined, request: Request) => string} */
 const keyOf = (userId, { url, params = {} }) =>
@@ -21,6 +22,18 @@ const keyOf = (userId, { url, params = {} }) =>
 const shelfOf = (/** @type {string} */ key) =>
   /\.\/(orders|store)\b/.test(key) ? 'orders' : 'other';
 
+/** If the index is damaged, the replies that it listed are dropped with it. @returns {Promise<Index>} */
+async function readIndex() {
+  const saved = await AsyncStorage.getItem(INDEX_KEY);
+  try {
+    return [...JSON.parse(saved ?? '[]')];
+  } catch {
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
+    return [];
+  }
+}
+
 /**
  * A cache that cannot be read or written is only an empty one.
  * @param {(index: Index) => Index} change
@@ -28,8 +41,7 @@ const shelfOf = (/** @type {string} */ key) =>
  */
 const rewrite = (change, additions = []) =>
   inTurn('cache', async () => {
-    /** @type {Index} */
-    const before = JSON.parse((await AsyncStorage.getItem(INDEX_KEY)) ?? '[]');
+    const before = await readIndex();
     const after = change(before);
     const kept = new Set(after.map(([key]) => key));
     const dropped = before.map(([key]) => key).filter((key) => !kept.has(key));
@@ -60,11 +72,10 @@ function withinBudget(index) {
 export async function rememberReply(userId, request, reply) {
   const key = keyOf(userId, request);
   const text = JSON.stringify(reply);
-  if (text.length > MAX_REPLY_SIZE) return;
-  await rewrite(
-    (index) => withinBudget([...index.filter(([other]) => other !== key), [key, text.length]]),
-    [[key, text]],
-  );
+  const others = (/** @type {Index} */ index) => index.filter(([other]) => other !== key);
+  // An older copy goes too, or it would stand in for this one for ever.
+  if (text.length > MAX_REPLY_SIZE) return rewrite(others);
+  await rewrite((index) => withinBudget([...others(index), [key, text.length]]), [[key, text]]);
 }
 
 /**
