@@ -1,5 +1,6 @@
 /** @import { Shop } from '../../shop.js' */
 import { randomBytes } from 'node:crypto';
+import { insertRows } from '../../adapters/database/prepared.js';
 import { perShop, timestamp } from '../../shop.js';
 
 /** How long a change stays in the log, and how long a missing one is waited for. */
@@ -17,10 +18,8 @@ const originOf = perShop(() => randomBytes(9).toString('base64url'));
  * @param {string[]} productIds Empty when only the collections themselves, or synonyms, changed.
  */
 export async function noteCatalogChange(tx, productIds) {
-  await tx.db
-    .insertInto('catalogChanges')
-    .values({ origin: originOf(tx), productIds, createdAt: timestamp(tx) })
-    .execute();
+  const change = { origin: originOf(tx), productIds, createdAt: timestamp(tx) };
+  await insertRows(tx.db, 'catalogChanges', [change]);
   tx.afterCommit(() => tx.events.emit('catalogChanged', productIds));
 }
 

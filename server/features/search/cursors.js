@@ -1,5 +1,5 @@
 /** @import { Place } from './index/ranking.js' */
-import { hash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import { malformed } from '../../refusals.js';
 
 /**
@@ -9,7 +9,7 @@ import { malformed } from '../../refusals.js';
  * @param {Place} place
  */
 export function cursorAt(order, { key, id }) {
-  const check = hash('sha1', `${order} ${key} ${id}`, 'base64url').slice(0, 8);
+  const check = crc32(`${order} ${key} ${id}`).toString(36);
   return Buffer.from(`${key} ${id} ${check}`).toString('base64url');
 }
 

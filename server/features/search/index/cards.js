@@ -14,6 +14,16 @@ const MAX_SWATCHES = 5;
  * @returns {Card}
  */
 export function cardOf(index, slot, filter) {
+  let isNarrowed = filter.shade !== null;
+  for (let row = index.firstRows[slot]; row < index.endRows[slot]; row++) {
+    isNarrowed ||= !filter.isMetBy(row);
+  }
+  if (isNarrowed) return makeCard(index, slot, filter, true);
+  return (index.wholeCards[slot] ??= makeCard(index, slot, filter, false));
+}
+
+/** @type {(index: CatalogIndex, slot: number, filter: Filter, isNarrowed: boolean) => Card} */
+function makeCard(index, slot, filter, isNarrowed) {
   const { prices, inStock } = index;
   const listing = index.listings[slot];
   const first = index.firstRows[slot];
@@ -21,12 +31,8 @@ export function cardOf(index, slot, filter) {
   let best = -1;
   let isInStock = false;
   let priceVaries = false;
-  let isNarrowed = filter.shade !== null;
   for (let row = first; row < index.endRows[slot]; row++) {
-    if (!filter.isMetBy(row)) {
-      isNarrowed = true;
-      continue;
-    }
+    if (!filter.isMetBy(row)) continue;
     isInStock ||= inStock[row];
     priceVaries ||= cheapest >= 0 && prices[row] !== prices[cheapest];
     if (cheapest < 0 || prices[row] < prices[cheapest]) cheapest = row;

@@ -1,3 +1,4 @@
+/** @import { Card } from '../../../rules/shapes/search.js' */
 /** @import { Hits } from '../text/hits.js' */
 /** @import { Shade } from './colors.js' */
 /** @import { Listing } from './describe.js' */
@@ -8,7 +9,7 @@ import { TextIndex } from '../text/textIndex.js';
 import { Thesaurus } from '../text/thesaurus.js';
 import { shadeOf } from './colors.js';
 import { describe, listingOf } from './describe.js';
-import { Traits } from './traits.js';
+import { NO_SET, Traits } from './traits.js';
 
 /** @typedef {{ title: string | undefined, trait: number, members: Hits, size: number }} IndexedCollection */
 
@@ -31,20 +32,21 @@ export class CatalogIndex {
   // By slot.
   /** @type {string[]} */ ids = [];
   /** @type {Listing[]} */ listings = [];
+  /** @type {(Card | null)[]} With all its variants. Made when first shown. */ wholeCards = [];
   /** @type {IndexedCollection[][]} */ memberships = [];
   /** @type {number[]} */ publishTimes = [];
   /** @type {number[]} */ titleLengths = [];
   /** @type {number[]} */ firstRows = [];
   /** @type {number[]} */ endRows = [];
   /** @type {number[]} */ lowestPrices = [];
-  /** @type {(number[] | null)[]} The traits of a product whose variants all have the same. */
-  plainTraits = [];
+  /** @type {number[]} The set of traits that all its variants have, or `NO_SET` if they differ. */
+  plainSets = [];
   /** @type {string[]} */ #fingerprints = [];
 
   // By row.
   /** @type {number[]} */ prices = [];
   /** @type {boolean[]} */ inStock = [];
-  /** @type {number[][]} */ traitSets = [];
+  /** @type {number[]} */ traitSets = [];
   /** @type {(Shade | null)[]} */ shades = [];
 
   get retiredCount() {
@@ -90,6 +92,7 @@ export class CatalogIndex {
     }
     this.#fingerprints[slot] = fingerprint;
     this.listings[slot] = listingOf(product);
+    this.wholeCards[slot] = null;
     this.publishTimes[slot] = Date.parse(String(product.publishAt));
     this.lowestPrices[slot] = Math.min(...product.variants.map(({ priceCents }) => priceCents));
     let row = this.firstRows[slot];
@@ -112,7 +115,7 @@ export class CatalogIndex {
     this.firstRows.push(this.traitSets.length);
     const sets = traits.map((own) => this.traits.setOf(own));
     this.traitSets.push(...sets);
-    this.plainTraits.push(sets.every((set) => set === sets[0]) ? sets[0] : null);
+    this.plainSets.push(sets.every((set) => set === sets[0]) ? sets[0] : NO_SET);
     this.endRows.push(this.traitSets.length);
     this.memberships.push(product.collections.map((collection) => this.#join(slot, collection)));
     this.text.add(slot, text);
@@ -124,7 +127,7 @@ export class CatalogIndex {
    * @param {{ slug: string, title: string }} collection
    */
   #join(slot, { slug, title }) {
-    const [trait] = this.traits.setOf([`collection:${slug}`]);
+    const trait = this.traits.numberFor(`collection:${slug}`);
     const collection = this.collections.get(slug) ?? { title, trait, members: [], size: 0 };
     this.collections.set(slug, collection);
     collection.members.push(hitOn(slot));
@@ -138,7 +141,7 @@ export class CatalogIndex {
     if (slot === undefined) return;
     this.slots.delete(id);
     this.endRows[slot] = this.firstRows[slot];
-    this.plainTraits[slot] = null;
+    this.plainSets[slot] = NO_SET;
     for (const collection of this.memberships[slot]) collection.size -= 1;
     this.text.retire(slot);
   }

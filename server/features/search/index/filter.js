@@ -5,6 +5,8 @@ import { FACETS, valuesOf } from '../../../rules/search.js';
 import { shadeOf } from './colors.js';
 import { bitOf } from './traits.js';
 
+const UNKNOWN = -1;
+
 /** What one and the same variant must meet. */
 export class Filter {
   /** The bits of the facets that are filtered on. */
@@ -12,6 +14,8 @@ export class Filter {
   #index;
   /** @type {number[]} By trait: its facet's bit if it was asked for, else 0. */
   #wanted;
+  /** By set of traits: what `failedFacets` has worked out. */
+  #failures;
   #minCents;
   #maxCents;
   #mustBeInStock;
@@ -27,6 +31,7 @@ export class Filter {
     this.#mustBeInStock = asked.inStock ?? false;
     this.shade = asked.nearColor ? shadeOf(asked.nearColor) : null;
     this.#wanted = index.traits.zeros();
+    this.#failures = new Int16Array(index.traits.sets.length).fill(UNKNOWN);
     for (const facet of FACETS) {
       if (!asked[facet]) continue;
       for (const value of valuesOf(asked[facet])) {
@@ -52,11 +57,14 @@ export class Filter {
     );
   }
 
-  /** The bits of the facets that these traits fail. @param {number[]} traits */
-  failedFacets(traits) {
-    let failed = this.facetBits;
-    for (let at = 0; at < traits.length; at++) failed &= ~this.#wanted[traits[at]];
-    return failed;
+  /** The bits of the facets that a set of traits fails. @param {number} set */
+  failedFacets(set) {
+    if (this.#failures[set] === UNKNOWN) {
+      let failed = this.facetBits;
+      for (const trait of this.#index.traits.sets[set]) failed &= ~this.#wanted[trait];
+      this.#failures[set] = failed;
+    }
+    return this.#failures[set];
   }
 
   /** @param {number} row */

@@ -6,6 +6,8 @@
 import { penaltyOf, slotOf } from '../text/hits.js';
 import { distanceBetween } from './colors.js';
 import { Ranking } from './ranking.js';
+import { Tally } from './tally.js';
+import { NO_SET } from './traits.js';
 
 /** @typedef {Sort | 'nearest'} Order */
 
@@ -31,11 +33,11 @@ const WEIGHTS = {
  * @param {{ order: Order, size: number, after: Place | null }} page
  */
 export function scan(index, candidates, filter, { order, size, after }) {
-  const { firstRows, endRows, prices, traitSets, shades, plainTraits, lowestPrices } = index;
+  const { firstRows, endRows, prices, traitSets, shades, plainSets, lowestPrices } = index;
   const { shade, admitsEveryRow } = filter;
   const isNewestFirst = order === 'newest';
   const ranking = new Ranking(index.ids, { size, after, isIdRising: !isNewestFirst });
-  const tally = new Tally(index.traits);
+  const tally = new Tally(index.traits, filter);
   const { perCent, perDistance, perMs, perRelevance } = { ...NO_WEIGHTS, ...WEIGHTS[order] };
   let total = 0;
 
@@ -45,21 +47,16 @@ export function scan(index, candidates, filter, { order, size, after }) {
     const slot = slotOf(hit);
     let price = -1;
     let distance = shade ? Infinity : 0;
-    let traits = admitsEveryRow ? plainTraits[slot] : null;
+    let set = admitsEveryRow ? plainSets[slot] : NO_SET;
 
-    if (traits !== null) {
-      const failed = filter.failedFacets(traits);
-      tally.count(traits, failed, step);
-      if (failed === 0) price = lowestPrices[slot];
+    if (set !== NO_SET) {
+      tally.countPlain(set);
+      if (filter.failedFacets(set) === 0) price = lowestPrices[slot];
     } else {
-      for (let row = firstRows[slot], failed = 0; row < endRows[slot]; row++) {
+      for (let row = firstRows[slot]; row < endRows[slot]; row++) {
         if (!filter.admits(row)) continue;
-        if (traitSets[row] !== traits) {
-          traits = traitSets[row];
-          failed = filter.failedFacets(traits);
-          tally.count(traits, failed, step);
-        }
-        if (failed !== 0) continue;
+        if (traitSets[row] !== set) tally.countVariant((set = traitSets[row]), slot);
+        if (filter.failedFacets(set) !== 0) continue;
         if (price < 0 || prices[row] < price) price = prices[row];
         const own = shade && shades[row];
         if (own) distance = Math.min(distance, distanceBetween(shade, own));
@@ -76,30 +73,5 @@ export function scan(index, candidates, filter, { order, size, after }) {
       perRelevance * relevance;
     if (key <= ranking.worstKey) ranking.offer(slot, key);
   }
-  return { ranking, total, counts: tally.counts };
-}
-
-/** Counts the products that have each trait. */
-class Tally {
-  /** @param {CatalogIndex['traits']} traits */
-  constructor(traits) {
-    this.facetBits = traits.facetBits;
-    this.counts = traits.zeros();
-    /** By trait: the last product that counted, so that its other variants do not. */
-    this.countedAt = traits.zeros();
-  }
-
-  /**
-   * A facet's counts ignore its own filter, and no other.
-   * @type {(traits: number[], failedFacets: number, step: number) => void}
-   */
-  count(traits, failedFacets, step) {
-    const { facetBits, counts, countedAt } = this;
-    for (let at = 0; at < traits.length; at++) {
-      const trait = traits[at];
-      if ((failedFacets & ~facetBits[trait]) !== 0 || countedAt[trait] === step) continue;
-      countedAt[trait] = step;
-      counts[trait] += 1;
-    }
-  }
+  return { ranking, total, counts: tally.finish() };
 }
