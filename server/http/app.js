@@ -11,8 +11,8 @@ import { isSandbox } from '../settings.js';
 import { VERSION } from '../version.js';
 import { admit } from './access.js';
 import { replyWithError } from './errors.js';
-import { spendAttempt } from './rateLimits.js';
-import { compileSchemasLazily, refuseUnstorableText } from './schemas.js';
+import { networkOf, spendAttempt } from './rateLimits.js';
+import { compileSchemasLazily, ignoreTypeOfEmptyBody, refuseUnstorableText } from './schemas.js';
 
 /** @typedef {FastifyRequest & { user: User | null }} AdmittedRequest */
 
@@ -34,6 +34,7 @@ export async function buildApp(shop) {
   app.setErrorHandler(handleError);
   app.decorateRequest('user', null);
   logRequests(app, shop);
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -104,8 +105,10 @@ function addRoute(app, shop, route) {
       const query = route.query && request.query;
       const body = route.body && request.body;
       refuseUnstorableText([params, query, body]);
-      if (rateLimit)
-        await spendAttempt(shop, `${method} ${path} ${user?.id ?? request.ip}`, rateLimit);
+      if (rateLimit) {
+        const caller = access === 'public' ? networkOf(request) : user?.id;
+        await spendAttempt(shop, `${method} ${path} ${caller}`, rateLimit);
+      }
       reply.header('cache-control', 'no-store');
       const bytes = route.maxBytes && (request.body ?? Buffer.alloc(0));
       const asked = { shop, user, params, query, body, bytes, request, reply };

@@ -1,5 +1,6 @@
 /** @import { Shop } from '../shop.js' */
 import { newId } from '../adapters/database/database.js';
+import { prepared } from '../adapters/database/prepared.js';
 import { timestamp } from '../shop.js';
 
 /**
@@ -17,6 +18,20 @@ import { timestamp } from '../shop.js';
  * @typedef {{ everySeconds: number, run: (shop: Shop) => Promise<unknown> }} Chore
  */
 
+const insertJob = prepared(
+  /** @param {string} id @param {string} kind @param {object} payload @param {string} runAt @param {string} createdAt */
+  (db, id, kind, payload, runAt, createdAt) =>
+    db
+      .insertInto('jobs')
+      .values({ id, kind, payload, runAt, createdAt })
+      .onConflict((clash) => clash.doNothing()),
+);
+
+/** Takes a job that is done off the queue. */
+export const dequeue = prepared((db, /** @type {string} */ id) =>
+  db.deleteFrom('jobs').where('id', '=', id),
+);
+
 /**
  * Call it in the transaction whose commit the work must follow.
  * @template {object} Payload
@@ -26,10 +41,6 @@ import { timestamp } from '../shop.js';
  * @param {{ afterSeconds?: number, id?: string }} [options] An `id` already queued adds nothing.
  */
 export async function enqueue(shop, { kind }, payload, { afterSeconds = 0, id = newId() } = {}) {
-  await shop.db
-    .insertInto('jobs')
-    .values({ id, kind, payload, runAt: timestamp(shop, afterSeconds), createdAt: timestamp(shop) })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+  await insertJob(shop.db, id, kind, payload, timestamp(shop, afterSeconds), timestamp(shop));
   if (afterSeconds === 0) shop.afterCommit(() => shop.events.emit('jobQueued'));
 }

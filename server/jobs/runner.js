@@ -1,6 +1,10 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Shop } from '../shop.js' */
 /** @import { Job } from './queue.js' */
+import { sql } from 'kysely';
+import { prepared } from '../adapters/database/prepared.js';
 import { timestamp } from '../shop.js';
+import { dequeue } from './queue.js';
 
 const POLL_MS = 500;
 /** Jobs queued within this long of each other are claimed together. */
@@ -48,9 +52,10 @@ export function createRunner(shop) {
   /** @returns {Promise<number>} How many it started. */
   async function startDueJobs() {
     let started = 0;
-    for (const job of jobs.values()) {
+    const { rows: due } = await selectDueKinds(shop.db, timestamp(shop), ...jobs.keys());
+    for (const job of due.flatMap(({ kind }) => jobs.get(kind) ?? [])) {
       const free = (job.concurrency ?? DEFAULT_CONCURRENCY) - (busySlots.get(job.kind) ?? 0);
-      if (free <= 0 || !(await dueJobs(shop, job, 1).executeTakeFirst())) continue;
+      if (free <= 0) continue;
       for (const claim of await claimJobs(shop, job, free)) {
         started += 1;
         occupy(job, 1);
@@ -126,6 +131,21 @@ function repeat(work, ms) {
   };
 }
 
+/** One look into the index for each kind, however long the queue is. */
+const selectDueKinds = prepared((db, /** @type {string} */ now, /** @type {string[]} */ ...kinds) =>
+  db
+    .selectFrom(sql`(values ${sql.join(kinds.map((kind) => sql`(${kind})`))})`.as('known'))
+    .select(/** @type {RawBuilder<string>} */ (sql`column1`).as('kind'))
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('jobs')
+          .select('id')
+          .whereRef('kind', '=', sql`column1`)
+          .where('runAt', '<=', now),
+      ),
+    ),
+);
+
 /** @type {(shop: Shop, job: Job<never>, limit: number) => import('kysely').SelectQueryBuilder<import('../adapters/database/tables/tables.js').Tables, 'jobs', { id: string }>} */
 const dueJobs = (shop, { kind }, limit) =>
   shop.db
@@ -162,7 +182,7 @@ async function perform(shop, job, { id, payload, attempts }) {
   );
   try {
     await job.run(shop, /** @type {never} */ (payload)).finally(() => clearInterval(renewal));
-    await shop.db.deleteFrom('jobs').where('id', '=', id).execute();
+    await dequeue(shop.db, id);
   } catch (thrown) {
     const error = /** @type {Error & { code?: string }} */ (thrown);
     const givesUp = attempts >= (job.maxAttempts ?? DEFAULT_ATTEMPTS);

@@ -1,22 +1,30 @@
 /** @import { Dialect } from 'kysely' */
-import { PostgresDialect, PostgresQueryCompiler } from 'kysely';
+import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { encodeJson } from './parameters.js';
+import { keptQueries } from './prepared.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 
-class QueryCompiler extends PostgresQueryCompiler {
-  /** @override @param {unknown} value */
-  addParameter(value) {
-    super.addParameter(encodeJson(value));
-  }
-}
+/** PostgreSQL's code for "cached plan must not change result type", among others. */
+const PLAN_IS_STALE = '0A000';
 
-class ShopPostgresDialect extends PostgresDialect {
-  /** @override */
-  createQueryCompiler() {
-    return new QueryCompiler();
-  }
+/** Lets PostgreSQL plan each kept query once for a connection, instead of on every call. */
+function planKeeper() {
+  /** @type {Map<string, string>} */
+  const names = new Map();
+  let namesGiven = 0;
+
+  /** @type {(client: pg.PoolClient, text: string, parameters: unknown[]) => Promise<pg.QueryResult>} */
+  return (client, text, parameters) => {
+    if (keptQueries.has(text) && !names.has(text)) names.set(text, `kept_${++namesGiven}`);
+    const query = { name: names.get(text), text, values: parameters.map(encodeJson) };
+    return client.query(query).catch((error) => {
+      // A newer process has added a column. New names get new plans.
+      if (error.code === PLAN_IS_STALE) names.clear();
+      throw error;
+    });
+  };
 }
 
 /**
@@ -38,5 +46,23 @@ export function postgresDialect(connectionString, log) {
   // Without listeners, a connection that the database drops would end the process.
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new ShopPostgresDialect({ pool });
+  return new PostgresDialect({ pool: forKysely(pool) });
+}
+
+/**
+ * @param {pg.Pool} pool
+ * @returns {import('kysely').PostgresPool}
+ */
+function forKysely(pool) {
+  const run = planKeeper();
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      /** @type {(text: string, values: unknown[]) => unknown} */
+      const query = (text, values) => run(client, text, values);
+      // Kysely's type also has `query` take a cursor, which only streaming uses.
+      return { query: /** @type {never} */ (query), release: client.release };
+    },
+  };
 }

@@ -3,6 +3,8 @@ import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { GroupCommit } from './groupCommit.js';
 import { SqliteHandle } from './sqliteHandle.js';
 
+const WRITER_CACHE_KILOBYTES = 16_000;
+
 class QueryCompiler extends SqliteQueryCompiler {
   /** One writer at a time already holds every row, so `forUpdate()` has nothing to add. @override */
   visitSelectModifier(/** @type {import('kysely').SelectModifierNode} */ node) {
@@ -23,11 +25,11 @@ class Session {
 
   /**
    * @param {GroupCommit} writes
-   * @param {SqliteHandle | null} reader Sees only what is committed, and never waits for a writer.
+   * @param {() => SqliteHandle | null} readerNow Sees only what is committed, and never waits.
    */
-  constructor(writes, reader) {
+  constructor(writes, readerNow) {
     this.writes = writes;
-    this.reader = reader;
+    this.readerNow = readerNow;
   }
 
   /**
@@ -37,7 +39,8 @@ class Session {
    */
   async executeQuery(query) {
     if (this.inTransaction) return this.writes.execute(query);
-    if (this.reader?.isRead(query)) return this.reader.execute(query);
+    const reader = this.readerNow();
+    if (reader?.isRead(query)) return reader.execute(query);
     await this.writes.begin();
     /** @type {QueryResult<Row>} */
     let result;
@@ -62,12 +65,14 @@ class Session {
  * @returns {Driver}
  */
 function createDriver(file) {
-  const writer = new SqliteHandle(file);
+  const writer = new SqliteHandle(file, WRITER_CACHE_KILOBYTES);
   const reader = file === ':memory:' ? null : new SqliteHandle(file);
+  // A commit empties the page cache of every other connection, so the writer reads when it is free.
+  const readerNow = () => (writer.connection.inTransaction ? reader : writer);
   const writes = new GroupCommit(writer);
   return {
     init: async () => {},
-    acquireConnection: async () => new Session(writes, reader),
+    acquireConnection: async () => new Session(writes, readerNow),
     releaseConnection: async () => {},
     async beginTransaction(/** @type {Session} */ session) {
       await writes.begin();

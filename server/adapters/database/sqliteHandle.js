@@ -4,9 +4,12 @@ import { LRUCache } from 'lru-cache';
 import { encodeJson } from './parameters.js';
 
 /** @typedef {{ sql: string, parameters?: readonly unknown[] }} Query */
-/** @typedef {{ statement: Sqlite.Statement, decoders: [string, (stored: string) => unknown][] }} Prepared */
+/** @typedef {{ statement: Sqlite.Statement, toRow: ((values: unknown[]) => unknown) | null }} Prepared */
 
-/** SQLite has neither type, so values are decoded by their column's declared one. */
+/**
+ * SQLite has neither type, so values are decoded by their column's declared one.
+ * @type {Map<string, (stored: string) => unknown>}
+ */
 const DECODERS = new Map([
   ['boolean', Boolean],
   ['json', JSON.parse],
@@ -14,9 +17,30 @@ const DECODERS = new Map([
 
 /** Longer statements are bulk writes, whose compiled form is large and seldom wanted again. */
 const CACHED_SQL_CHARACTERS = 200_000;
+/** 16 MB. A page that changes often is then copied to the main file less often. */
+const CHECKPOINT_PAGES = 4000;
 
 /** @param {unknown} value */
 const encode = (value) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
+
+/**
+ * better-sqlite3 can name a row's values itself, in nearly twice the time.
+ * @param {Sqlite.ColumnDefinition[]} columns
+ */
+function rowMaker(columns) {
+  const names = columns.map(({ name }) => name);
+  const decoders = columns.map(({ type }) => DECODERS.get(String(type).toLowerCase()));
+  /** @type {Record<string, unknown>} */
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return (/** @type {unknown[]} */ values) => {
+    const row = { ...blank };
+    for (let at = 0; at < names.length; at++) {
+      const [value, decode] = [values[at], decoders[at]];
+      row[names[at]] = decode && value !== null ? decode(/** @type {string} */ (value)) : value;
+    }
+    return row;
+  };
+}
 
 /** One open SQLite connection, with its prepared statements. */
 export class SqliteHandle {
@@ -27,13 +51,20 @@ export class SqliteHandle {
     sizeCalculation: (_, sql) => sql.length,
   });
 
-  /** @param {string} file */
-  constructor(file) {
+  /**
+   * @param {string} file
+   * @param {number} [cacheKilobytes]
+   */
+  constructor(file, cacheKilobytes = 1000) {
     this.connection = new Sqlite(file);
     this.connection.pragma('journal_mode = WAL');
     // The default in WAL mode can lose acknowledged commits in a power cut.
     this.connection.pragma('synchronous = FULL');
     this.connection.pragma('foreign_keys = ON');
+    // Every transaction is a savepoint, whose undo log would otherwise go to a file.
+    this.connection.pragma('temp_store = MEMORY');
+    this.connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+    this.connection.pragma(`cache_size = -${cacheKilobytes}`);
   }
 
   /** @param {Query} query */
@@ -47,18 +78,13 @@ export class SqliteHandle {
    * @returns {QueryResult<Row>}
    */
   execute({ sql, parameters = [] }) {
-    const { statement, decoders } = this.#prepare(sql);
+    const { statement, toRow } = this.#prepare(sql);
     const values = parameters.map(encode);
-    if (!statement.reader) {
+    if (!toRow) {
       return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
     }
-    const rows = /** @type {Record<string, unknown>[]} */ (statement.all(values));
-    for (const [name, decode] of decoders) {
-      for (const row of rows) {
-        if (row[name] !== null) row[name] = decode(/** @type {string} */ (row[name]));
-      }
-    }
-    return { rows: /** @type {Row[]} */ (rows) };
+    const rows = /** @type {unknown[][]} */ (statement.all(values));
+    return { rows: /** @type {Row[]} */ (rows.map(toRow)) };
   }
 
   close() {
@@ -70,11 +96,10 @@ export class SqliteHandle {
     let prepared = this.#statements.get(sql);
     if (!prepared) {
       const statement = this.connection.prepare(sql);
-      prepared = { statement, decoders: [] };
-      for (const { name, type } of statement.reader ? statement.columns() : []) {
-        const decode = DECODERS.get(String(type).toLowerCase());
-        if (decode) prepared.decoders.push([name, decode]);
-      }
+      prepared = {
+        statement,
+        toRow: statement.reader ? rowMaker(statement.raw().columns()) : null,
+      };
       this.#statements.set(sql, prepared);
     }
     return prepared;

@@ -1,6 +1,7 @@
 /** @import { User } from '../../rules/shapes/account.js' */
 /** @import { Shop } from '../../shop.js' */
 import { hash, randomBytes } from 'node:crypto';
+import { prepared } from '../../adapters/database/prepared.js';
 import { pruneUpTo } from '../../adapters/database/pruning.js';
 import { Refusal } from '../../refusals.js';
 import { timestamp, transact } from '../../shop.js';
@@ -22,6 +23,15 @@ const hashToken = (/** @type {string} */ token) => hash('sha256', token, 'base64
 /** For a request whose account or session went while it was under way. */
 const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in to continue.');
 
+const selectUser = prepared((db, /** @type {string} */ tokenHash, /** @type {string} */ now) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(USER_COLUMNS)
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now),
+);
+
 /**
  * Runs for every request that carries a token, so it is one query on two primary keys.
  * @param {Shop} shop
@@ -29,14 +39,8 @@ const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in to contin
  * @returns {Promise<User | null>}
  */
 export async function userOfToken(shop, token) {
-  const user = await shop.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(USER_COLUMNS)
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', timestamp(shop))
-    .executeTakeFirst();
-  return user ?? null;
+  const { rows } = await selectUser(shop.db, hashToken(token), timestamp(shop));
+  return rows[0] ?? null;
 }
 
 /**

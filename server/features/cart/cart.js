@@ -26,18 +26,17 @@ const saveLine = prepared(
       ),
 );
 
+const deleteLines = prepared(
+  (db, /** @type {string} */ userId, /** @type {string[]} */ ...variantIds) =>
+    db.deleteFrom('cartLines').where('userId', '=', userId).where('variantId', 'in', variantIds),
+);
+
 /** @type {(tx: Shop, userId: string, before: Item[], after: Item[]) => Promise<void>} */
 async function saveDifference(tx, userId, before, after) {
   const removedIds = before
     .map(({ variantId }) => variantId)
     .filter((id) => !after.some(({ variantId }) => variantId === id));
-  if (removedIds.length > 0) {
-    await tx.db
-      .deleteFrom('cartLines')
-      .where('userId', '=', userId)
-      .where('variantId', 'in', removedIds)
-      .execute();
-  }
+  if (removedIds.length > 0) await deleteLines(tx.db, userId, ...removedIds);
   let position = before.at(-1)?.position ?? 0;
   for (const line of after) {
     if (before.includes(line)) continue;
@@ -84,6 +83,19 @@ export function editCart(shop, userId, { uuid, edits }) {
   });
 }
 
+const lessenLine = prepared(
+  /** @param {string} userId @param {string} variantId @param {number} qty */
+  (db, userId, variantId, qty) =>
+    db
+      .updateTable('cartLines')
+      .set({ qty: sql`qty - ${qty}` })
+      .where('userId', '=', userId)
+      .where('variantId', '=', variantId),
+);
+const deleteEmptyLines = prepared((db, /** @type {string} */ userId) =>
+  db.deleteFrom('cartLines').where('userId', '=', userId).where('qty', '<=', 0),
+);
+
 /**
  * Takes a paid order's quantities out of the cart. Whatever was added since then stays.
  * @param {Shop} tx Holds the lock on the shopper.
@@ -92,13 +104,6 @@ export function editCart(shop, userId, { uuid, edits }) {
  */
 export async function removeOrdered(tx, userId, lines) {
   if (!userId) return;
-  for (const { variantId, qty } of lines) {
-    await tx.db
-      .updateTable('cartLines')
-      .set({ qty: sql`qty - ${qty}` })
-      .where('userId', '=', userId)
-      .where('variantId', '=', variantId)
-      .execute();
-  }
-  await tx.db.deleteFrom('cartLines').where('userId', '=', userId).where('qty', '<=', 0).execute();
+  for (const { variantId, qty } of lines) await lessenLine(tx.db, userId, variantId, qty);
+  await deleteEmptyLines(tx.db, userId);
 }

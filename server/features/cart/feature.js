@@ -1,4 +1,4 @@
-import { spendAttempt } from '../../http/rateLimits.js';
+import { networkOf, spendAttempt } from '../../http/rateLimits.js';
 import { publicRoute, shopperRoute } from '../../http/route.js';
 import { Cart, CartChange, EditedCart, Quote, QuoteRequest } from '../../rules/shapes/cart.js';
 import { editCart } from './cart.js';
@@ -23,7 +23,8 @@ export const cart = {
       'POST /quote',
       { summary: 'Price some lines, with a code and tax', body: QuoteRequest, reply: Quote },
       async ({ shop, user, request, body: { lines, promoCode, state } }) => {
-        if (promoCode) await spendAttempt(shop, `code ${user?.id ?? request.ip}`, CODE_TRIES);
+        if (promoCode)
+          await spendAttempt(shop, `code ${user?.id ?? networkOf(request)}`, CODE_TRIES);
         return quoteLines(shop, lines, { userId: user?.id, promoCode, state });
       },
     ),

@@ -1,19 +1,16 @@
-/** @import { CompiledQuery } from 'kysely' */
 /** @import { Product, StaffProduct } from '../../rules/shapes/catalog.js' */
 /** @import { Shop } from '../../shop.js' */
 import { sql } from 'kysely';
+import { prepared } from '../../adapters/database/prepared.js';
 import { notFound } from '../../refusals.js';
 import { isPublished } from '../../rules/catalog.js';
-import { perShop, timestamp } from '../../shop.js';
+import { timestamp } from '../../shop.js';
 import { withUnshipped } from '../stock/levels.js';
 import { ownHolds } from '../stock/ownHolds.js';
 
-/**
- * Building a query costs more than running it, so these are built once. They are two because
- * a join would repeat the description and photos for each of up to 2,048 variants.
- */
-const queriesOf = perShop(({ db }) => ({
-  product: db
+// These are two, because a join would repeat the description and photos for each of 2,048 variants.
+const selectProduct = prepared((db, /** @type {string} */ idOrHandle) =>
+  db
     .selectFrom('products')
     .selectAll()
     .select(
@@ -21,26 +18,11 @@ const queriesOf = perShop(({ db }) => ({
         'joinedIds',
       ),
     )
-    .where((row) => row('id', '=', '').or('handle', '=', ''))
-    .compile(),
-  variants: db
-    .selectFrom('variants')
-    .selectAll()
-    .where('productId', '=', '')
-    .orderBy('position')
-    .compile(),
-}));
-
-/**
- * @template {CompiledQuery} Query
- * @param {Shop} shop
- * @param {Query} query
- * @param {string[]} parameters
- */
-const rowsOf = async (shop, query, parameters) =>
-  /** @type {import('kysely').InferResult<Query>} */ (
-    (await shop.db.executeQuery({ ...query, parameters })).rows
-  );
+    .where((row) => row('id', '=', idOrHandle).or('handle', '=', idOrHandle)),
+);
+const selectVariants = prepared((db, /** @type {string} */ productId) =>
+  db.selectFrom('variants').selectAll().where('productId', '=', productId).orderBy('position'),
+);
 
 /**
  * A product as it is stored, whatever its status.
@@ -48,12 +30,11 @@ const rowsOf = async (shop, query, parameters) =>
  * @param {string} idOrHandle
  */
 export async function loadProduct(shop, idOrHandle) {
-  const queries = queriesOf(shop);
-  const [product] = await rowsOf(shop, queries.product, [idOrHandle, idOrHandle]);
+  const [product] = (await selectProduct(shop.db, idOrHandle)).rows;
   if (!product) throw notFound('product');
   return Object.assign(product, {
     collectionIds: product.joinedIds ? String(product.joinedIds).split(',').sort() : [],
-    variants: await rowsOf(shop, queries.variants, [product.id]),
+    variants: (await selectVariants(shop.db, product.id)).rows,
   });
 }
 

@@ -2,6 +2,7 @@
 /** @import { Checkout, CheckoutRequest } from '../../rules/shapes/order.js' */
 /** @import { Shop } from '../../shop.js' */
 /** @import { StoredOrder } from '../orders/readOrders.js' */
+import { prepared } from '../../adapters/database/prepared.js';
 import { askStripe, StripeFailure } from '../../adapters/stripe.js';
 import { brokenRule, conflict, Refusal } from '../../refusals.js';
 import { paymentMode } from '../../settings.js';
@@ -89,6 +90,14 @@ async function resumePayment(shop, order) {
   return { intent, order: await applyIntent(shop, order, intent) };
 }
 
+const nameIntent = prepared((db, /** @type {string} */ id, /** @type {string} */ paymentRef) =>
+  db
+    .updateTable('orders')
+    .set({ paymentRef })
+    .where('id', '=', id)
+    .where('status', '=', 'pending_payment'),
+);
+
 /**
  * The intent's secret leaves the server only once the order names it, so an intent that no order
  * names can never be paid.
@@ -112,13 +121,8 @@ async function startPayment(shop, order) {
     if (error instanceof StripeFailure) await giveUp(shop, order, error);
     throw error;
   });
-  const { numUpdatedRows } = await shop.db
-    .updateTable('orders')
-    .set({ paymentRef: intent.id })
-    .where('id', '=', order.id)
-    .where('status', '=', 'pending_payment')
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0 ? { intent, order: { ...order, paymentRef: intent.id } } : null;
+  const { numAffectedRows } = await nameIntent(shop.db, order.id, intent.id);
+  return numAffectedRows ? { intent, order: { ...order, paymentRef: intent.id } } : null;
 }
 
 /**

@@ -4,6 +4,7 @@
 /** @import { StoredOrder } from '../orders/readOrders.js' */
 import { hash } from 'node:crypto';
 import { newId } from '../../adapters/database/database.js';
+import { insertRows, prepared } from '../../adapters/database/prepared.js';
 import { paymentMode } from '../../settings.js';
 import { timestamp } from '../../shop.js';
 import { checkShippable } from '../addresses/shippable.js';
@@ -29,7 +30,7 @@ const NUMBERS_START_AFTER = 1000;
 export async function placeOrder(tx, request) {
   const { userId, uuid } = request;
   await lockShopper(tx, userId);
-  const earlier = await earlierOrders(tx, request);
+  const earlier = (await earlierOrders(tx.db, userId, uuid)).rows;
   const paid = earlier.find(({ status }) => status !== 'pending_payment' && status !== 'cancelled');
   if (paid) return { order: await readOrder(tx, paid.id) };
 
@@ -45,19 +46,21 @@ export async function placeOrder(tx, request) {
   const order = unpaid
     ? await readOrder(tx, unpaid.id)
     : await insertOrder(tx, request, { quote, address, fingerprint });
-  await tx.db
-    .insertInto('checkouts')
-    .values({ userId, uuid, orderId: order.id })
-    .onConflict((clash) => clash.columns(['userId', 'uuid']).doUpdateSet({ orderId: order.id }))
-    .execute();
+  await rememberRequest(tx.db, userId, uuid, order.id);
   return { order: order.totalCents === 0 ? await markPaid(tx, order) : order };
 }
 
-/**
- * The shopper's unpaid order, and the order of this uuid.
- * @type {(tx: Shop, request: Request) => Promise<OrderRow[]>}
- */
-function earlierOrders({ db }, { userId, uuid }) {
+const rememberRequest = prepared(
+  /** @param {string} userId @param {string} uuid @param {string} orderId */
+  (db, userId, uuid, orderId) =>
+    db
+      .insertInto('checkouts')
+      .values({ userId, uuid, orderId })
+      .onConflict((clash) => clash.columns(['userId', 'uuid']).doUpdateSet({ orderId })),
+);
+
+/** The shopper's unpaid order, and the order of this uuid. */
+const earlierOrders = prepared((db, /** @type {string} */ userId, /** @type {string} */ uuid) => {
   const ofUuid = db
     .selectFrom('checkouts')
     .select('orderId')
@@ -67,9 +70,8 @@ function earlierOrders({ db }, { userId, uuid }) {
   return orders
     .where('userId', '=', userId)
     .where('status', '=', 'pending_payment')
-    .unionAll(orders.where('id', '=', ofUuid))
-    .execute();
-}
+    .unionAll(orders.where('id', '=', ofUuid));
+});
 
 /** @type {(tx: Shop, quote: Quote, address: PostalAddress) => string} */
 function fingerprintOf(tx, { lines, totals, promotion }, address) {
@@ -90,28 +92,31 @@ async function insertOrder(tx, { userId, customerRef }, { quote, address, finger
   await moveStock(tx, holds, { reason: 'held', orderId: id });
 
   const mode = paymentMode(tx.settings);
-  const order = await tx.db
-    .insertInto('orders')
-    .values({
-      ...quote.totals,
-      id,
-      number: String(NUMBERS_START_AFTER + (await count(tx, 'orderNumber'))),
-      userId,
-      status: 'pending_payment',
-      paymentStatus: 'unpaid',
-      addressSnapshot: address,
-      shippingMethod: 'standard',
-      refundedCents: 0,
-      promotionId: quote.promotion?.id,
-      promoCode: quote.promotion?.code,
-      paymentMode: mode,
-      isTest: mode !== 'live',
-      customerRef,
-      fingerprint,
-      createdAt: timestamp(tx),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const [order] = await insertRows(
+    tx.db,
+    'orders',
+    [
+      {
+        id,
+        number: String(NUMBERS_START_AFTER + (await count(tx, 'orderNumber'))),
+        userId,
+        status: 'pending_payment',
+        paymentStatus: 'unpaid',
+        addressSnapshot: address,
+        shippingMethod: 'standard',
+        refundedCents: 0,
+        promotionId: quote.promotion?.id,
+        promoCode: quote.promotion?.code,
+        paymentMode: mode,
+        isTest: mode !== 'live',
+        customerRef,
+        fingerprint,
+        createdAt: timestamp(tx),
+        ...quote.totals,
+      },
+    ],
+    { returning: true },
+  );
 
   const lines = quote.lines.map((line, position) => ({
     orderId: id,
@@ -130,6 +135,6 @@ async function insertOrder(tx, { userId, customerRef }, { quote, address, finger
     refundedQty: 0,
     restockedQty: 0,
   }));
-  await tx.db.insertInto('orderLines').values(lines).execute();
+  await insertRows(tx.db, 'orderLines', lines);
   return { ...order, lines };
 }

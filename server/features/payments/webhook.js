@@ -1,22 +1,30 @@
 /** @import { Stripe } from 'stripe' */
 /** @import { Shop } from '../../shop.js' */
+import { prepared } from '../../adapters/database/prepared.js';
 import { paymentMode } from '../../settings.js';
 import { readOrder } from '../orders/readOrders.js';
 import { syncDispute } from '../refunds/disputes.js';
 import { syncRefunds } from '../refunds/record.js';
 import { applyIntent, checkPayment, isAtStripe } from './outcomes.js';
 
+const selectOrder = prepared(
+  /** @param {string} paymentRef @param {ReturnType<typeof paymentMode>} mode */
+  (db, paymentRef, mode) =>
+    db
+      .selectFrom('orders')
+      .select(['id', 'userId'])
+      .where('paymentRef', '=', paymentRef)
+      .where('paymentMode', '=', mode),
+);
+
 /**
  * @param {Shop} shop
  * @param {string | { id: string } | null} intent
  */
-const findOrderOf = (shop, intent) =>
-  shop.db
-    .selectFrom('orders')
-    .select(['id', 'userId'])
-    .where('paymentRef', '=', typeof intent === 'string' ? intent : (intent?.id ?? ''))
-    .where('paymentMode', '=', paymentMode(shop.settings))
-    .executeTakeFirst();
+async function findOrderOf(shop, intent) {
+  const paymentRef = typeof intent === 'string' ? intent : (intent?.id ?? '');
+  return (await selectOrder(shop.db, paymentRef, paymentMode(shop.settings))).rows.at(0);
+}
 
 /**
  * Safe for any event, any number of times, in any order. One about a payment that is not an

@@ -1,9 +1,12 @@
 /** @import { StoreSettings } from '../../rules/shapes/store.js' */
 /** @import { Shop } from '../../shop.js' */
+import { prepared } from '../../adapters/database/prepared.js';
 import { enforce } from '../../refusals.js';
 import { onlyFor } from '../../rules/fields.js';
 import { storeRules } from '../../rules/store.js';
 import { DEFAULT_SETTINGS } from './defaults.js';
+
+const selectSettings = prepared((db) => db.selectFrom('storeSettings').selectAll());
 
 /**
  * What staff have set, over the defaults.
@@ -11,7 +14,7 @@ import { DEFAULT_SETTINGS } from './defaults.js';
  * @returns {Promise<StoreSettings>}
  */
 export async function readStoreSettings(shop) {
-  const rows = await shop.db.selectFrom('storeSettings').selectAll().execute();
+  const { rows } = await selectSettings(shop.db);
   const saved = rows.map(({ name, value }) => [name, JSON.parse(value)]);
   return { ...DEFAULT_SETTINGS, ...Object.fromEntries(saved) };
 }

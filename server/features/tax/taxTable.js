@@ -1,6 +1,7 @@
 /** @import { TaxRule } from '../../rules/pricing.js' */
 /** @import { TaxRate, TaxTable } from '../../rules/shapes/tax.js' */
 /** @import { Shop } from '../../shop.js' */
+import { prepared } from '../../adapters/database/prepared.js';
 import { NO_TAX } from '../../rules/pricing.js';
 import { STATE_NAMES } from '../../rules/states.js';
 import { timestamp, transact } from '../../shop.js';
@@ -12,6 +13,10 @@ function presetFor(state) {
   return { state, rateMilli, taxesShipping, collects: false };
 }
 
+const selectRate = prepared((db, /** @type {string} */ state) =>
+  db.selectFrom('taxRates').selectAll().where('state', '=', state),
+);
+
 /**
  * Until staff confirm the table only test payments are open, and they collect everywhere.
  * @param {Shop} shop
@@ -19,11 +24,7 @@ function presetFor(state) {
  * @returns {Promise<TaxRule>}
  */
 export async function taxRuleFor(shop, state) {
-  const rate = await shop.db
-    .selectFrom('taxRates')
-    .selectAll()
-    .where('state', '=', state)
-    .executeTakeFirst();
+  const [rate] = (await selectRate(shop.db, state)).rows;
   if (!rate) return presetFor(state);
   return rate.collects ? rate : NO_TAX;
 }
