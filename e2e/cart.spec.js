@@ -70,6 +70,14 @@ test('Acceptance 5: Promo code', async ({ page, staff }) => {
   await expect(amount(page, 'Estimated total')).toContainText('$51.95');
 });
 
+test("the banner's code is one tap away in the cart", async ({ page, staff, shopper }) => {
+  const promotion = { code: 'TEN', kind: 'percent', value: 10, headline: 'Ten off', ...ALWAYS };
+  await staff.post('/staff/promotions', { ...promotion, showInBanner: true });
+  await openCartWith(page, { staff, shopper }, { priceCents: 5000 });
+  await button(page, 'Use TEN for 10% off').click();
+  await expect(amount(page, 'Discount')).toContainText('−$5.00');
+});
+
 test('Acceptance 6: Free shipping', async ({ page, staff, shopper }) => {
   await openCartWith(page, { staff, shopper }, { priceCents: 4000 });
   await expect(seen(page, '$35.00 more for free shipping')).toBeVisible();

@@ -54,7 +54,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} color={ink} />
       )}
-      <Text variant={small ? 'label' : 'strong'} color={ink} align="center" style={styles.label}>
+      <Text
+        variant={small ? 'label' : 'strong'}
+        color={ink}
+        align={flush ? undefined : 'center'}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -72,16 +72,18 @@ function Wording({ label, hint }) {
 
 /**
  * A filter or an option. With `selected` it is a checkbox, unless `role` says otherwise.
- * @param {TouchableProps & { label: string, selected?: boolean, before?: React.ReactNode, icon?: string }} props
+ * @param {TouchableProps & { label: string, selected?: boolean, isFaint?: boolean, before?: React.ReactNode, icon?: string }} props
  *   `icon` follows the label, such as "close" on a chip that a tap removes.
+ *   A faint one can be chosen but not had, such as a size that is sold out.
  */
-export function Chip({ label, selected, before, icon, style, ...rest }) {
+export function Chip({ label, selected, isFaint, before, icon, style, ...rest }) {
   const styles = useStyles();
-  const color = selected ? 'accent' : 'text';
+  const ink = isFaint ? 'muted' : 'text';
+  const color = selected ? 'accent' : ink;
   return (
     <Touchable
       {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
-      style={[styles.chip, selected && styles.chipOn, style]}
+      style={[styles.chip, selected && styles.chipOn, isFaint && layout.faint, style]}
       {...rest}
     >
       {before}
@@ -102,6 +104,7 @@ const layout = StyleSheet.create({
     paddingVertical: space.xs,
   },
   alone: { width: TOUCH_SIZE, justifyContent: 'center' },
+  faint: { borderStyle: 'dashed', backgroundColor: 'transparent' },
   shrink: { flexShrink: 1 },
 });
 

@@ -84,7 +84,11 @@ function ProductDetails({ product, variant, onRefresh }) {
 
   return (
     <Page width="wide" footer={!isWide && buyBar} onRefresh={onRefresh}>
-      <Columns gap={isWide ? 'xxxl' : 'l'} align={isWide ? 'flex-start' : 'stretch'}>
+      <Columns
+        gap={isWide ? 'xxxl' : 'l'}
+        align={isWide ? 'flex-start' : 'stretch'}
+        style={{ marginTop: -space.m }}
+      >
         <Gallery product={product} variant={variant} width={photoWidth}>
           <ShareButton product={product} variant={variant} />
           <HeartButton productId={product.id} title={product.title} variantId={variant.id} />

@@ -65,7 +65,7 @@ export const CartLine = memo(
                 <Text variant="small" color="muted">
                   {[
                     !isPlaceholderLabel(label) && label,
-                    isOnSale && `${formatCents(priceCents)} each`,
+                    isOnSale && qty > 1 && `${formatCents(priceCents)} each`,
                   ]
                     .filter(Boolean)
                     .join(' · ')}

@@ -12,13 +12,41 @@ import { space } from '../../components/theme';
 import { useCartActions } from '../../state/cart/useCart';
 import { useTryCodeMutation } from '../../state/checkout';
 import { useIsOffline } from '../../state/connection';
+import { useBannerQuery } from '../../state/promotions';
 import { useForm } from '../useForm';
 
 const RULES = { code: text('A code', { max: MAX_CODE_LENGTH }) };
 
 /** @param {{ offer: Offer | null, subtotalCents: number }} props */
 export function PromoCode({ offer, subtotalCents }) {
-  return offer ? <AppliedCode offer={offer} subtotalCents={subtotalCents} /> : <CodeForm />;
+  return offer ? (
+    <AppliedCode offer={offer} subtotalCents={subtotalCents} />
+  ) : (
+    <Column gap="s">
+      <CodeForm />
+      <AdvertisedCode />
+    </Column>
+  );
+}
+
+/** The code on Home's banner, so that nobody has to remember it. */
+function AdvertisedCode() {
+  const { keep } = useCartActions();
+  const promotion = useBannerQuery().data?.promotion;
+  const isOffline = useIsOffline();
+  const code = promotion?.code;
+  if (!code) return null;
+  return (
+    <Button
+      kind="quiet"
+      small
+      flush
+      icon="pricetag-outline"
+      label={`Use ${code} for ${describeOffer(promotion)}`}
+      disabled={isOffline}
+      onPress={() => keep({ offer: { ...promotion, code } })}
+    />
+  );
 }
 
 function CodeForm() {

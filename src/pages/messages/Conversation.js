@@ -64,6 +64,14 @@ export function Conversation({ thread, asStaff = false, onRefresh, action }) {
           />
         ))}
       </Column>
+      <Callout
+        icon="time-outline"
+        text={
+          !asStaff &&
+          thread.status === 'open' &&
+          "We have your message, and will let you know when we've replied."
+        }
+      />
       <Stitch />
       <Column>
         <Field label="Your reply" multiline {...form.field('text')} />

@@ -19,6 +19,7 @@ export function Description({ text }) {
         <Button
           small
           kind="quiet"
+          flush
           label="Read more"
           onPress={() => setIsFolded(false)}
           style={{ alignSelf: 'flex-start' }}

@@ -1,6 +1,7 @@
 /** @import { Product, Variant } from '../../../server/rules/shapes/catalog.js' */
 import { StyleSheet } from 'react-native';
 import { factsOf, pricePerOunce } from '../../../server/rules/facts.js';
+import { formatCents } from '../../../server/rules/money.js';
 import { counted } from '../../../server/rules/wording.js';
 import { Column, Row } from '../../components/Layout';
 import { Price } from '../../components/Price';
@@ -37,7 +38,7 @@ export function ProductHeading({ product, variant }) {
       <Row wrap gap="m" style={styles.prices}>
         <Price large cents={priceCents} wasCents={compareAtCents} />
         {percentOff > 0 && <Tag tone="accent" label={`${percentOff}% off`} />}
-        {unitPrice && (
+        {unitPrice && !unitPrice.startsWith(`${formatCents(priceCents)} `) && (
           <Text variant="small" color="muted">
             {unitPrice}
           </Text>

@@ -30,10 +30,13 @@ function AxisPicker({ axis, onChoose }) {
   const [search, setSearch] = useState('');
   const { name, chosen, values } = axis;
   const hasMany = values.length > MAX_INLINE;
-  const inline = values.filter(
+  const inStockFirst = [...values].sort(
+    (a, b) => Math.sign(b.variant.stock) - Math.sign(a.variant.stock),
+  );
+  const inline = (hasMany ? inStockFirst : values).filter(
     ({ value }, position) => !hasMany || position < MAX_INLINE / 2 || value === chosen,
   );
-  const found = values.filter(({ value }) =>
+  const found = inStockFirst.filter(({ value }) =>
     value.toLowerCase().includes(search.trim().toLowerCase()),
   );
 
@@ -92,7 +95,7 @@ function Values({ axis, values, onChoose }) {
           role="radio"
           label={variant.stock > 0 ? value : `${value} · sold out`}
           selected={value === axis.chosen}
-          style={variant.stock === 0 && styles.soldOut}
+          isFaint={variant.stock === 0}
           before={
             axis.isColor && variant.colorHex ? (
               <View style={[styles.swatch, { backgroundColor: variant.colorHex }]} />
@@ -106,7 +109,6 @@ function Values({ axis, values, onChoose }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  soldOut: { borderStyle: 'dashed', backgroundColor: 'transparent' },
   swatch: {
     width: 22,
     height: 22,
