@@ -8,8 +8,7 @@ const IS_SALE = `"paidAt" is not null and not voided and status != 'cancelled'`;
  * condition alike.
  */
 const INDEXES = [
-  'orders_placed on orders ("createdAt", id)',
-  'orders_words on orders (id, "searchText")',
+  'orders_placed on orders ("createdAt", id, "searchText")',
   `orders_codes on orders ("promotionId", "userId", status, voided) where "promotionId" is not null`,
   `orders_sales on orders ("paidAt", "totalCents", "refundedCents", id) where ${IS_SALE}`,
   `orders_taxed on orders ("shipState", "paidAt", "subtotalCents", "discountCents", "shippingCents",

@@ -64,14 +64,19 @@ export async function listBoard(shop, { tab = 'all', query, days, groundOnly, ..
     const recent = shop.db.selectFrom('orders').select('id').where('createdAt', '>=', since);
     orders = orders.where('id', 'in', recent);
   }
+  const oldestFirst = ['paid', 'fulfilling', 'on_hold'].includes(tab);
   if (groundOnly) {
     const marked = shop.db
       .selectFrom('orderLines')
       .select('orderId')
       .where(sql.ref('groundOnly').$castTo());
-    orders = orders.where('id', 'in', marked);
+    // SQLite reads the whole list of an `in`, which pays only where the orders outnumber it.
+    orders = ['all', 'delivered'].includes(tab)
+      ? orders.where('id', 'in', marked)
+      : orders.where(({ exists }) =>
+          exists(marked.where('orderId', '=', sql.ref('orders.id').$castTo())),
+        );
   }
-  const oldestFirst = ['paid', 'fulfilling', 'on_hold'].includes(tab);
   const found = await pageOf(orders, page, { oldestFirst });
   const ids = found.items.map(({ id }) => id);
   return { ...found, items: await summarize(shop, ids, oldestFirst) };

@@ -27,7 +27,8 @@ export async function findOrderIds(shop, query) {
     ? []
     : await orders
         .where((where) => where.and(words.map((word) => contains(sql.ref('searchText'), word))))
-        .orderBy('id', 'desc')
+        // The order of the index that holds the text.
+        .orderBy('createdAt', 'desc')
         .execute();
   if (words.length === 1) {
     await yieldToOthers();

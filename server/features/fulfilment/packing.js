@@ -26,6 +26,17 @@ async function readToPack(shop, query) {
   return (await withLines(shop, rows)).map(withoutRefunded).filter(({ lines }) => lines.length > 0);
 }
 
+/** @param {Shop} shop @param {string[]} orderIds */
+const linesToPick = (shop, orderIds) =>
+  shop.db
+    .selectFrom('orderLines')
+    .select(['variantId as id', 'sku', 'title', 'label', 'imageUrl', 'groundOnly'])
+    .select(['orderId', 'qty', 'refundedQty'])
+    .where('orderId', 'in', orderIds)
+    .whereRef('refundedQty', '<', 'qty')
+    .orderBy('orderId')
+    .execute();
+
 const bySku = new Intl.Collator('en-US', { numeric: true }).compare;
 
 /**
@@ -42,17 +53,17 @@ export async function pickList(shop, { tab }) {
     .orderBy('id')
     .limit(MAX_ORDERS_AT_ONCE + 1)
     .execute();
-  const firstLeftOut = oldest.at(MAX_ORDERS_AT_ONCE);
-  const orders = await readToPack(
-    shop,
-    firstLeftOut ? waiting.where('id', '<', firstLeftOut.id) : waiting,
-  );
+  const orderIds = oldest.slice(0, MAX_ORDERS_AT_ONCE).map(({ id }) => id);
+  const lines = orderIds.length > 0 ? await linesToPick(shop, orderIds) : [];
+  const orderCount = new Set(lines.map(({ orderId }) => orderId)).size;
 
   /** @type {Map<string, PickList['items'][number]>} */
   const sums = new Map();
-  for (const line of orders.flatMap(({ lines }) => lines)) {
-    const sum = sums.get(line.variantId) ?? { ...line, id: line.variantId, qty: 0, orders: 0 };
-    sums.set(sum.id, { ...sum, qty: sum.qty + line.qty, orders: sum.orders + 1 });
+  for (const line of lines) {
+    const sum = sums.get(line.id) ?? { ...line, qty: 0, orders: 0 };
+    sum.qty += line.qty - line.refundedQty;
+    sum.orders += 1;
+    sums.set(line.id, sum);
   }
   const items = [...sums.values()].sort(
     (a, b) =>
@@ -63,9 +74,9 @@ export async function pickList(shop, { tab }) {
   );
   return {
     items,
-    orders: orders.length,
-    hasMoreOrders: Boolean(firstLeftOut),
-    html: pickListHtml(items, orders.length),
+    orders: orderCount,
+    hasMoreOrders: oldest.length > orderIds.length,
+    html: pickListHtml(items, orderCount),
   };
 }
 

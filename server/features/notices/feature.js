@@ -22,7 +22,11 @@ export const notices = {
   routes: [
     shopperRoute(
       'GET /notices',
-      { summary: "The account's notices, newest first", query: PageQuery, reply: listOf(Notice) },
+      {
+        summary: "The account's notices, newest first, counted up to 1,000",
+        query: PageQuery,
+        reply: listOf(Notice),
+      },
       ({ shop, user, query }) => listNotices(shop, user.id, query),
     ),
     shopperRoute(

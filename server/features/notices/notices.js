@@ -1,6 +1,6 @@
 /** @import { Shop } from '../../shop.js' */
 import { newId } from '../../adapters/database/database.js';
-import { pageOf } from '../../adapters/database/paging.js';
+import { countOf, pageOf } from '../../adapters/database/paging.js';
 import { pruneUpTo } from '../../adapters/database/pruning.js';
 import { timestamp } from '../../shop.js';
 
@@ -9,6 +9,8 @@ const NOTICE_SECONDS = 90 * DAY;
 const PUSH_LIST_SECONDS = 7 * DAY;
 /** A badge shows "99+" from here on. */
 const MAX_UNREAD_COUNT = 100;
+/** Staff hear of every order, and nobody pages this far. */
+const MAX_NOTICE_TOTAL = 1000;
 
 /**
  * @param {Shop} tx
@@ -28,7 +30,9 @@ export async function addNotices(tx, userIds, notice) {
  */
 export async function listNotices(shop, userId, page) {
   const user = await readMark(shop, userId).executeTakeFirst();
-  const list = await pageOf(noticesOf(shop, userId).selectAll(), page);
+  const counted = noticesOf(shop, userId).select('id').limit(MAX_NOTICE_TOTAL).as('counted');
+  const total = await countOf(shop.db.selectFrom(counted));
+  const list = await pageOf(noticesOf(shop, userId).selectAll(), page, { total });
   const readTo = user?.noticesReadTo ?? '';
   return { ...list, items: list.items.map((item) => ({ ...item, isRead: item.id <= readTo })) };
 }

@@ -1,7 +1,7 @@
 /** @import { BestSeller, SalesTrend } from '../../rules/shapes/fulfilment.js' */
 /** @import { Shop } from '../../shop.js' */
 import { sql } from 'kysely';
-import { salesInSlices } from './slices.js';
+import { salesIn, salesInSlices } from './slices.js';
 import { storeDays } from './storeDays.js';
 
 const BEST_SELLERS = 5;
@@ -15,19 +15,16 @@ const IS_KEPT = sql`("refundedCents" = 0 or "refundedCents" < "totalCents")`.$ca
  * @returns {Promise<SalesTrend>}
  */
 export async function salesTrend(shop, dayCount) {
-  const days = [];
-  for (const { day, period } of (await storeDays(shop)).eachOfLastDays(dayCount)) {
-    const figures = { day, orders: 0, netTotalCents: 0 };
-    for await (const sales of salesInSlices(shop, period)) {
-      const { orders, cents } = await sales
-        .select([sql`count(*)`.as('orders'), sql`sum("totalCents" - "refundedCents")`.as('cents')])
-        .executeTakeFirstOrThrow();
-      figures.orders += Number(orders);
-      figures.netTotalCents += Number(cents);
-    }
-    days.push(figures);
-  }
-  return { days };
+  const periods = (await storeDays(shop)).eachOfLastDays(dayCount);
+  const values = periods.map(({ day, period: [start, end] }) => sql`(${day}, ${start}, ${end})`);
+  const sales = salesIn(shop.db, [sql.ref('starts').$castTo(), sql.ref('ends').$castTo()]);
+  const { rows } = await sql`
+    with days (day, starts, ends) as (values ${sql.join(values)})
+    select day,
+      ${sales.select(sql`count(*)`.as('orders'))} as orders,
+      ${sales.select(sql`coalesce(sum("totalCents" - "refundedCents"), 0)`.as('cents'))} as "netTotalCents"
+    from days order by day`.execute(shop.db);
+  return { days: /** @type {SalesTrend['days']} */ (rows) };
 }
 
 /**
@@ -40,18 +37,20 @@ export async function bestSellers(shop, dayCount) {
   /** @type {Map<string, number>} */
   const sold = new Map();
   for await (const sales of salesInSlices(shop, (await storeDays(shop)).lastDays(dayCount))) {
-    const products = await sales
+    // Packed into one text, as reading a row for each product costs three times as much.
+    const { lines } = await sales
       .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
       .where(IS_KEPT)
-      .select(['productId', sql`sum(qty - "refundedQty")`.as('units')])
-      .groupBy('productId')
-      .execute();
-    for (const { productId, units } of products) {
-      sold.set(productId, (sold.get(productId) ?? 0) + Number(units));
+      .select(sql`string_agg("productId" || ' ' || (qty - "refundedQty"), ' ')`.as('lines'))
+      .executeTakeFirstOrThrow();
+    const parts = lines ? String(lines).split(' ') : [];
+    for (let at = 0; at < parts.length; at += 2) {
+      sold.set(parts[at], (sold.get(parts[at]) ?? 0) + Number(parts[at + 1]));
     }
   }
+  const least = Uint32Array.from(sold.values()).sort().at(-BEST_SELLERS) || 1;
   const best = [...sold]
-    .filter(([, units]) => units > 0)
+    .filter(([, units]) => units >= least)
     .sort(([, a], [, b]) => b - a)
     .slice(0, BEST_SELLERS);
 

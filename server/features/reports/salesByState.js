@@ -2,6 +2,7 @@
 /** @import { Shop } from '../../shop.js' */
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { prepared } from '../../adapters/database/prepared.js';
 import { toCsv } from '../../adapters/spreadsheet/writeCsv.js';
 import { enforce } from '../../refusals.js';
 import { plainDollars } from '../../rules/money.js';
@@ -10,8 +11,6 @@ import { STATE_NAMES } from '../../rules/states.js';
 import { salesIn } from './slices.js';
 import { storeDays } from './storeDays.js';
 
-/** The index is in the order of states, so a few at a time make a short query that sorts nothing. */
-const STATES_AT_ONCE = 4;
 const STATES = Object.keys(STATE_NAMES).sort();
 
 /** In the same statement as `refundedCents`, so that a refund is seen in both or in neither. */
@@ -27,6 +26,18 @@ const SUMMED = /** @type {const} */ ([
   'totalCents',
   'refundedCents',
 ]);
+
+/** One state at a time is a short query, and takes a third of the time of a `group by`. */
+const sumState = prepared(
+  (db, /** @type {string} */ state, /** @type {string} */ start, /** @type {string} */ end) =>
+    salesIn(db, [start, end])
+      .where('shipState', '=', state)
+      .select([
+        sql`count(*)`.as('orders'),
+        sql`sum(${REFUNDED_TAX})`.as('refundedTaxCents'),
+        ...SUMMED.map((name) => sql`sum(${sql.ref(name)})`.as(name)),
+      ]),
+);
 
 /** @type {(parts: Record<string, unknown>[]) => SalesFigures} */
 function addUp(parts) {
@@ -54,20 +65,11 @@ function addUp(parts) {
 export async function salesByState(shop, { from, to }) {
   enforce(dateRangeRules, { from, to });
   const { timeZone, between } = await storeDays(shop);
-  const sums = salesIn(shop, between(from, to))
-    .select([
-      'shipState',
-      sql`count(*)`.as('orders'),
-      sql`sum(${REFUNDED_TAX})`.as('refundedTaxCents'),
-      ...SUMMED.map((name) => sql`sum(${sql.ref(name)})`.as(name)),
-    ])
-    .groupBy('shipState')
-    .orderBy('shipState');
+  const [start, end] = between(from, to);
   const states = [];
-  for (let start = 0; start < STATES.length; start += STATES_AT_ONCE) {
-    const group = STATES.slice(start, start + STATES_AT_ONCE);
-    const rows = await sums.where('shipState', 'in', group).execute();
-    states.push(...rows.map((row) => ({ state: row.shipState, ...addUp([row]) })));
+  for (const state of STATES) {
+    const figures = addUp((await sumState(shop.db, state, start, end)).rows);
+    if (figures.orders > 0) states.push({ state, ...figures });
     await yieldToOthers();
   }
   return { from, to, timeZone, states, total: addUp(states) };

@@ -13,13 +13,11 @@ const ORDERS_A_SLICE = 2000;
  */
 const IS_SALE = sql`not voided and status != 'cancelled'`.$castTo();
 
-/** @param {Shop} shop @param {Period} period */
-export const salesIn = (shop, [start, end]) =>
-  shop.db
-    .selectFrom('orders')
-    .where('paidAt', '>=', start)
-    .where('paidAt', '<', end)
-    .where(IS_SALE);
+/** @typedef {string | import('kysely').Expression<string>} Time */
+
+/** @param {Shop['db']} db @param {[start: Time, end: Time]} period */
+export const salesIn = (db, [start, end]) =>
+  db.selectFrom('orders').where('paidAt', '>=', start).where('paidAt', '<', end).where(IS_SALE);
 
 /**
  * The orders that count as sales in a period, as a run of short queries with pauses between.
@@ -29,14 +27,14 @@ export const salesIn = (shop, [start, end]) =>
 export async function* salesInSlices(shop, [start, end]) {
   while (start < end) {
     // The next slice starts strictly later, however many orders were paid in one millisecond.
-    const next = await salesIn(shop, [new Date(Date.parse(start) + 1).toISOString(), end])
+    const next = await salesIn(shop.db, [new Date(Date.parse(start) + 1).toISOString(), end])
       .select('paidAt')
       .orderBy('paidAt')
       .limit(1)
       .offset(ORDERS_A_SLICE)
       .executeTakeFirst();
     const sliceEnd = next?.paidAt ?? end;
-    yield salesIn(shop, [start, sliceEnd]);
+    yield salesIn(shop.db, [start, sliceEnd]);
     start = sliceEnd;
     await yieldToOthers();
   }

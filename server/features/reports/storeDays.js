@@ -27,10 +27,16 @@ export async function storeDays(shop) {
     lastDays: (count) => wholeDays(today.minus({ days: count - 1 }), today),
 
     /** Oldest first, ending today. @param {number} count */
-    eachOfLastDays: (count) =>
-      Array.from({ length: count }, (_, position) => {
-        const day = today.minus({ days: count - 1 - position });
-        return { day: String(day.toISODate()), period: wholeDays(day, day) };
-      }),
+    eachOfLastDays(count) {
+      // Each use of a time zone is slow, so the days are counted without one.
+      const last = DateTime.fromISO(String(today.toISODate()), { zone: 'utc' });
+      const days = Array.from({ length: count + 1 }, (_, position) =>
+        String(last.plus({ days: position + 1 - count }).toISODate()),
+      );
+      const starts = days.map((day) => DateTime.fromISO(day, options).toJSDate().toISOString());
+      return days
+        .slice(0, count)
+        .map((day, position) => ({ day, period: [starts[position], starts[position + 1]] }));
+    },
   };
 }

@@ -8,6 +8,7 @@ import { notifyShopper } from '../notices/notify.js';
 /** A shopper who changes their order lets go of its units and takes them again moments later. */
 export const RELEASE_SETTLES_SECONDS = 600;
 const BATCH_SIZE = 25;
+const VARIANTS_AT_ONCE = 250;
 
 /**
  * Tells everyone whose variant is back. It reads the stock itself, so it needs no word from
@@ -15,17 +16,7 @@ const BATCH_SIZE = 25;
  * @param {Shop} shop
  */
 export async function announceRestocks(shop) {
-  const variants = await shop.db
-    .selectFrom('variants')
-    .innerJoin('products', 'products.id', 'productId')
-    .select(['variants.id', 'productId', 'label', 'stock', 'held'])
-    .select(['title', 'status', 'publishAt'])
-    .where('variants.id', 'in', shop.db.selectFrom('restockAlerts').select('variantId').distinct())
-    .whereRef('stock', '>', 'held')
-    .where('archived', '=', false)
-    .execute();
-
-  for (const variant of variants) {
+  for await (const variant of wantedAndInStock(shop)) {
     if (!isPublished(variant, timestamp(shop))) continue;
     if (variant.stock - variant.held <= (await justReleased(shop, variant.id))) continue;
     const news = {
@@ -35,6 +26,26 @@ export async function announceRestocks(shop) {
       link: `/products/${variant.productId}?variant=${variant.id}`,
     };
     while (await tellBatch(shop, variant.id, news)) await yieldToRequests();
+  }
+}
+
+/** In short queries, as shoppers may be waiting for thousands of variants. @param {Shop} shop */
+async function* wantedAndInStock({ db }) {
+  const wanted = db.selectFrom('restockAlerts').select('variantId').distinct().orderBy('variantId');
+  for (let after = ''; ; await yieldToRequests()) {
+    const rows = await wanted.where('variantId', '>', after).limit(VARIANTS_AT_ONCE).execute();
+    if (rows.length === 0) return;
+    const ids = rows.map(({ variantId }) => variantId);
+    after = ids[ids.length - 1];
+    yield* await db
+      .selectFrom('variants')
+      .innerJoin('products', 'products.id', 'productId')
+      .select(['variants.id', 'productId', 'label', 'stock', 'held'])
+      .select(['title', 'status', 'publishAt'])
+      .where('variants.id', 'in', ids)
+      .whereRef('stock', '>', 'held')
+      .where('archived', '=', false)
+      .execute();
   }
 }
 
