@@ -67,6 +67,7 @@ test('filters keep recent or ground-only orders', async (t) => {
     items.map(({ number, units, groundOnly }) => [number, units, groundOnly]),
     [[old.number, 3, true]],
   );
+  assert.deepEqual(await listed(staff, { tab: 'paid', groundOnly: true }), [old.number]);
 });
 
 test('bulk shipping takes both steps, refuses by order, and is safe to send again', async (t) => {

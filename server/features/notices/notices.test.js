@@ -6,6 +6,7 @@ import { startMailServer } from '../../testing/mailServer.js';
 import { addProduct, buy } from '../../testing/shopping.js';
 import { openTestShop } from '../../testing/testShop.js';
 import { alertStaff } from './alerts.js';
+import { addNotices } from './notices.js';
 import { notifyShopper, notifyStaff } from './notify.js';
 
 const NEWS = { kind: 'shipped', title: 'On its way', text: 'It shipped.', link: '/orders/1' };
@@ -33,6 +34,19 @@ test('notices are read up to one, only by their owner, and pruned', async (t) =>
   store.advance(91 * 24 * 3600);
   await store.settle();
   assert.equal((await shopper.get('/notices')).total, 0);
+});
+
+test('a long list of notices is counted up to 1,000, and still pages', async (t) => {
+  const store = await openTestShop(t);
+  const shopper = await store.signUp();
+  await addNotices(store.shop, Array(1001).fill(shopper.user.id), {
+    kind: 'reply',
+    text: 'Hi',
+    link: '/',
+  });
+  const { total, nextCursor } = await shopper.get('/notices');
+  assert.equal(total, 1000);
+  assert.equal((await shopper.get(`/notices?limit=5&cursor=${nextCursor}`)).items.length, 5);
 });
 
 test('staff hear only of what they want, and no longer once they leave', async (t) => {

@@ -5,6 +5,7 @@ import { sumOf } from '../../rules/refunds.js';
 import { openPackingShop } from '../../testing/packingDay.js';
 import { addProduct, addToCart, buy, checkOut } from '../../testing/shopping.js';
 import { openTestShop } from '../../testing/testShop.js';
+import { salesTrend } from './recentSales.js';
 
 const TEXAS = { state: 'TX', zip: '73301' };
 const EVER = 'from=2000-01-01&to=2999-12-31';
@@ -87,6 +88,29 @@ test("a day runs from midnight to midnight on the store's clock, when the clocks
   for (const range of ['from=2027-02-30&to=2027-03-01', 'from=2027-03-02&to=2027-03-01']) {
     assert.equal((await staff.call('GET', `/staff/reports/sales?${range}`)).status, 422);
   }
+});
+
+test('the trend gives each order to its day, on a day of 23 hours too', async (t) => {
+  const { store, staff, order, mark } = await openPackingShop(t);
+  for (const time of ['14T05:59:59.999', '14T06:00:00.000', '15T04:59:59.999', '15T05:00:00.000']) {
+    await mark(await order(), { paidAt: `2027-03-${time}Z` });
+  }
+  const { days } = await salesTrend({ ...store.shop, now: () => new Date('2027-03-17T04:00Z') }, 4);
+  assert.deepEqual(
+    days.map(({ day, orders }) => `${day} ${orders}`),
+    ['2027-03-13 1', '2027-03-14 2', '2027-03-15 1', '2027-03-16 0'],
+  );
+  assert.equal(days[3].netTotalCents, 0);
+});
+
+test('best sellers are the five that sold most', async (t) => {
+  const { staff, order } = await openPackingShop(t);
+  for (const qty of [2, 10, 1, 4, 3, 9]) await order({ product: await addProduct(staff), qty });
+  const { items } = await staff.get('/staff/reports/best-sellers');
+  assert.deepEqual(
+    items.map(({ units }) => units),
+    [10, 9, 4, 3, 2],
+  );
 });
 
 test('thousands of orders, many paid in one millisecond, are each counted once', async (t) => {

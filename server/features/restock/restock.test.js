@@ -46,6 +46,25 @@ test('a restock gives one notice and one mail, without the promotion opt-in', as
   assert.equal(sent.filter((item) => JSON.stringify(item).includes('back in stock')).length, 1);
 });
 
+test('a restock is noticed behind hundreds of variants that are still sold out', async (t) => {
+  const { store, staff, shopper, restockNotices } = await setUp(t, 0);
+  const { variants } = await addProduct(staff, {
+    variants: Array.from({ length: 300 }, (_, at) => ({
+      label: `No. ${at}`,
+      priceCents: 500,
+      stock: 0,
+    })),
+  });
+  const alerts = variants.map(({ id }) => ({
+    id: newId(),
+    variantId: id,
+    userId: shopper.user.id,
+  }));
+  await store.shop.db.insertInto('restockAlerts').values(alerts).execute();
+  await staff.post(`/staff/variants/${variants[299].id}/stock`, { change: 1 });
+  assert.deepEqual(await restockNotices(), ['Rose Gold Glitter (No. 299) is back in stock.']);
+});
+
 test('a hold that is released and taken again tells nobody; a lasting release does', async (t) => {
   const { store, shopper, variantId, path, restockNotices } = await setUp(t, 1);
   const release = await hold(store, variantId);
