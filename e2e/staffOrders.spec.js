@@ -1,8 +1,13 @@
-import { ADDRESS, addProduct, buy } from '../server/testing/shopping.js';
+import { addProduct, ADDRESS, buy } from '../server/testing/shopping.js';
 import { button } from './support/cart.js';
 import { expect, openAs, seen, test } from './support/test.js';
 
-test('Acceptance 8: Successful payment', async ({ page, newDevice, staff, shopper }) => {
+test('a paid order is packed and shipped, and its shopper sees the tracking', async ({
+  page,
+  newDevice,
+  staff,
+  shopper,
+}) => {
   const order = await buy(shopper, (await addProduct(staff)).variants[0].id);
   await openAs(page, shopper, '/orders');
   await expect(page.getByRole('link', { name: order.number })).toContainText('Paid');

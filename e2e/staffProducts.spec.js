@@ -180,7 +180,7 @@ test('drafts are found, tagged, put on sale, published and archived in bulk', as
   await openAs(page, staff, '/staff/products');
   await field(page, 'Search products').fill('ink');
   await expect(seen(page, '2 products')).toBeVisible();
-  await page.getByRole('checkbox', { name: 'Select all shown' }).click();
+  await page.getByRole('checkbox', { name: 'Select all 2' }).click();
 
   await button(page, 'Tags').click();
   await field(page, 'Tags to add').fill('autumn, color:Plum');

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { ADDRESS, addProduct, buy } from '../server/testing/shopping.js';
+import { addProduct, ADDRESS, buy } from '../server/testing/shopping.js';
 import { DESKTOP, expect, openAs, seen, test } from './support/test.js';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -64,8 +64,8 @@ test('the dashboard, the report and its file agree with the orders', async ({
   await expect(page.getByRole('alert')).toContainText('year-month-day');
   await field(page, 'First day').fill('2020-02-29');
   await page.getByRole('button', { name: 'Show these days' }).click();
-  await expect(page.getByRole('group', { name: 'Net sales' })).toContainText('$38.90');
-  await expect(page.getByRole('group', { name: 'Net tax' })).toContainText('$1.68');
+  await expect(page.getByRole('group', { name: 'Net sales: $38.90' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Net tax: $1.68' })).toBeVisible();
 
   const downloading = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download CSV' }).click();

@@ -14,3 +14,5 @@ export const MAX_LINE_QTY = 99;
 export const MAX_STOCK = 9_999_999;
 /** The most that Stripe charges at once. */
 export const MAX_CENTS = 99_999_999;
+/** 25%, in thousandths of a percent. */
+export const MAX_TAX_RATE_MILLI = 25_000;

@@ -1,4 +1,5 @@
 import { Type } from '@sinclair/typebox';
+import { MAX_TAX_RATE_MILLI } from '../limits.js';
 import { STATE_NAMES } from '../states.js';
 import { Flag, nullable, oneOf, Text, Time } from './common.js';
 
@@ -9,7 +10,7 @@ const TaxRate = Type.Object({
   state: oneOf(STATE_CODES),
   rateMilli: Type.Integer({
     minimum: 0,
-    maximum: 25_000,
+    maximum: MAX_TAX_RATE_MILLI,
     description: 'Thousandths of a percent: 6875 is 6.875%',
   }),
   taxesShipping: Flag,

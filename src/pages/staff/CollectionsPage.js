@@ -19,6 +19,7 @@ import {
 import { useAttempt } from '../../state/toast';
 import { CollectionForm } from './catalog/CollectionForm';
 import { moved } from './catalog/moved';
+import { useListAction } from './useListAction';
 
 /** @param {import('../navigation').PageProps} props */
 export function CollectionsPage({ navigation }) {
@@ -36,6 +37,12 @@ export function CollectionsPage({ navigation }) {
     setIsOpen(true);
   }
 
+  const addButton = useListAction({
+    label: 'Add collection',
+    icon: 'add',
+    onPress: () => open(undefined),
+  });
+
   /** @param {() => unknown} [next] */
   function close(next) {
     afterClosing.current = next;
@@ -52,8 +59,12 @@ export function CollectionsPage({ navigation }) {
     if (await confirm(question)) attempt(removeCollection(id), `Deleted ${title}`);
   }
 
-  /** @param {StaffCollection[]} items */
-  function renderList(items) {
+  const items = query.data?.items ?? [];
+  const editedAt = items.findIndex(({ id }) => id === edited?.id);
+  /** @type {(from: number, by: number) => void} */
+  const move = (from, by) => attempt(reorder(moved(items, from, by).map(({ id }) => id)));
+
+  function renderList() {
     if (items.length === 0) {
       return (
         <EmptyState
@@ -64,8 +75,6 @@ export function CollectionsPage({ navigation }) {
       );
     }
     const isBusy = reordering.isLoading || query.isFetching;
-    /** @type {(from: number, by: number) => void} */
-    const move = (from, by) => attempt(reorder(moved(items, from, by).map(({ id }) => id)));
     return (
       <Column gap="none">
         <Text variant="small" color="muted">
@@ -75,6 +84,14 @@ export function CollectionsPage({ navigation }) {
           <Fragment key={collection.id}>
             {at > 0 && <Stitch />}
             <Row gap="none">
+              <Column fill>
+                <ListRow
+                  title={collection.title}
+                  detail={counted(collection.productCount, 'product')}
+                  before={<Photo url={collection.imageUrl} width={52} />}
+                  onPress={() => open(collection)}
+                />
+              </Column>
               <IconButton
                 icon="arrow-up"
                 label={`Move ${collection.title} up`}
@@ -87,14 +104,6 @@ export function CollectionsPage({ navigation }) {
                 disabled={isBusy || at === items.length - 1}
                 onPress={() => move(at, 1)}
               />
-              <Column fill>
-                <ListRow
-                  title={collection.title}
-                  detail={counted(collection.productCount, 'product')}
-                  before={<Photo url={collection.imageUrl} width={52} />}
-                  onPress={() => open(collection)}
-                />
-              </Column>
             </Row>
           </Fragment>
         ))}
@@ -103,11 +112,8 @@ export function CollectionsPage({ navigation }) {
   }
 
   return (
-    <Page
-      onRefresh={query.refetch}
-      footer={<Button label="Add collection" icon="add" onPress={() => open(undefined)} />}
-    >
-      <Loadable query={query}>{({ items }) => renderList(items)}</Loadable>
+    <Page width="wide" onRefresh={query.refetch} footer={addButton}>
+      <Loadable query={query}>{renderList}</Loadable>
       <Sheet
         title={edited ? 'Edit collection' : 'New collection'}
         isOpen={isOpen}
@@ -124,6 +130,13 @@ export function CollectionsPage({ navigation }) {
                 close(() => navigation.navigate('ProductList', { collectionId: edited.id }))
               }
             />
+            {editedAt > 0 && (
+              <Button
+                kind="quiet"
+                label="Move to the top"
+                onPress={() => close(() => move(editedAt, -editedAt))}
+              />
+            )}
             <Button
               kind="danger"
               small

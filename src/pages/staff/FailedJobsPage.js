@@ -26,6 +26,7 @@ export function FailedJobsPage() {
   const total = jobs.data?.pages[0].total ?? 0;
   return (
     <PagedList
+      width="wide"
       query={jobs}
       header={
         total > 0 && (
@@ -70,15 +71,17 @@ function Job({ job }) {
   }
 
   return (
-    <Column gap="xs" style={{ paddingVertical: space.l }}>
-      <Text variant="strong">{upperFirst(lowerCase(job.kind))}</Text>
-      <Text variant="small" color="muted">
-        Queued {formatTime(job.createdAt)} · {counted(job.attempts, 'attempt')}
-      </Text>
-      <Text variant="small" color="bad" selectable>
-        {job.lastError}
-      </Text>
-      <Row gap="l" style={{ paddingTop: space.s }}>
+    <Row wrap style={{ paddingVertical: space.m }}>
+      <Column gap="xs" style={{ flexGrow: 1, flexBasis: 280 }}>
+        <Text variant="strong">{upperFirst(lowerCase(job.kind))}</Text>
+        <Text variant="small" color="muted">
+          Queued {formatTime(job.createdAt)} · {counted(job.attempts, 'attempt')}
+        </Text>
+        <Text variant="small" color="bad" selectable>
+          {job.lastError}
+        </Text>
+      </Column>
+      <Row gap="l">
         <Button
           kind="secondary"
           small
@@ -88,6 +91,6 @@ function Job({ job }) {
         />
         <Button kind="quiet" small label="Discard" onPress={askToDiscard} />
       </Row>
-    </Column>
+    </Row>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { HIDE_REASONS } from '../../../server/rules/reviews.js';
 import { counted } from '../../../server/rules/wording.js';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Choice';
+import { ChipTabs } from '../../components/ChipTabs';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
@@ -51,17 +51,15 @@ export function ModerationPage({ navigation, route: { params } }) {
   const [hiding, setHiding] = useState({ id: '', isOpen: false });
 
   const header = (
-    <Row wrap role="radiogroup" aria-label="Which reviews">
-      {QUEUES.map(({ name, label }) => (
-        <Chip
-          key={name}
-          role="radio"
-          label={name === 'reported' && reportCount > 0 ? `${label} (${reportCount})` : label}
-          selected={name === queue.name}
-          onPress={() => navigation.setParams({ queue: name })}
-        />
-      ))}
-    </Row>
+    <ChipTabs
+      label="Which reviews"
+      options={QUEUES.map(({ name, label }) => ({
+        value: name,
+        label: name === 'reported' && reportCount > 0 ? `${label} (${reportCount})` : label,
+      }))}
+      value={queue.name}
+      onChange={(name) => navigation.setParams({ queue: name })}
+    />
   );
   return (
     <>
@@ -121,7 +119,9 @@ function ReviewRow({ review, onHide }) {
             onPress={() => attempt(showReview(id), hidden ? 'Review shown again' : 'Review kept')}
           />
         )}
-        {!hidden && <Button small kind="danger" label="Hide" onPress={onHide} />}
+        {!hidden && (
+          <Button small kind={isReported ? 'danger' : 'quiet'} label="Hide" onPress={onHide} />
+        )}
       </Row>
     </Frame>
   );

@@ -1,26 +1,25 @@
 /** @import { BoardOrder } from '../../../server/rules/shapes/fulfilment.js' */
 import { useCallback, useState } from 'react';
 import { MAX_ORDERS_AT_ONCE } from '../../../server/rules/fulfilment.js';
+import { counted } from '../../../server/rules/wording.js';
 import { Button } from '../../components/Button';
-import { Choice } from '../../components/Choice';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
-import { PageFooter } from '../../components/Page';
 import { PagedList, useItems } from '../../components/PagedList';
-import { useIsWide } from '../../components/theme';
+import { TableHead } from '../../components/Table';
 import { useOrderBoardInfiniteQuery, useOrderCountsQuery } from '../../state/fulfilment';
 import { BoardControls } from './orders/BoardControls';
-import { BoardRow, BoardTitles } from './orders/BoardRow';
+import { BOARD_COLUMNS, BoardRow } from './orders/BoardRow';
 import { filtersOf, TABS } from './orders/boardTabs';
-import { BulkActions } from './orders/BulkActions';
-import { ImportTracking } from './orders/ImportTracking';
 import { MoveReport, useBulkMove } from './orders/bulkMove';
+import { ImportTracking } from './orders/ImportTracking';
+import { OrderActions } from './orders/OrderActions';
 import { ShipSheet } from './orders/ShipSheet';
 import { useKeptFresh } from './useKeptFresh';
+import { useSelection } from './useSelection';
 
 /** @param {import('../navigation').PageProps} props */
 export function OrderBoardPage({ navigation, route }) {
-  const isWide = useIsWide();
   const counts = useKeptFresh(useOrderCountsQuery(undefined, { refetchOnMountOrArgChange: true }));
   const filters = filtersOf(route.params);
   const { tab } = filters;
@@ -33,42 +32,21 @@ export function OrderBoardPage({ navigation, route }) {
   const { move, isMoving, refused, clearRefused } = useBulkMove();
   const [isShipping, setIsShipping] = useState(false);
 
-  // The ticks outlast a change of tab, so that a batch is still chosen after it has moved on.
-  const [ticked, setTicked] = useState(/** @type {Set<string>} */ (new Set()));
-  const canSelect = Boolean(TABS[tab].next);
-  const chosen = canSelect
-    ? orders.filter(({ id }) => ticked.has(id)).slice(0, MAX_ORDERS_AT_ONCE)
-    : [];
-  const tick = useCallback((/** @type {string} */ id, /** @type {boolean} */ isTicked) => {
-    setTicked(
-      (before) => new Set(isTicked ? [...before, id] : [...before].filter((it) => it !== id)),
-    );
-  }, []);
+  const canSelect = Boolean(TABS[tab].next) && orders.length > 0;
+  const total = shown.data?.pages[0].total ?? 0;
+  const selection = useSelection(canSelect ? orders : [], { total, max: MAX_ORDERS_AT_ONCE });
+  const { selected } = selection;
   const open = useCallback(
     (/** @type {string} */ id) => navigation.navigate('StaffOrder', { id }),
     [navigation],
   );
 
   /** @param {'fulfilling' | 'shipped' | 'delivered'} status */
-  async function moveChosen(status) {
+  async function moveSelected(status) {
     if (status === 'shipped') return setIsShipping(true);
-    const done = await move({ status, orders: chosen.map(({ id }) => ({ id })) });
+    const done = await move({ status, orders: selected.map(({ id }) => ({ id })) });
     if (done?.moved && status === 'fulfilling') navigation.setParams({ tab: status });
   }
-
-  const selectable = orders.slice(0, MAX_ORDERS_AT_ONCE);
-  const total = shown.data?.pages[0].total ?? 0;
-  const selectAll = canSelect && orders.length > 0 && (
-    <Choice
-      label={
-        selectable.length < total ? `Select the first ${selectable.length}` : `Select all ${total}`
-      }
-      hideLabel={isWide}
-      value={chosen.length === selectable.length}
-      onChange={(isOn) => setTicked(new Set(isOn ? selectable.map(({ id }) => id) : []))}
-    />
-  );
-  const isNarrowed = Boolean(filters.query || filters.days || filters.groundOnly);
 
   return (
     <Column gap="none" fill>
@@ -98,54 +76,67 @@ export function OrderBoardPage({ navigation, route }) {
               }
             />
             <MoveReport refused={refused} onDismiss={clearRefused} />
-            {isWide && orders.length > 0 ? <BoardTitles selectAll={selectAll} /> : selectAll}
+            {orders.length > 0 && (
+              <TableHead columns={BOARD_COLUMNS} tick={canSelect ? selection.all : undefined} />
+            )}
           </>
         }
         renderItem={(/** @type {BoardOrder} */ order) => (
           <BoardRow
             order={order}
-            isTicked={ticked.has(order.id)}
-            onTick={canSelect ? tick : undefined}
+            isTicked={selection.ids.has(order.id)}
+            onTick={canSelect ? selection.tick : undefined}
             onOpen={open}
           />
         )}
-        empty={
-          isNarrowed ? (
-            <EmptyState
-              icon="search-outline"
-              title="No orders match"
-              text="Try another tab, or fewer words."
-            >
-              <Button
-                kind="secondary"
-                label="Clear search and filters"
-                onPress={() =>
-                  navigation.setParams({ query: undefined, days: undefined, ground: undefined })
-                }
-              />
-            </EmptyState>
-          ) : (
-            <EmptyState icon="cube-outline" title={TABS[tab].empty} text={TABS[tab].about} />
-          )
-        }
+        empty={<NoOrders filters={filters} counts={counts.data} onChange={navigation.setParams} />}
       />
-      {chosen.length > 0 && (
-        <PageFooter width="wide">
-          <BulkActions
-            orderIds={chosen.map(({ id }) => id)}
-            tab={tab}
-            isMoving={isMoving}
-            onMove={moveChosen}
-          />
-        </PageFooter>
+      {selected.length > 0 && (
+        <OrderActions
+          orderIds={[...selection.ids]}
+          tab={tab}
+          isMoving={isMoving}
+          onMove={moveSelected}
+          onClear={selection.clear}
+        />
       )}
       <ShipSheet
-        orders={chosen}
+        orders={selected}
         isOpen={isShipping}
         move={move}
         isMoving={isMoving}
         onClose={() => setIsShipping(false)}
       />
     </Column>
+  );
+}
+
+/** @param {Omit<Parameters<typeof BoardControls>[0], 'actions'>} props */
+function NoOrders({ filters: { tab, query, days, groundOnly }, counts, onChange }) {
+  if (query || days || groundOnly) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="No orders match"
+        text="Try another tab, or fewer words."
+      >
+        <Button
+          kind="secondary"
+          label="Clear search and filters"
+          onPress={() => onChange({ query: undefined, days: undefined, ground: undefined })}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon="cube-outline" title={TABS[tab].empty} text={TABS[tab].about}>
+      {tab === 'paid' && counts?.fulfilling ? (
+        <Button
+          kind="secondary"
+          label={`See the ${counted(counts.fulfilling, 'order')} being packed`}
+          onPress={() => onChange({ tab: 'fulfilling' })}
+        />
+      ) : null}
+    </EmptyState>
   );
 }

@@ -2,7 +2,6 @@
 import sumBy from 'lodash/sumBy';
 import { Fragment, useState } from 'react';
 import { counted } from '../../../server/rules/wording.js';
-import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { ChipTabs } from '../../components/ChipTabs';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,12 +12,13 @@ import { Page } from '../../components/Page';
 import { Photo } from '../../components/Photo';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
+import { space, useIsWide } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { printHtml } from '../../platform/print';
 import { usePickListQuery } from '../../state/fulfilment';
 import { useAttempt } from '../../state/toast';
 import { TABS } from './orders/boardTabs';
+import { useListAction } from './useListAction';
 
 const SCOPES = /** @type {const} */ ([
   { value: undefined, label: 'All unshipped' },
@@ -32,19 +32,14 @@ export function PickListPage({ navigation, route }) {
   const query = usePickListQuery({ tab }, { refetchOnMountOrArgChange: true });
   const attempt = useAttempt();
   const list = query.currentData;
+  const printButton = useListAction({
+    label: 'Print pick list',
+    icon: 'print-outline',
+    disabled: !list?.items.length,
+    onPress: () => list && attempt(printHtml(list.html)),
+  });
   return (
-    <Page
-      onRefresh={query.refetch}
-      footer={
-        list && list.items.length > 0 ? (
-          <Button
-            label="Print pick list"
-            icon="print-outline"
-            onPress={() => attempt(printHtml(list.html))}
-          />
-        ) : null
-      }
-    >
+    <Page width="wide" onRefresh={query.refetch} footer={printButton}>
       <ChipTabs
         label="Orders"
         options={SCOPES}
@@ -101,15 +96,22 @@ function Items({ list: { items, orders, hasMoreOrders } }) {
 
 /** @param {{ item: PickList['items'][number], isPicked: boolean, onPress: () => void }} props */
 function Item({ item, isPicked, onPress }) {
+  const isWide = useIsWide();
   const color = isPicked ? 'muted' : 'text';
+  const groundOnly = item.groundOnly && <Tag tone="warn" label="Ground only" />;
   return (
     <Touchable role="checkbox" aria-checked={isPicked} onPress={onPress}>
-      <Row gap="m" style={{ paddingVertical: space.m }}>
+      <Row gap="m" style={{ paddingVertical: space.s }}>
         <Icon
           name={isPicked ? 'checkbox' : 'square-outline'}
           size={24}
           color={isPicked ? 'accent' : 'outline'}
         />
+        {isWide && (
+          <Text variant="label" color={color} style={{ width: 150 }}>
+            {item.sku || 'No SKU'}
+          </Text>
+        )}
         <Photo url={item.imageUrl} width={52} />
         <Column gap="none" align="flex-start" fill>
           <Text
@@ -120,10 +122,13 @@ function Item({ item, isPicked, onPress }) {
             {item.title}
           </Text>
           <Text variant="small" color="muted">
-            {[item.sku, item.label, counted(item.orders, 'order')].filter(Boolean).join(' · ')}
+            {[!isWide && item.sku, item.label, counted(item.orders, 'order')]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
-          {item.groundOnly && <Tag tone="warn" label="Ground only" />}
+          {!isWide && groundOnly}
         </Column>
+        {isWide && groundOnly}
         <Text variant="title" role="none" color={color}>
           ×{item.qty}
         </Text>

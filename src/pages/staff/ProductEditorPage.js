@@ -1,5 +1,6 @@
 /** @import { StaffProduct } from '../../../server/rules/shapes/catalog.js' */
 import { isPublished } from '../../../server/rules/catalog.js';
+import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Field, FieldNote } from '../../components/Field';
@@ -7,7 +8,6 @@ import { Column, Row, Section } from '../../components/Layout';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
 import { SideBySide } from '../../components/SideBySide';
-import { Text } from '../../components/Text';
 import { useIsWide } from '../../components/theme';
 import { useStaffProductQuery } from '../../state/staffCatalog';
 import { useStoreSettingsQuery } from '../../state/storeDetails';
@@ -52,18 +52,13 @@ function Editor({ product, timeZone }) {
   return (
     <Page
       width="wide"
-      footer={<SaveBar form={form} product={product} isUploading={uploads.waiting > 0} />}
+      footer={<Footer form={form} product={product} isUploading={uploads.waiting > 0} />}
     >
       <SideBySide
         main={
           <>
             <Column>
-              <Field
-                label="Title"
-                placeholder="Rose Gold Fine Glitter"
-                autoCapitalize="words"
-                {...form.field('title')}
-              />
+              <Field label="Title" autoCapitalize="words" {...form.field('title')} />
               <Field label="Description" multiline {...form.field('description')} />
             </Column>
             <PhotosSection form={form} uploads={uploads} />
@@ -94,7 +89,7 @@ function Editor({ product, timeZone }) {
 }
 
 /** @param {{ form: import('./productEditor/useProductForm').ProductForm, product?: StaffProduct, isUploading: boolean }} props */
-function SaveBar({ form, product, isUploading }) {
+function Footer({ form, product, isUploading }) {
   const isWide = useIsWide();
   const openPath = useOpenPath();
   if (form.hasClash) {
@@ -119,29 +114,21 @@ function SaveBar({ form, product, isUploading }) {
     );
   }
   return (
-    <>
-      <Callout tone="bad" text={form.problem} />
-      <Row gap="l" justify="flex-end">
-        {isWide && form.hasUnsavedChanges && (
-          <Text variant="small" color="muted">
-            Unsaved changes
-          </Text>
-        )}
-        {product && isPublished(product, new Date().toISOString()) && (
-          <Button
-            kind="quiet"
-            label="View in store"
-            onPress={() => openPath(`/products/${product.id}`)}
-          />
-        )}
+    <ActionBar
+      label="Save product"
+      note={isWide && form.hasUnsavedChanges && 'Unsaved changes'}
+      problem={form.problem}
+      busy={form.isBusy}
+      disabled={isUploading}
+      onPress={() => form.save()}
+    >
+      {product && isPublished(product, new Date().toISOString()) && (
         <Button
-          label="Save product"
-          busy={form.isBusy}
-          disabled={isUploading}
-          onPress={() => form.save()}
-          style={!isWide && { flex: 1 }}
+          kind="quiet"
+          label="View in store"
+          onPress={() => openPath(`/products/${product.id}`)}
         />
-      </Row>
-    </>
+      )}
+    </ActionBar>
   );
 }

@@ -1,25 +1,23 @@
-/** @import { ProductSummary, Standing } from '../../../server/rules/shapes/catalog.js' */
-import { useState } from 'react';
+/** @import { ProductFilters } from '../../state/staffCatalog' */
+import { useCallback } from 'react';
 import { MAX_BULK_PRODUCTS } from '../../../server/rules/catalog.js';
-import { MAX_QUERY_LENGTH } from '../../../server/rules/limits.js';
 import { counted } from '../../../server/rules/wording.js';
 import { Button } from '../../components/Button';
 import { ChipTabs } from '../../components/ChipTabs';
-import { Chip, Choice } from '../../components/Choice';
+import { Chip } from '../../components/Choice';
 import { EmptyState } from '../../components/EmptyState';
-import { Field } from '../../components/Field';
-import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { PageFooter } from '../../components/Page';
 import { PagedList, useItems } from '../../components/PagedList';
-import { TableRow } from '../../components/TableRow';
-import { Text } from '../../components/Text';
-import { useIsWide } from '../../components/theme';
+import { SearchField } from '../../components/SearchField';
+import { TableHead } from '../../components/Table';
 import { useCollectionsQuery } from '../../state/catalog';
 import { useStaffProductsInfiniteQuery } from '../../state/staffCatalog';
-import { BulkActions } from './catalog/BulkActions';
+import { ProductActions } from './catalog/ProductActions';
 import { PRODUCT_COLUMNS, ProductRow, STANDINGS } from './catalog/ProductRow';
-import { useSettled } from './catalog/useSettled';
+import { useListAction } from './useListAction';
+import { useSearchBox } from './useSearchBox';
+import { useSelection } from './useSelection';
 
 const TABS = [
   { value: undefined, label: 'All' },
@@ -28,48 +26,30 @@ const TABS = [
 
 /** @param {import('../navigation').PageProps} props */
 export function ProductListPage({ navigation, route }) {
-  const isWide = useIsWide();
-  const { collectionId, standing } = /** @type {{ collectionId?: string, standing?: Standing }} */ (
-    route.params ?? {}
-  );
-  const [text, setText] = useState('');
-  const query = useSettled(text.trim()) || undefined;
+  const { query, collectionId, standing } = /** @type {ProductFilters} */ (route.params ?? {});
+  const searchBox = useSearchBox(query, (next) => navigation.setParams({ query: next }));
   const list = useStaffProductsInfiniteQuery({ query, standing, collectionId });
   const collection = useCollectionsQuery().data?.items.find(({ id }) => id === collectionId);
+  const products = useItems(list) ?? [];
+  const total = list.data?.pages[0].total ?? 0;
+  const selection = useSelection(products, { total, max: MAX_BULK_PRODUCTS });
 
-  const shownIds = useItems(list)?.map(({ id }) => id) ?? [];
-  const [ticked, setTicked] = useState(/** @type {string[]} */ ([]));
-  // A product that a filter hides is never changed unseen.
-  const chosenIds = ticked.filter((id) => shownIds.includes(id));
-  const choose = (/** @type {string[]} */ ids) => setTicked(ids.slice(0, MAX_BULK_PRODUCTS));
-  const areAllChosen = chosenIds.length === Math.min(shownIds.length, MAX_BULK_PRODUCTS);
+  const open = useCallback(
+    (/** @type {string} */ id) => navigation.navigate('ProductEditor', { id }),
+    [navigation],
+  );
+  const addButton = useListAction({
+    label: 'Add product',
+    icon: 'add',
+    onPress: () => open('new'),
+  });
+  const clearFilters = () =>
+    navigation.setParams({ query: undefined, standing: undefined, collectionId: undefined });
 
-  const open = (/** @type {string} */ id) => navigation.navigate('ProductEditor', { id });
-  const addButton = <Button label="Add product" icon="add" onPress={() => open('new')} />;
-
-  function clearFilters() {
-    setText('');
-    navigation.setParams({ standing: undefined, collectionId: undefined });
-  }
-
+  const [titleColumn, ...otherColumns] = PRODUCT_COLUMNS;
   const header = (
     <>
-      <Row gap="m">
-        <Field
-          fill
-          hideLabel
-          label="Search products"
-          placeholder="Search by title or SKU"
-          before={<Icon name="search" size={18} color="muted" />}
-          value={text}
-          onChangeText={setText}
-          maxLength={MAX_QUERY_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-        />
-        {isWide && addButton}
-      </Row>
+      <SearchField label="Search products" placeholder="Title or SKU" {...searchBox} />
       <ChipTabs
         label="Status"
         options={TABS}
@@ -85,26 +65,23 @@ export function ProductListPage({ navigation, route }) {
           />
         </Row>
       ) : null}
-      {shownIds.length > 0 && (
-        <Row gap="xs">
-          <Choice
-            hideLabel
-            label="Select all shown"
-            value={areAllChosen}
-            onChange={(all) => choose(all ? shownIds : [])}
-          />
-          <Column fill>
-            <Titles total={list.data?.pages[0].total ?? 0} />
-          </Column>
-        </Row>
+      {products.length > 0 && (
+        <TableHead
+          columns={[{ ...titleColumn, title: counted(total, 'product') }, ...otherColumns]}
+          tick={selection.all}
+        />
       )}
     </>
   );
 
   const empty =
     query || standing || collectionId ? (
-      <EmptyState icon="search" title="No matches" text="Try fewer words, or the start of a SKU.">
-        <Button kind="secondary" label="Clear filters" onPress={clearFilters} />
+      <EmptyState
+        icon="search-outline"
+        title="No products match"
+        text="Try another status, fewer words, or the start of a SKU."
+      >
+        <Button kind="secondary" label="Clear search and filters" onPress={clearFilters} />
       </EmptyState>
     ) : (
       <EmptyState
@@ -127,41 +104,20 @@ export function ProductListPage({ navigation, route }) {
         query={list}
         header={header}
         empty={empty}
-        renderItem={(/** @type {ProductSummary} */ product) => (
+        renderItem={(product) => (
           <ProductRow
             product={product}
-            isChosen={chosenIds.includes(product.id)}
-            onChoose={(isChosen) =>
-              choose(
-                isChosen ? [...chosenIds, product.id] : chosenIds.filter((id) => id !== product.id),
-              )
-            }
-            onOpen={() => open(product.id)}
+            isTicked={selection.ids.has(product.id)}
+            onTick={selection.tick}
+            onOpen={open}
           />
         )}
       />
-      {(chosenIds.length > 0 || !isWide) && (
-        <PageFooter width="wide">
-          {chosenIds.length > 0 ? (
-            <BulkActions ids={chosenIds} onClear={() => choose([])} />
-          ) : (
-            addButton
-          )}
-        </PageFooter>
+      {selection.ids.size > 0 ? (
+        <ProductActions ids={[...selection.ids]} onClear={selection.clear} />
+      ) : (
+        addButton && <PageFooter width="wide">{addButton}</PageFooter>
       )}
     </Column>
-  );
-}
-
-/** @param {{ total: number }} props */
-function Titles({ total }) {
-  const [first, ...others] = PRODUCT_COLUMNS;
-  const title = counted(total, 'product');
-  return useIsWide() ? (
-    <TableRow columns={[{ ...first, title }, ...others]} />
-  ) : (
-    <Text variant="small" color="muted">
-      {title}
-    </Text>
   );
 }

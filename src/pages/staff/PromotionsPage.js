@@ -1,18 +1,16 @@
 /** @import { Promotion } from '../../../server/rules/shapes/promotion.js' */
 import { describeOffer, phaseOf } from '../../../server/rules/promotions.js';
-import { Button } from '../../components/Button';
 import { formatDate } from '../../components/dates';
 import { EmptyState } from '../../components/EmptyState';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { PageFooter } from '../../components/Page';
 import { PagedList, useItems } from '../../components/PagedList';
-import { TableRow } from '../../components/TableRow';
+import { TableHead, TableItem } from '../../components/Table';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
 import { usePromotionsInfiniteQuery } from '../../state/promotions';
+import { useListAction } from './useListAction';
 
 const PHASES = /** @type {const} */ ({
   scheduled: { label: 'Scheduled', tone: 'accent' },
@@ -50,34 +48,19 @@ const COLUMNS = [
 
 /** @param {import('../navigation').PageProps} props */
 export function PromotionsPage({ navigation }) {
-  const isWide = useIsWide();
   const query = usePromotionsInfiniteQuery();
   const hasAny = Boolean(useItems(query)?.length);
   const open = (/** @type {string} */ id) => () => navigation.navigate('PromotionEditor', { id });
-  const addButton = <Button label="Add promotion" icon="add" onPress={open('new')} />;
+  const addButton = useListAction({ label: 'Add promotion', icon: 'add', onPress: open('new') });
 
   /** @param {Promotion} promotion */
   function renderItem(promotion) {
-    if (isWide) {
-      return (
-        <Touchable
-          role="link"
-          onPress={open(promotion.id)}
-          style={{ minHeight: 52, justifyContent: 'center' }}
-        >
-          <TableRow columns={COLUMNS} item={promotion} />
-        </Touchable>
-      );
-    }
     const reach = [WORDS.audience(promotion), WORDS.uses(promotion)].filter(Boolean).join(' · ');
     const detail = [WORDS.offer(promotion), WORDS.dates(promotion), reach].join('\n');
     return (
-      <ListRow
-        title={WORDS.name(promotion)}
-        detail={detail}
-        after={phaseTag(promotion)}
-        onPress={open(promotion.id)}
-      />
+      <TableItem columns={COLUMNS} item={promotion} onPress={open(promotion.id)}>
+        <ListRow title={WORDS.name(promotion)} detail={detail} after={phaseTag(promotion)} />
+      </TableItem>
     );
   }
 
@@ -87,14 +70,7 @@ export function PromotionsPage({ navigation }) {
         width="wide"
         query={query}
         renderItem={renderItem}
-        header={
-          isWide && (
-            <>
-              <Row justify="flex-end">{addButton}</Row>
-              {hasAny && <TableRow columns={COLUMNS} />}
-            </>
-          )
-        }
+        header={hasAny && <TableHead columns={COLUMNS} />}
         empty={
           <EmptyState
             icon="megaphone-outline"
@@ -103,7 +79,7 @@ export function PromotionsPage({ navigation }) {
           />
         }
       />
-      {!isWide && <PageFooter width="wide">{addButton}</PageFooter>}
+      {addButton && <PageFooter width="wide">{addButton}</PageFooter>}
     </Column>
   );
 }

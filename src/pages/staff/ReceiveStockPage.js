@@ -3,19 +3,21 @@ import { useState } from 'react';
 import { v4 as newUuid } from 'uuid';
 import { stockCountFault } from '../../../server/rules/catalog.js';
 import { counted } from '../../../server/rules/wording.js';
-import { Button, IconButton } from '../../components/Button';
+import { ActionBar } from '../../components/ActionBar';
+import { IconButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { EmptyState } from '../../components/EmptyState';
 import { Field, FieldNote } from '../../components/Field';
 import { Column, Row, Section } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { SideBySide } from '../../components/SideBySide';
+import { Text } from '../../components/Text';
 import { useIsWide } from '../../components/theme';
 import { useReceiveDeliveryMutation } from '../../state/staffCatalog';
 import { useDiscardQuestion } from '../navigation';
 import { useForm } from '../useForm';
+import { RunningLow } from './catalog/RunningLow';
 import { nameOf, StockFinder, StockItemRow } from './catalog/StockFinder';
-import { typedNumber } from './catalog/typed';
+import { typedNumber } from './typed';
 
 /** @typedef {{ item: StockItem, units: string }} Line */
 
@@ -68,31 +70,26 @@ export function ReceiveStockPage() {
   }
 
   const footer = lines.length > 0 && (
-    <>
-      <Callout tone="bad" text={form.error} />
-      <Button
-        label={`Add ${total} to stock`}
-        busy={form.isBusy}
-        disabled={!lines.every(isCounted)}
-        onPress={form.submit}
-        style={isWide && { alignSelf: 'flex-end' }}
-      />
-    </>
+    <ActionBar
+      label={`Add ${total} to stock`}
+      problem={form.error}
+      busy={form.isBusy}
+      disabled={!lines.every(isCounted)}
+      onPress={form.submit}
+    />
   );
 
   return (
     <Page width="wide" footer={footer}>
       <SideBySide
-        main={<StockFinder onPick={addOne} />}
+        main={<StockFinder onPick={addOne}>{isWide && <RunningLow onPick={addOne} />}</StockFinder>}
         aside={
           <Section title="This delivery">
             <Callout {...outcome} />
             {lines.length === 0 && (
-              <EmptyState
-                icon="barcode-outline"
-                title="Nothing unpacked yet"
-                text="Scan or search for each thing in the box, then say how many came."
-              />
+              <Text color="muted">
+                Scan or find each thing in the box, then say how many came. Each scan adds one.
+              </Text>
             )}
             {lines.map((line) => (
               <DeliveryLine
@@ -107,6 +104,7 @@ export function ReceiveStockPage() {
           </Section>
         }
       />
+      {!isWide && <RunningLow onPick={addOne} />}
     </Page>
   );
 }

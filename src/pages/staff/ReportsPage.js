@@ -4,13 +4,14 @@ import { formatCents } from '../../../server/rules/money.js';
 import { dateRangeRules } from '../../../server/rules/reports.js';
 import { Button } from '../../components/Button';
 import { ChipTabs } from '../../components/ChipTabs';
+import { DateField } from '../../components/DateField';
 import { EmptyState } from '../../components/EmptyState';
-import { Field } from '../../components/Field';
-import { Card, Column, Row, Section } from '../../components/Layout';
+import { Figure } from '../../components/Figure';
+import { Column, Row, Section } from '../../components/Layout';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { pageWidths, useIsWide } from '../../components/theme';
+import { pageWidths } from '../../components/theme';
 import { saveFile } from '../../platform/files';
 import { useSalesFileMutation, useSalesReportQuery } from '../../state/reports';
 import { useStoreDetailsQuery } from '../../state/storeDetails';
@@ -18,6 +19,7 @@ import { useAttempt } from '../../state/toast';
 import { useForm } from '../useForm';
 import { usualPeriods } from './reports/periods';
 import { StateTable } from './reports/StateTable';
+import { useListAction } from './useListAction';
 
 /** @param {import('../navigation').PageProps} props */
 export function ReportsPage({ navigation, route }) {
@@ -41,7 +43,6 @@ export function ReportsPage({ navigation, route }) {
 
 /** @param {{ range: DateRange, periods: ReturnType<typeof usualPeriods>, onChange: (range: DateRange) => void }} props */
 function Report({ range, periods, onChange }) {
-  const isWide = useIsWide();
   const report = useSalesReportQuery(range, { refetchOnMountOrArgChange: true });
   const [fetchFile, { isLoading }] = useSalesFileMutation();
   const attempt = useAttempt();
@@ -51,19 +52,16 @@ function Report({ range, periods, onChange }) {
     await saveFile(name, await fetchFile(range).unwrap(), 'text/csv');
   }
 
-  const downloadButton = (
-    <Button
-      label="Download CSV"
-      icon="download-outline"
-      small={isWide}
-      busy={isLoading}
-      onPress={() => attempt(download())}
-    />
-  );
+  const downloadButton = useListAction({
+    label: 'Download CSV',
+    icon: 'download-outline',
+    disabled: isLoading,
+    onPress: () => attempt(download()),
+  });
   const chosen = periods.find(({ from, to }) => from === range.from && to === range.to);
 
   return (
-    <Page width="wide" onRefresh={report.refetch} footer={!isWide && downloadButton}>
+    <Page width="wide" onRefresh={report.refetch} footer={downloadButton}>
       <Column>
         <ChipTabs
           label="Period"
@@ -85,10 +83,10 @@ function Report({ range, periods, onChange }) {
           ) : (
             <>
               <Headlines total={sales.total} />
-              <Section title="Sales and tax by state" action={isWide && downloadButton}>
+              <Section title="Sales and tax by state">
                 <StateTable report={sales} />
                 <Text variant="small" color="muted">
-                  Orders count on the day they were paid, in {sales.timeZone} time. A refund counts
+                  Orders count on the day they were paid, in the store's time zone. A refund counts
                   against its order, whenever it was made. Net sales include shipping.
                 </Text>
               </Section>
@@ -107,18 +105,11 @@ function RangeForm({ range, onChange }) {
     rules: dateRangeRules,
     onSubmit: async (typed) => onChange(typed),
   });
-  const dateInput = /** @type {const} */ ({
-    fill: true,
-    placeholder: 'YYYY-MM-DD',
-    keyboardType: 'numbers-and-punctuation',
-    maxLength: 10,
-    onSubmitEditing: form.submit,
-  });
   return (
     <Column gap="s" style={{ maxWidth: pageWidths.form }}>
       <Row align="flex-start">
-        <Field label="First day" {...dateInput} {...form.field('from')} />
-        <Field label="Last day" {...dateInput} {...form.field('to')} />
+        <DateField fill label="First day" {...form.field('from')} />
+        <DateField fill label="Last day" {...form.field('to')} />
       </Row>
       {form.hasUnsavedChanges && (
         <Button kind="secondary" small label="Show these days" onPress={form.submit} />
@@ -129,29 +120,16 @@ function RangeForm({ range, onChange }) {
 
 /** @param {Pick<SalesReport, 'total'>} props */
 function Headlines({ total }) {
-  const figures = [
-    ['Net sales', formatCents(total.netSalesCents)],
-    ['Net tax', formatCents(total.netTaxCents)],
-    ['Refunded', formatCents(total.refundedCents)],
-    ['Orders', total.orders.toLocaleString('en-US')],
-  ];
+  const figures = {
+    'Net sales': formatCents(total.netSalesCents),
+    'Net tax': formatCents(total.netTaxCents),
+    Refunded: formatCents(total.refundedCents),
+    Orders: total.orders,
+  };
   return (
     <Row wrap align="stretch">
-      {figures.map(([label, value]) => (
-        <Card
-          key={label}
-          gap="none"
-          role="group"
-          aria-label={label}
-          style={{ flexGrow: 1, minWidth: 150 }}
-        >
-          <Text variant="label" color="muted">
-            {label}
-          </Text>
-          <Text variant="title" role="none">
-            {value}
-          </Text>
-        </Card>
+      {Object.entries(figures).map(([label, value]) => (
+        <Figure key={label} label={label} value={value} minWidth={150} />
       ))}
     </Row>
   );

@@ -2,7 +2,9 @@
 import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { storeRules } from '../../../server/rules/store.js';
-import { Column, Section } from '../../components/Layout';
+import { Chip } from '../../components/Choice';
+import { Icon } from '../../components/Icon';
+import { Column, Row, Section } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
@@ -16,14 +18,14 @@ import {
 import { toastShown } from '../../state/toast';
 import { useDiscardQuestion, usePageNavigation } from '../navigation';
 import { useForm } from '../useForm';
-import { SaveBar } from './settings/SaveBar';
+import { SaveBar } from './SaveBar';
 import { PoliciesSection, ShippingSection, StoreSection } from './settings/sections';
 import { toChanges, toValues } from './settings/settingsForm';
 
 // prettier-ignore
 const LINKS = [
   { page: 'Tax', title: 'Sales tax', detail: 'Where you collect, and at what rate', icon: 'calculator-outline' },
-  { page: 'Synonyms', title: 'Search synonyms', detail: 'Words that mean the same', icon: 'search-outline' },
+  { page: 'Synonyms', title: 'Synonyms', detail: 'Words that mean the same', icon: 'search-outline' },
   { page: 'Team', title: 'Staff accounts', detail: 'Who can run the store', icon: 'people-outline' },
   { page: 'StaffLog', title: 'Staff log', detail: 'Who refunded, hid, sent or repriced', icon: 'document-text-outline' },
   { page: 'FailedJobs', title: 'Failed jobs', detail: 'Work that the store gave up on', icon: 'construct-outline' },
@@ -55,7 +57,7 @@ function SettingsForm({ saved }) {
 
   return (
     <Page width="wide" footer={<SaveBar label="Save settings" form={form} />}>
-      {!isWide && <Links />}
+      {!isWide && <LinkChips />}
       <SideBySide
         main={
           <>
@@ -78,22 +80,43 @@ function SettingsForm({ saved }) {
   );
 }
 
-function Links() {
+function useLinks() {
   const navigation = usePageNavigation();
   const isSandbox = useStoreDetailsQuery().data?.payments === 'sandbox';
+  return LINKS.filter((link) => isSandbox || !link.isForSandbox).map(
+    ({ page, title, detail, icon }) => ({
+      title,
+      detail,
+      icon,
+      onPress: () => navigation.navigate(page),
+    }),
+  );
+}
+
+function Links() {
   return (
     <Column gap="none">
-      {LINKS.filter((link) => isSandbox || !link.isForSandbox).map(
-        ({ page, title, detail, icon }) => (
-          <ListRow
-            key={page}
-            title={title}
-            detail={detail}
-            icon={icon}
-            onPress={() => navigation.navigate(page)}
-          />
-        ),
-      )}
+      {useLinks().map((link) => (
+        <ListRow key={link.title} {...link} />
+      ))}
     </Column>
+  );
+}
+
+/** Small enough to leave the form in view on a phone. */
+function LinkChips() {
+  return (
+    <Row wrap>
+      {useLinks().map(({ title, icon, onPress }) => (
+        <Chip
+          key={title}
+          role="link"
+          label={title}
+          before={<Icon name={icon} size={18} color="accent" />}
+          onPress={onPress}
+          style={{ flexGrow: 1, flexBasis: '45%', justifyContent: 'flex-start' }}
+        />
+      ))}
+    </Row>
   );
 }

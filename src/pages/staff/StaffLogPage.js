@@ -2,8 +2,10 @@
 import { ChipTabs } from '../../components/ChipTabs';
 import { formatTime } from '../../components/dates';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
+import { PagedList, useItems } from '../../components/PagedList';
+import { TableHead, TableItem } from '../../components/Table';
 import { useStaffLogInfiniteQuery } from '../../state/audit';
 import { useOpenPath } from '../navigation';
 
@@ -22,25 +24,39 @@ const ACTIONS = {
 };
 
 const FILTERS = [
-  { value: undefined, label: 'Everything' },
+  { value: undefined, label: 'All' },
   ...Object.entries(ACTIONS).map(([value, action]) => ({ value, label: action?.label ?? value })),
+];
+
+const iconOf = (/** @type {string} */ action) => ACTIONS[action]?.icon ?? 'document-text-outline';
+
+/** @type {import('../../components/TableRow').TableColumn<StaffAction>[]} */
+const COLUMNS = [
+  { title: '', width: 22, cell: ({ action }) => <Icon name={iconOf(action)} color="accent" /> },
+  { title: 'What', flex: 4, cell: ({ text }) => text },
+  { title: 'Who', cell: ({ staffName }) => staffName },
+  { title: 'When', width: 168, isNumber: true, cell: ({ createdAt }) => formatTime(createdAt) },
 ];
 
 /** @param {import('../navigation').PageProps} props */
 export function StaffLogPage({ navigation, route }) {
   const action = route.params?.action;
   const log = useStaffLogInfiniteQuery({ action }, { refetchOnMountOrArgChange: true });
+  const hasAny = Boolean(useItems(log)?.length);
   return (
     <PagedList
       query={log}
       width="wide"
       header={
-        <ChipTabs
-          label="Show"
-          options={FILTERS}
-          value={action}
-          onChange={(next) => navigation.setParams({ action: next })}
-        />
+        <>
+          <ChipTabs
+            label="Show"
+            options={FILTERS}
+            value={action}
+            onChange={(next) => navigation.setParams({ action: next })}
+          />
+          {hasAny && <TableHead columns={COLUMNS} />}
+        </>
       }
       renderItem={(/** @type {StaffAction} */ entry) => <Entry entry={entry} />}
       empty={
@@ -55,14 +71,16 @@ export function StaffLogPage({ navigation, route }) {
 }
 
 /** @param {{ entry: StaffAction }} props */
-function Entry({ entry: { action, text, staffName, createdAt, link } }) {
+function Entry({ entry }) {
+  const { action, text, staffName, createdAt, link } = entry;
   const openPath = useOpenPath();
   return (
-    <ListRow
-      icon={ACTIONS[action]?.icon ?? 'document-text-outline'}
-      title={text}
-      detail={`${staffName} · ${formatTime(createdAt)}`}
-      onPress={link ? () => openPath(link) : undefined}
-    />
+    <TableItem columns={COLUMNS} item={entry} onPress={link ? () => openPath(link) : undefined}>
+      <ListRow
+        icon={iconOf(action)}
+        title={text}
+        detail={`${staffName} · ${formatTime(createdAt)}`}
+      />
+    </TableItem>
   );
 }

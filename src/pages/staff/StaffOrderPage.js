@@ -18,6 +18,9 @@ import { OrderTags } from './orders/OrderTags';
 import { Payment } from './orders/Payment';
 import { Shipping } from './orders/Shipping';
 
+/** Past a line's photo. */
+const LINE_INDENT = 72;
+
 /** @type {Partial<Record<StaffOrder['paymentStatus'], string>>} */
 const HOLD_REASONS = {
   disputed: 'The payment is disputed. Answer the dispute in Stripe before you send anything.',
@@ -44,14 +47,14 @@ export function StaffOrderPage({ route }) {
             main={
               <>
                 <Items order={order} />
-                {!isWide && <Shipping order={order} />}
-                <Payment order={order} />
+                {isWide && <Timeline order={order} />}
               </>
             }
             aside={
               <>
-                {isWide && <Shipping order={order} />}
-                <Timeline order={order} />
+                <Shipping order={order} />
+                <Payment order={order} />
+                {!isWide && <Timeline order={order} />}
               </>
             }
           />
@@ -92,7 +95,7 @@ function Items({ order }) {
         onOpen={({ productId }) => navigation.navigate('ProductEditor', { id: productId })}
         renderExtra={({ groundOnly }) =>
           groundOnly && (
-            <Row>
+            <Row style={{ paddingLeft: LINE_INDENT }}>
               <Tag tone="warn" label="Ground only" />
             </Row>
           )

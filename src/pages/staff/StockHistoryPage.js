@@ -1,7 +1,7 @@
 /** @import { StockItem, StockMove } from '../../../server/rules/shapes/catalog.js' */
 import { formatTime } from '../../components/dates';
 import { EmptyState } from '../../components/EmptyState';
-import { Card, Column, Section } from '../../components/Layout';
+import { Column, Section } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Loadable } from '../../components/Loadable';
 import { PagedList } from '../../components/PagedList';
@@ -34,6 +34,7 @@ export function StockHistoryPage({ route }) {
     <Loadable query={useStockItemQuery(id, { refetchOnMountOrArgChange: true })}>
       {(item) => (
         <PagedList
+          width="wide"
           query={moves}
           header={<Summary item={item} />}
           renderItem={(/** @type {StockMove} */ move) => <MoveRow move={move} />}
@@ -55,15 +56,20 @@ function Summary({ item }) {
   const navigation = usePageNavigation();
   return (
     <Column gap="l">
-      <ListRow
-        title={item.title}
-        detail={[item.label, item.sku].filter(Boolean).join(' · ')}
-        before={<Photo url={item.photoUrl} width={60} />}
-        onPress={() => navigation.navigate('ProductEditor', { id: item.productId })}
+      <SideBySide
+        main={
+          <Column gap="xs">
+            <ListRow
+              title={item.title}
+              detail={[item.label, item.sku].filter(Boolean).join(' · ')}
+              before={<Photo url={item.photoUrl} width={60} />}
+              onPress={() => navigation.navigate('ProductEditor', { id: item.productId })}
+            />
+            <StockLevels variant={item} />
+          </Column>
+        }
+        aside={<StockForm variant={item} />}
       />
-      <Card>
-        <SideBySide main={<StockLevels variant={item} />} aside={<StockForm variant={item} />} />
-      </Card>
       <Section title="Movements" />
     </Column>
   );

@@ -9,8 +9,8 @@ import { Field } from '../../components/Field';
 import { Card, Column, Row, Section } from '../../components/Layout';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
+import { SideBySide } from '../../components/SideBySide';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../components/theme';
 import { useIsOffline } from '../../state/connection';
 import {
   useDeleteSynonymsMutation,
@@ -24,33 +24,31 @@ import { useForm } from '../useForm';
 
 export function SynonymsPage() {
   const groups = useSynonymsQuery();
-  const isWide = useIsWide();
-  const Panes = isWide ? Row : Column;
   return (
     <Loadable query={groups}>
       {({ items }) => (
         <Page width="wide" onRefresh={groups.refetch}>
-          <Panes gap="xl" align={isWide ? 'flex-start' : 'stretch'}>
-            <Column gap="xl" fill={isWide}>
-              <Card>
-                <Text color="muted">
-                  A search for any word in a group also finds the others. Plurals and small
-                  misspellings need no synonym.
-                </Text>
-                <GroupForm />
-              </Card>
-              <Section title={counted(items.length, 'group')}>
-                <Column gap="xs">
-                  {items.map((group) => (
-                    <Group key={group.id} group={group} />
-                  ))}
-                </Column>
-              </Section>
-            </Column>
-            <Column fill={isWide}>
-              <MissedSearches />
-            </Column>
-          </Panes>
+          <SideBySide
+            main={
+              <>
+                <Card>
+                  <Text color="muted">
+                    A search for any word in a group also finds the others. Plurals and small
+                    misspellings need no synonym.
+                  </Text>
+                  <GroupForm />
+                </Card>
+                <Section title={counted(items.length, 'group')}>
+                  <Column gap="xs">
+                    {items.map((group) => (
+                      <Group key={group.id} group={group} />
+                    ))}
+                  </Column>
+                </Section>
+              </>
+            }
+            aside={<MissedSearches />}
+          />
         </Page>
       )}
     </Loadable>

@@ -11,13 +11,15 @@ import { Field } from '../../components/Field';
 import { Column, Row, Stitch } from '../../components/Layout';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
+import { SearchField } from '../../components/SearchField';
+import { SideBySide } from '../../components/SideBySide';
 import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
+import { space, useIsWide } from '../../components/theme';
 import { useConfirmTaxTableMutation, useTaxTableQuery } from '../../state/tax';
 import { toastShown } from '../../state/toast';
 import { useDiscardQuestion } from '../navigation';
 import { useForm } from '../useForm';
-import { SaveBar } from './settings/SaveBar';
+import { SaveBar } from './SaveBar';
 import { taxRules, toChanges, toValues } from './settings/taxForm';
 
 export function TaxPage() {
@@ -26,8 +28,10 @@ export function TaxPage() {
 
 /** @param {{ table: TaxTable }} props */
 function TaxForm({ table }) {
+  const isWide = useIsWide();
   const dispatch = useDispatch();
   const [confirmTable] = useConfirmTaxTableMutation();
+  const [filter, setFilter] = useState('');
   // Sorted once, so that a state does not jump away as it is ticked.
   const [states] = useState(() => sortBy(table.states, ({ collects }) => !collects, 'name'));
   const [initial] = useState(() => toValues(table));
@@ -45,33 +49,64 @@ function TaxForm({ table }) {
   const collecting = Object.values(form.values).filter(({ collects }) => collects).length;
   const note = `Collecting in ${counted(collecting, 'state')}`;
 
-  return (
-    <Page footer={<SaveBar label="Confirm states and rates" note={note} form={form} />}>
-      <Column>
-        {table.confirmedAt ? (
-          <Callout tone="good" text={`Confirmed on ${formatDate(table.confirmedAt)}.`} />
-        ) : (
-          <Callout
-            tone="warn"
-            text="Real payments stay closed until you confirm this table. Until then, test orders are taxed in every state."
-          />
-        )}
-        <Text>
-          Tick each state where you are registered to collect sales tax, and check its rate. One
-          rate covers a whole state: local rates are not added.
-        </Text>
-      </Column>
-      <Column gap="none">
-        {states.map((state) => (
-          <Fragment key={state.state}>
-            <Stitch />
-            <StateRate state={state} {...form.choice(state.state)} />
-          </Fragment>
-        ))}
-      </Column>
-      <Text variant="small" color="muted">
-        {table.credit}
+  const wanted = filter.trim().toLowerCase();
+  const shown = states.filter(
+    ({ state, name }) =>
+      name.toLowerCase().includes(wanted) || state.toLowerCase() === wanted || form.errors[state],
+  );
+
+  const about = (
+    <Column>
+      {table.confirmedAt ? (
+        <Callout tone="good" text={`Confirmed on ${formatDate(table.confirmedAt)}.`} />
+      ) : (
+        <Callout
+          tone="warn"
+          text="Real payments stay closed until you confirm this table. Until then, test orders are taxed in every state."
+        />
+      )}
+      <Text color="muted">
+        Tick each state where you are registered to collect sales tax, and check its rate. One rate
+        covers a whole state: local rates are not added.
       </Text>
+    </Column>
+  );
+
+  return (
+    <Page
+      width="wide"
+      footer={<SaveBar label="Confirm states and rates" note={note} form={form} />}
+    >
+      {!isWide && about}
+      <SideBySide
+        main={
+          <Column gap="s">
+            <SearchField
+              label="Find a state"
+              placeholder="Find a state"
+              value={filter}
+              onChangeText={setFilter}
+            />
+            <Column gap="none">
+              {shown.map((state) => (
+                <Fragment key={state.state}>
+                  <StateRate state={state} {...form.choice(state.state)} />
+                  <Stitch />
+                </Fragment>
+              ))}
+            </Column>
+            {shown.length === 0 && <Text color="muted">No state has that name.</Text>}
+          </Column>
+        }
+        aside={
+          <>
+            {isWide && about}
+            <Text variant="small" color="muted">
+              {table.credit}
+            </Text>
+          </>
+        }
+      />
     </Page>
   );
 }

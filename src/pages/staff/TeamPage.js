@@ -5,12 +5,12 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { useConfirm } from '../../components/Confirm';
 import { formatTime } from '../../components/dates';
-import { Card, Column, Row, Section } from '../../components/Layout';
+import { Column, Section } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
+import { SideBySide } from '../../components/SideBySide';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../components/theme';
 import { useAccountQuery } from '../../state/account';
 import {
   useInviteStaffMutation,
@@ -24,21 +24,19 @@ import { useForm } from '../useForm';
 
 export function TeamPage() {
   const query = useTeamQuery();
-  const isWide = useIsWide();
-  const Halves = isWide ? Row : Column;
   return (
     <Loadable query={query}>
       {({ members, invitations }) => (
         <Page width="wide" onRefresh={query.refetch}>
-          <Halves gap="xxl" align={isWide ? 'flex-start' : 'stretch'}>
-            <Column gap="xl" fill={isWide}>
-              <Members members={members} />
-              {invitations.length > 0 && <Invitations invitations={invitations} />}
-            </Column>
-            <Card style={isWide && { width: 360 }}>
-              <InvitationForm />
-            </Card>
-          </Halves>
+          <SideBySide
+            main={
+              <>
+                <Members members={members} />
+                {invitations.length > 0 && <Invitations invitations={invitations} />}
+              </>
+            }
+            aside={<InvitationForm />}
+          />
         </Page>
       )}
     </Loadable>
@@ -133,8 +131,7 @@ function InvitationForm() {
     },
   });
   return (
-    <>
-      <Text variant="heading">Invite someone</Text>
+    <Section title="Invite someone">
       <Text variant="small" color="muted">
         We email them a code, which they accept with a new password. Staff can do everything here,
         refunds and this page included.
@@ -142,6 +139,6 @@ function InvitationForm() {
       <EmailField autoComplete="off" {...form.field('email')} onSubmitEditing={form.submit} />
       <Callout tone="bad" text={form.error} />
       <Button label="Send invitation" busy={form.isBusy} onPress={form.submit} />
-    </>
+    </Section>
   );
 }

@@ -1,15 +1,15 @@
 /** @import { ProductSummary, Standing } from '../../../../server/rules/shapes/catalog.js' */
+import { memo } from 'react';
 import { formatCents } from '../../../../server/rules/money.js';
 import { counted } from '../../../../server/rules/wording.js';
-import { Choice } from '../../../components/Choice';
-import { formatTime } from '../../../components/dates';
 import { Column, Row } from '../../../components/Layout';
 import { Photo } from '../../../components/Photo';
-import { TableRow } from '../../../components/TableRow';
+import { TableItem } from '../../../components/Table';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
-import { space, useIsWide } from '../../../components/theme';
-import { Touchable } from '../../../components/Touchable';
+import { space } from '../../../components/theme';
+import { useStoreDetailsQuery } from '../../../state/storeDetails';
+import { storeClock } from '../storeClock';
 
 /** @type {Record<Standing, { label: string, tone: import('../../../components/Tag').Tone }>} */
 export const STANDINGS = {
@@ -20,9 +20,11 @@ export const STANDINGS = {
 };
 
 /** @param {ProductSummary} product */
-const priceRange = ({ minPriceCents, maxPriceCents, isOnSale }) =>
-  [...new Set([minPriceCents, maxPriceCents])].map(formatCents).join('–') +
-  (isOnSale ? ' sale' : '');
+function priceRange({ minPriceCents, maxPriceCents, isOnSale }) {
+  if (maxPriceCents === 0) return 'No price';
+  const range = [...new Set([minPriceCents, maxPriceCents])].map(formatCents).join('–');
+  return isOnSale ? `${range} sale` : range;
+}
 
 /** @param {{ product: ProductSummary }} props */
 function StockText({ product: { stock } }) {
@@ -35,13 +37,10 @@ function StockText({ product: { stock } }) {
 
 /** @param {{ product: ProductSummary }} props */
 function StandingTag({ product: { standing, publishAt } }) {
+  const timeZone = useStoreDetailsQuery().data?.timeZone;
   const { label, tone } = STANDINGS[standing];
-  return (
-    <Tag
-      tone={tone}
-      label={standing === 'scheduled' && publishAt ? `Drops ${formatTime(publishAt)}` : label}
-    />
-  );
+  const drop = standing === 'scheduled' && publishAt && timeZone && storeClock(publishAt, timeZone);
+  return <Tag tone={tone} label={drop ? `Drops ${drop.format('MMM D, LT')}` : label} />;
 }
 
 /** @type {import('../../../components/TableRow').TableColumn<ProductSummary>[]} */
@@ -58,40 +57,45 @@ export const PRODUCT_COLUMNS = [
       </Row>
     ),
   },
-  { title: 'Status', flex: 1.5, cell: (product) => <StandingTag product={product} /> },
+  { title: 'Status', flex: 1.7, cell: (product) => <StandingTag product={product} /> },
   { title: 'Variants', width: 64, isNumber: true, cell: ({ variantCount }) => variantCount },
   { title: 'Stock', isNumber: true, cell: (product) => <StockText product={product} /> },
   { title: 'Price', flex: 1.4, isNumber: true, cell: priceRange },
 ];
 
-/** @param {{ product: ProductSummary, isChosen: boolean, onChoose: (isChosen: boolean) => void, onOpen: () => void }} props */
-export function ProductRow({ product, isChosen, onChoose, onOpen }) {
-  const { title, imageUrl, standing, variantCount } = product;
+/**
+ * @param {{
+ *   product: ProductSummary, isTicked: boolean, onTick: (id: string, isTicked: boolean) => void, onOpen: (id: string) => void,
+ * }} props
+ */
+function ListedProduct({ product, isTicked, onTick, onOpen }) {
+  const { id, title, imageUrl, standing, variantCount } = product;
   return (
-    <Row gap="xs">
-      <Choice hideLabel label={`Select ${title}`} value={isChosen} onChange={onChoose} />
-      <Touchable role="link" onPress={onOpen} style={{ flex: 1 }}>
-        {useIsWide() ? (
-          <TableRow columns={PRODUCT_COLUMNS} item={product} />
-        ) : (
-          <Row gap="m" style={{ paddingVertical: space.m }}>
-            <Photo url={imageUrl} width={60} />
-            <Column gap="none" fill>
-              <Text variant="strong" numberOfLines={2}>
-                {title}
-              </Text>
-              <Text variant="small" color="muted">
-                {priceRange(product) +
-                  (variantCount > 1 ? ` · ${counted(variantCount, 'variant')}` : '')}
-              </Text>
-              <Row wrap>
-                <StockText product={product} />
-                {standing !== 'active' && <StandingTag product={product} />}
-              </Row>
-            </Column>
+    <TableItem
+      columns={PRODUCT_COLUMNS}
+      item={product}
+      tick={{ label: `Select ${title}`, value: isTicked, onChange: (isOn) => onTick(id, isOn) }}
+      onPress={() => onOpen(id)}
+    >
+      <Row gap="m" style={{ paddingVertical: space.m }}>
+        <Photo url={imageUrl} width={60} />
+        <Column gap="none" fill>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="muted">
+            {priceRange(product) +
+              (variantCount > 1 ? ` · ${counted(variantCount, 'variant')}` : '')}
+          </Text>
+          <Row wrap>
+            <StockText product={product} />
+            {standing !== 'active' && <StandingTag product={product} />}
           </Row>
-        )}
-      </Touchable>
-    </Row>
+        </Column>
+      </Row>
+    </TableItem>
   );
 }
+
+/** A tick redraws its own row alone. */
+export const ProductRow = memo(ListedProduct);

@@ -1,17 +1,17 @@
 /** @import { StockItem } from '../../../../server/rules/shapes/catalog.js' */
 import { useState } from 'react';
-import { MAX_QUERY_LENGTH } from '../../../../server/rules/limits.js';
 import { Callout } from '../../../components/Callout';
-import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Loadable } from '../../../components/Loadable';
 import { Photo } from '../../../components/Photo';
+import { SearchField } from '../../../components/SearchField';
+import { useIsWide } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useLazyStockMatchesQuery, useStockMatchesQuery } from '../../../state/staffCatalog';
 import { useAttempt } from '../../../state/toast';
-import { useSettled } from './useSettled';
+import { useSearchBox } from '../useSearchBox';
 
 export const nameOf = (/** @type {StockItem} */ { title, label }) => `${title}, ${label}`;
 
@@ -28,14 +28,28 @@ export function StockItemRow({ item: { title, label, sku, stock, photoUrl }, aft
   );
 }
 
+/** @param {{ item: StockItem, onPress: () => void }} props */
+export function StockChoice({ item, onPress }) {
+  return (
+    <Touchable aria-label={`Add ${nameOf(item)}`} onPress={onPress}>
+      <StockItemRow
+        item={item}
+        after={<Icon name="add-circle-outline" size={26} color="accent" />}
+      />
+    </Touchable>
+  );
+}
+
 /**
  * Finds a variant by typing, or with a barcode scanner, which types a SKU and then Enter.
- * @param {{ onPick: (item: StockItem) => void }} props
+ * @param {{ onPick: (item: StockItem) => void, children: React.ReactNode }} props
+ *   `children` show while nothing is typed.
  */
-export function StockFinder({ onPick }) {
-  const [text, setText] = useState('');
-  const query = useSettled(text.trim());
-  const matches = useStockMatchesQuery(query, { skip: !query });
+export function StockFinder({ onPick, children }) {
+  const isWide = useIsWide();
+  const [query, setQuery] = useState(/** @type {string | undefined} */ (undefined));
+  const { value: text, onChangeText: setText } = useSearchBox(query, setQuery);
+  const matches = useStockMatchesQuery(query ?? '', { skip: !query });
   const [lookUp] = useLazyStockMatchesQuery();
   const attempt = useAttempt();
 
@@ -57,18 +71,15 @@ export function StockFinder({ onPick }) {
 
   return (
     <Column gap="s">
-      <Field
+      <SearchField
         label="SKU or title"
-        hint="A barcode scanner works here: each scan adds one."
-        before={<Icon name="search" size={18} color="muted" />}
+        placeholder="Scan a barcode, or type a SKU or title"
+        // A scanner types wherever the focus is. On a phone the keyboard would cover the page.
+        autoFocus={isWide}
         value={text}
         onChangeText={setText}
         onSubmitEditing={takeScan}
         blurOnSubmit={false}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
       />
       {text && query ? (
         <Loadable query={matches}>
@@ -76,21 +87,14 @@ export function StockFinder({ onPick }) {
             <Column gap="none">
               <Callout text={items.length === 0 && 'Nothing has that SKU or title.'} />
               {items.map((item) => (
-                <Touchable
-                  key={item.id}
-                  aria-label={`Add ${nameOf(item)}`}
-                  onPress={() => pick(item)}
-                >
-                  <StockItemRow
-                    item={item}
-                    after={<Icon name="add-circle-outline" size={26} color="accent" />}
-                  />
-                </Touchable>
+                <StockChoice key={item.id} item={item} onPress={() => pick(item)} />
               ))}
             </Column>
           )}
         </Loadable>
-      ) : null}
+      ) : (
+        children
+      )}
     </Column>
   );
 }

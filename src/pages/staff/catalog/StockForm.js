@@ -1,19 +1,20 @@
 import { useState } from 'react';
 import { stockCountFault } from '../../../../server/rules/catalog.js';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Choice';
+import { ChipTabs } from '../../../components/ChipTabs';
 import { Field } from '../../../components/Field';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { messageOf } from '../../../state/http';
 import { useEditStockMutation } from '../../../state/staffCatalog';
 import { useForm } from '../../useForm';
-import { typedNumber } from './typed';
+import { typedNumber } from '../typed';
 
-const MODES = {
-  add: { name: 'Add', label: 'Units to add' },
-  remove: { name: 'Remove', label: 'Units to remove' },
-  count: { name: 'Count', label: 'Unsold units counted' },
-};
+const MODES = /** @type {const} */ ([
+  { value: 'add', label: 'Add' },
+  { value: 'remove', label: 'Remove' },
+  { value: 'count', label: 'Count' },
+]);
+const PROMPTS = { add: 'Units to add', remove: 'Units to remove', count: 'Unsold units counted' };
 
 /**
  * Changes a variant's stock at once, apart from any other edit.
@@ -21,7 +22,7 @@ const MODES = {
  */
 export function StockForm({ variant, onSaved }) {
   const [editStock] = useEditStockMutation();
-  const [mode, setMode] = useState(/** @type {keyof typeof MODES} */ ('add'));
+  const [mode, setMode] = useState(/** @type {keyof typeof PROMPTS} */ ('add'));
   // What was on show when the count began. A later reload must not vouch for the count.
   const [lastSeen, setLastSeen] = useState(variant.stock);
 
@@ -45,28 +46,16 @@ export function StockForm({ variant, onSaved }) {
     },
   });
 
-  function choose(/** @type {keyof typeof MODES} */ next) {
+  function choose(/** @type {keyof typeof PROMPTS} */ next) {
     setMode(next);
     setLastSeen(variant.stock);
   }
 
   return (
     <Column>
-      <Row role="radiogroup" aria-label="Kind of change" wrap>
-        {
-          /** @type {(keyof typeof MODES)[]} */ (Object.keys(MODES)).map((key) => (
-            <Chip
-              key={key}
-              role="radio"
-              label={MODES[key].name}
-              selected={key === mode}
-              onPress={() => choose(key)}
-            />
-          ))
-        }
-      </Row>
+      <ChipTabs label="Kind of change" options={MODES} value={mode} onChange={choose} />
       <Field
-        label={MODES[mode].label}
+        label={PROMPTS[mode]}
         hint={mode === 'count' ? 'Count held units, and leave out those that are sold.' : undefined}
         inputMode="numeric"
         autoComplete="off"

@@ -1,10 +1,11 @@
 /** @import { Dashboard } from '../../../../server/rules/shapes/fulfilment.js' */
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
+import { Button, IconButton } from '../../../components/Button';
 import { formatAge } from '../../../components/dates';
+import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { radius, space, themedStyles } from '../../../components/theme';
 import { useDismissAlertMutation } from '../../../state/reports';
 import { useAttempt } from '../../../state/toast';
 import { useOpenPath } from '../../navigation';
@@ -13,6 +14,7 @@ const SHOWN_AT_FIRST = 3;
 
 /** @param {Pick<Dashboard, 'alerts'>} props */
 export function Alerts({ alerts }) {
+  const styles = useStyles();
   const [dismiss] = useDismissAlertMutation();
   const attempt = useAttempt();
   const openPath = useOpenPath();
@@ -22,17 +24,23 @@ export function Alerts({ alerts }) {
   return (
     <Column gap="s">
       {shown.map(({ id, text, link, createdAt }) => (
-        <Callout key={id} tone="warn" text={text}>
-          <Row gap="l" wrap>
+        <Row key={id} gap="none" role="status" style={styles.alert}>
+          <Icon name="warning-outline" size={20} color="warn" />
+          <Text variant="small" style={styles.text}>
+            {text}{' '}
             <Text variant="small" color="muted">
-              {formatAge(createdAt)}
+              · {formatAge(createdAt)}
             </Text>
-            {link ? (
-              <Button kind="quiet" small label="Open" onPress={() => openPath(link)} />
-            ) : null}
-            <Button kind="quiet" small label="Dismiss" onPress={() => attempt(dismiss(id))} />
-          </Row>
-        </Callout>
+          </Text>
+          {link ? <Button kind="quiet" small label="Open" onPress={() => openPath(link)} /> : null}
+          <IconButton
+            icon="close"
+            size={18}
+            color="muted"
+            label={`Dismiss: ${text}`}
+            onPress={() => attempt(dismiss(id))}
+          />
+        </Row>
       ))}
       {shown.length < alerts.length && (
         <Button
@@ -45,3 +53,8 @@ export function Alerts({ alerts }) {
     </Column>
   );
 }
+
+const useStyles = themedStyles(({ tint }) => ({
+  alert: { paddingLeft: space.m, borderRadius: radius.m, backgroundColor: tint('warn') },
+  text: { flex: 1, padding: space.s },
+}));

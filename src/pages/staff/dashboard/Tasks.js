@@ -17,7 +17,7 @@ import { usePageNavigation } from '../../navigation';
 const TASKS = [
   { name: 'toPack', label: 'Orders to pack', icon: 'cube-outline', page: 'OrderBoard' },
   { name: 'openThreads', label: 'Open messages', icon: 'chatbubbles-outline', page: 'Inbox' },
-  { name: 'reportedReviews', label: 'Reported reviews', icon: 'flag-outline', page: 'Moderation' },
+  { name: 'reportedReviews', label: 'Reported reviews', icon: 'flag-outline', page: 'Moderation', params: { queue: 'reported' } },
   { name: 'onHold', label: 'Orders on hold', icon: 'pause-circle-outline', page: 'OrderBoard', params: { tab: 'on_hold' }, isRare: true },
   { name: 'failedJobs', label: 'Failed jobs', icon: 'construct-outline', page: 'FailedJobs', isRare: true },
 ];
@@ -37,7 +37,11 @@ export function Tasks({ today }) {
             key={name}
             role="link"
             onPress={() => navigation.navigate(page, params)}
-            style={[styles.task, count > 0 && styles.waiting]}
+            style={[
+              styles.task,
+              { flexBasis: shown.length === 3 ? 96 : 140 },
+              count > 0 && styles.waiting,
+            ]}
           >
             <Row justify="space-between">
               <Text variant="title" role="none" color={color}>
@@ -56,7 +60,6 @@ export function Tasks({ today }) {
 const useStyles = themedStyles(({ colors, tint }) => ({
   task: {
     flexGrow: 1,
-    flexBasis: 100,
     gap: space.xs,
     padding: space.m,
     borderRadius: radius.m,

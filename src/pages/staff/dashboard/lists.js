@@ -46,7 +46,7 @@ export function LowStock({ variants }) {
     >
       <Column gap="none">
         {variants.length === 0 && <Text color="muted">Nothing is running low.</Text>}
-        {variants.map(({ id, productId, title, label, stock, waiting }) => (
+        {variants.map(({ id, title, label, stock, waiting }) => (
           <ListRow
             key={id}
             title={title}
@@ -58,7 +58,7 @@ export function LowStock({ variants }) {
                 <Tag tone="bad" label="Sold out" />
               )
             }
-            onPress={() => navigation.navigate('ProductEditor', { id: productId })}
+            onPress={() => navigation.navigate('StockHistory', { id })}
           />
         ))}
       </Column>

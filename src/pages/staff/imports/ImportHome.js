@@ -1,18 +1,19 @@
 /** @import { ImportSummary } from '../../../../server/rules/shapes/imports.js' */
 import { Button } from '../../../components/Button';
 import { formatAge } from '../../../components/dates';
-import { Card, Column, Section } from '../../../components/Layout';
+import { Card, Column, Row, Section } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Loadable } from '../../../components/Loadable';
 import { Page } from '../../../components/Page';
+import { SideBySide } from '../../../components/SideBySide';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../components/theme';
 import { useIsOffline } from '../../../state/connection';
 import { useExportCatalogMutation, useRecentImportsQuery } from '../../../state/imports';
 import { useAttempt } from '../../../state/toast';
+import { usePageNavigation } from '../../navigation';
 import { ChooseFileButton } from './ChooseFileButton';
-import { Columns } from './Columns';
 import { PhotoCopying } from './PhotoCopying';
 
 const SOURCES = {
@@ -33,12 +34,13 @@ const STATUS_TAGS = {
 /** @param {{ onOpen: (id: string) => void }} props */
 export function ImportHome({ onOpen }) {
   const isWide = useIsWide();
+  const navigation = usePageNavigation();
   const recent = useRecentImportsQuery();
   const chooseFile = <ChooseFileButton label="Choose a file" onUploaded={onOpen} />;
   return (
     <Page width="wide" footer={!isWide && chooseFile} onRefresh={recent.refetch}>
-      <Columns
-        first={
+      <SideBySide
+        main={
           <>
             <Section title="Bring your catalog">
               <Text color="muted">
@@ -50,14 +52,21 @@ export function ImportHome({ onOpen }) {
                   <ListRow key={name} icon="storefront-outline" title={name} detail={steps} />
                 ))}
               </Card>
-              {isWide && chooseFile}
+              <Row gap="l" wrap>
+                {isWide && chooseFile}
+                <Button
+                  kind="quiet"
+                  label="No file? Add a product by hand"
+                  onPress={() => navigation.navigate('ProductEditor', { id: 'new' })}
+                />
+              </Row>
             </Section>
             <Loadable query={recent} skeleton={null}>
               {({ items }) => items.length > 0 && <RecentImports imports={items} onOpen={onOpen} />}
             </Loadable>
           </>
         }
-        second={
+        aside={
           <>
             <PhotoCopying />
             <Export />

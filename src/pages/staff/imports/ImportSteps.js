@@ -17,17 +17,17 @@ import { Preview } from './Preview';
 import { ProgressBar } from './ProgressBar';
 import { ReportLayout } from './ReportLayout';
 
-/** @typedef {(id: string | undefined) => void} Open */
+/** @typedef {{ onLeave: () => void, onReplace: (id: string) => void }} Exits */
 
-/** @param {{ id: string, onOpen: Open }} props */
-export function ImportSteps({ id, onOpen }) {
+/** @param {Exits & { id: string }} props */
+export function ImportSteps({ id, ...exits }) {
   const query = useCatalogImport(id);
-  const onLeave = () => onOpen(undefined);
+  const { onLeave } = exits;
   return (
     <Loadable query={query}>
       {(upload) => {
         const { status, report, refusal, fileName } = upload;
-        if (refusal) return <Refused fileName={fileName} refusal={refusal} onOpen={onOpen} />;
+        if (refusal) return <Refused fileName={fileName} refusal={refusal} {...exits} />;
         if (!report || status === 'importing') return <Working upload={upload} onLeave={onLeave} />;
         return status === 'ready' ? (
           <Preview id={id} fileName={fileName} report={report} onLeave={onLeave} />
@@ -61,15 +61,15 @@ function Working({ upload: { status, fileName, done, total }, onLeave }) {
   );
 }
 
-/** @param {{ fileName: string, refusal: string, onOpen: Open }} props */
-function Refused({ fileName, refusal, onOpen }) {
+/** @param {Exits & { fileName: string, refusal: string }} props */
+function Refused({ fileName, refusal, onLeave, onReplace }) {
   const [cause, ...faults] = refusal.split('\n');
   return (
     <Page
       footer={
         <>
-          <ChooseFileButton label="Choose the corrected file" onUploaded={onOpen} />
-          <Button kind="quiet" label="Not now" onPress={() => onOpen(undefined)} />
+          <ChooseFileButton label="Choose the corrected file" onUploaded={onReplace} />
+          <Button kind="quiet" label="Not now" onPress={onLeave} />
         </>
       }
     >

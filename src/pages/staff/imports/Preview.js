@@ -35,7 +35,6 @@ export function Preview({ id, fileName, report, onLeave }) {
       report={report}
       actions={
         <>
-          <Callout tone="bad" text={form.error} />
           {hasWork && (
             <Button label={label} busy={form.isBusy} disabled={isOffline} onPress={form.submit} />
           )}
@@ -71,6 +70,7 @@ export function Preview({ id, fileName, report, onLeave }) {
           )}
         </Section>
       )}
+      <Callout tone="bad" text={form.error} />
     </ReportLayout>
   );
 }

@@ -1,10 +1,11 @@
 /** @import { ImportReport } from '../../../../server/rules/shapes/imports.js' */
 import { counted } from '../../../../server/rules/wording.js';
-import { Card, Column, Row, Section } from '../../../components/Layout';
+import { Figure } from '../../../components/Figure';
+import { Column, Row, Section } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
+import { SideBySide } from '../../../components/SideBySide';
 import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../components/theme';
-import { Columns } from './Columns';
 import { FindingList } from './FindingList';
 
 /**
@@ -15,29 +16,33 @@ import { FindingList } from './FindingList';
  */
 export function ReportLayout({ title, fileName, report, actions, children }) {
   const isWide = useIsWide();
-  const variants = `${counted(report.variantsAdded, 'new variant')}, ${counted(report.variantsChanged, 'changed', 'changed')}`;
+  const variants = `${counted(report.variantsAdded, 'new variant')} and ${counted(report.variantsChanged, 'changed variant')}`;
   return (
     <Page width="wide" footer={!isWide && actions}>
-      <Columns
-        first={
+      <SideBySide
+        main={
           <>
             <Column gap="xs">
               <Text variant="title">{title}</Text>
               <Text color="muted">{`${fileName}, a file from ${report.format}`}</Text>
             </Column>
             <Column gap="s">
-              <Row align="stretch">
-                <Figure count={report.productsAdded} label="New" />
-                <Figure count={report.productsChanged} label="Changed" />
-                <Figure count={report.productsUnchanged} label="Unchanged" />
+              <Row wrap align="stretch">
+                <Figure value={report.productsAdded} label="New" />
+                <Figure value={report.productsChanged} label="Changed" />
+                <Figure value={report.productsUnchanged} label="Unchanged" />
               </Row>
-              <Text variant="small" color="muted">{`Products, with ${variants}.`}</Text>
+              <Text variant="small" color="muted">{`These products have ${variants}.`}</Text>
             </Column>
             {children}
-            {isWide && <Column gap="s">{actions}</Column>}
+            {isWide && (
+              <Row gap="l" wrap>
+                {actions}
+              </Row>
+            )}
           </>
         }
-        second={
+        aside={
           report.findings.length > 0 && (
             <Section title="Details">
               {report.findings.map((findings) => (
@@ -48,17 +53,5 @@ export function ReportLayout({ title, fileName, report, actions, children }) {
         }
       />
     </Page>
-  );
-}
-
-/** @param {{ count: number, label: string }} props */
-function Figure({ count, label }) {
-  return (
-    <Card gap="none" align="center" fill style={{ paddingHorizontal: 0 }}>
-      <Text variant="title" role="none" color={count > 0 ? 'accent' : 'muted'}>
-        {count.toLocaleString('en-US')}
-      </Text>
-      <Text variant="label">{label}</Text>
-    </Card>
   );
 }

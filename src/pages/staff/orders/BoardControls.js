@@ -1,18 +1,14 @@
 /** @import { BoardCounts } from '../../../../server/rules/shapes/fulfilment.js' */
-import debounce from 'lodash/debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { BOARD_TABS } from '../../../../server/rules/fulfilment.js';
-import { MAX_QUERY_LENGTH } from '../../../../server/rules/limits.js';
 import { IconButton } from '../../../components/Button';
 import { ChipTabs } from '../../../components/ChipTabs';
 import { Chip } from '../../../components/Choice';
-import { Field } from '../../../components/Field';
-import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
+import { SearchField } from '../../../components/SearchField';
 import { useIsWide } from '../../../components/theme';
+import { useSearchBox } from '../useSearchBox';
 import { AGES, TABS } from './boardTabs';
-
-const TYPING_PAUSE_MS = 250;
 
 /** @typedef {(params: Record<string, string | undefined>) => void} ChangeParams */
 
@@ -26,6 +22,7 @@ export function BoardControls({ filters, counts, onChange, actions }) {
   const isWide = useIsWide();
   const isFiltered = Boolean(filters.days || filters.groundOnly);
   const [wantsFilters, setWantsFilters] = useState(false);
+  const searchBox = useSearchBox(filters.query, (query) => onChange({ query, tab: undefined }));
   const tabs = BOARD_TABS.map((tab) => ({
     value: tab,
     label: counts ? `${TABS[tab].label} (${counts[tab].toLocaleString('en-US')})` : TABS[tab].label,
@@ -34,7 +31,12 @@ export function BoardControls({ filters, counts, onChange, actions }) {
   return (
     <Column>
       <Row>
-        <OrderSearch query={filters.query ?? ''} onChange={onChange} />
+        <SearchField
+          fill
+          label="Search orders"
+          placeholder="Number, name, email or tracking"
+          {...searchBox}
+        />
         <IconButton
           icon="options-outline"
           label="Filters"
@@ -69,52 +71,5 @@ export function BoardControls({ filters, counts, onChange, actions }) {
         onChange={(tab) => onChange({ tab })}
       />
     </Column>
-  );
-}
-
-/** @param {{ query: string, onChange: ChangeParams }} props */
-function OrderSearch({ query, onChange }) {
-  const [typed, setTyped] = useState(query);
-  const [lastQuery, setLastQuery] = useState(query);
-  if (query !== lastQuery) {
-    setLastQuery(query);
-    if (!query) setTyped('');
-  }
-  const search = useMemo(
-    () =>
-      debounce(
-        (/** @type {string} */ text) =>
-          onChange({ query: text.trim() || undefined, tab: undefined }),
-        TYPING_PAUSE_MS,
-      ),
-    [onChange],
-  );
-  useEffect(() => () => search.cancel(), [search]);
-
-  function type(/** @type {string} */ text) {
-    setTyped(text);
-    search(text);
-  }
-
-  return (
-    <Field
-      label="Search orders"
-      hideLabel
-      fill
-      placeholder="Number, name, email or tracking"
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      maxLength={MAX_QUERY_LENGTH}
-      value={typed}
-      onChangeText={type}
-      onSubmitEditing={() => search.flush()}
-      before={<Icon name="search" size={18} color="muted" />}
-      after={
-        typed ? (
-          <IconButton icon="close" size={18} label="Clear search" onPress={() => type('')} />
-        ) : null
-      }
-    />
   );
 }

@@ -9,8 +9,8 @@ import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { ChipTabs } from '../../../components/ChipTabs';
 import { Toggle } from '../../../components/Choice';
-import { Field } from '../../../components/Field';
 import { Column, Row } from '../../../components/Layout';
+import { MoneyField } from '../../../components/MoneyField';
 import { Sheet } from '../../../components/Sheet';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
@@ -106,12 +106,10 @@ export function RefundButton({ order }) {
         {form.values.by === 'lines' ? (
           <LineChoices order={order} form={form} taxCents={taxCents} />
         ) : (
-          <Field
+          <MoneyField
             label="Amount"
             hint={`Up to ${formatCents(leftCents)}. Nothing goes back in stock.`}
             placeholder="0.00"
-            inputMode="decimal"
-            before={<Text color="muted">$</Text>}
             {...form.field('amountCents')}
           />
         )}

@@ -10,12 +10,11 @@ import {
 import { isPackable } from '../../../../server/rules/orderFlow.js';
 import { AddressText } from '../../../components/AddressText';
 import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
 import { Column, Row, Section } from '../../../components/Layout';
-import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useCorrectAddressMutation, useCorrectTrackingMutation } from '../../../state/fulfilment';
 import { useAttempt } from '../../../state/toast';
+import { FormSheet } from '../../account/FormSheet';
 import { AddressFields, addressValues } from '../../cart/AddressFields';
 import { useForm } from '../../useForm';
 import { TrackingField } from './TrackingField';
@@ -94,7 +93,7 @@ function CorrectTracking({ order }) {
       rules={trackingRules}
       save={({ tracking }) => correct({ id: order.id, tracking }).unwrap()}
     >
-      {(form) => <TrackingField {...form.field('tracking')} />}
+      {(form) => <TrackingField onSubmitEditing={form.submit} {...form.field('tracking')} />}
     </Correction>
   );
 }
@@ -126,22 +125,18 @@ function Correction({ title, about, initial, rules, save, children }) {
   return (
     <>
       <Button kind="secondary" small label={title} onPress={open} />
-      <Sheet
+      <FormSheet
         title={title}
+        action="Save"
+        form={form}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        footer={
-          <>
-            <Callout tone="bad" text={form.error} />
-            <Button label="Save" busy={form.isBusy} onPress={form.submit} />
-          </>
-        }
       >
         <Text variant="small" color="muted">
           {about}
         </Text>
         {children(form)}
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Button, IconButton } from '../../../components/Button';
 import { Chip } from '../../../components/Choice';
 import { Field, FieldNote } from '../../../components/Field';
 import { Card, Column, Row } from '../../../components/Layout';
-import { typedList } from '../catalog/typed';
+import { typedList } from '../typed';
 import { addOption, addValue, removeOption, retire, valuesOf, withValue } from './optionEdits';
 
 const EXAMPLES = [
@@ -25,16 +25,24 @@ export function OptionsEditor({ form }) {
       <FieldNote error={form.errors.optionNames} />
       {optionNames.length < MAX_OPTION_AXES && (
         <Row>
-          <Button
-            kind="quiet"
-            small
-            icon="options-outline"
-            label={optionNames.length ? 'Add another option' : 'Add an option, like size or color'}
-            onPress={() => form.set(addOption)}
-          />
+          <AddOptionButton form={form} />
         </Row>
       )}
     </Column>
+  );
+}
+
+/** @param {{ form: ProductForm }} props */
+export function AddOptionButton({ form }) {
+  const isFirst = form.draft.optionNames.length === 0;
+  return (
+    <Button
+      kind="quiet"
+      small
+      icon="options-outline"
+      label={isFirst ? 'Add an option, like size or color' : 'Add another option'}
+      onPress={() => form.set(addOption)}
+    />
   );
 }
 

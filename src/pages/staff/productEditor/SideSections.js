@@ -7,6 +7,7 @@ import { DateField } from '../../../components/DateField';
 import { Field, FieldNote } from '../../../components/Field';
 import { Row, Section } from '../../../components/Layout';
 import { Loadable } from '../../../components/Loadable';
+import { SearchField } from '../../../components/SearchField';
 import { RadioList } from '../../../components/Select';
 import { Sheet } from '../../../components/Sheet';
 import { useCollectionsQuery } from '../../../state/catalog';
@@ -18,6 +19,9 @@ const STATUSES = /** @type {const} */ ([
   { value: 'draft', label: 'Draft', hint: 'Only staff can see it' },
   { value: 'archived', label: 'Archived', hint: 'No longer sold; orders keep it' },
 ]);
+
+/** An imported store can have hundreds. */
+const COLLECTIONS_AT_ONCE = 12;
 
 /** @param {{ form: ProductForm, timeZone: string }} props */
 export function StatusSection({ form, timeZone }) {
@@ -58,22 +62,36 @@ export function StatusSection({ form, timeZone }) {
 export function CollectionsSection({ form: { draft, set, errors } }) {
   const query = useCollectionsQuery();
   const [isAdding, setIsAdding] = useState(false);
+  const [filter, setFilter] = useState('');
   const { collectionIds } = draft;
+  const all = query.data?.items ?? [];
+  const offered = all
+    .filter(({ title }) => title.toLowerCase().includes(filter.trim().toLowerCase()))
+    .slice(0, COLLECTIONS_AT_ONCE);
+  const shown = all.filter((item) => offered.includes(item) || collectionIds.includes(item.id));
 
   /** Leaves out any collection that was deleted meanwhile. @param {string} id */
   function toggle(id) {
     const others = collectionIds.filter(
-      (other) => other !== id && query.data?.items.some((item) => item.id === other),
+      (other) => other !== id && all.some((item) => item.id === other),
     );
     set({ collectionIds: collectionIds.includes(id) ? others : [...others, id].sort() });
   }
 
   return (
     <Section title="Collections">
+      {all.length > COLLECTIONS_AT_ONCE && (
+        <SearchField
+          label="Find a collection"
+          placeholder={`Find among all ${all.length}`}
+          value={filter}
+          onChangeText={setFilter}
+        />
+      )}
       <Loadable query={query} skeleton={null}>
-        {({ items }) => (
+        {() => (
           <Row wrap>
-            {items.map(({ id, title }) => (
+            {shown.map(({ id, title }) => (
               <Chip
                 key={id}
                 label={title}

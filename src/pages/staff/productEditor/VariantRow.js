@@ -33,7 +33,8 @@ export function VariantRow({
   const { options, archived, imageUrl, colorHex } = variant;
   const { label, sku, priceCents, stock, ...inDetails } = errors;
   const hasOptions = options.length > 0;
-  const name = options.every(Boolean) && labelOf(variant) ? labelOf(variant) : `Variant ${number}`;
+  const standIn = isOnly ? 'One version' : `Variant ${number}`;
+  const name = (options.every(Boolean) && labelOf(variant)) || standIn;
   /** @param {'label' | 'sku' | 'price' | 'openingStock'} field */
   const typing = (field) => ({
     value: variant[field],

@@ -3,8 +3,9 @@
 import { useState } from 'react';
 import { counted } from '../../../../server/rules/wording.js';
 import { Button } from '../../../components/Button';
-import { Field, FieldNote } from '../../../components/Field';
+import { FieldNote } from '../../../components/Field';
 import { Row, Section } from '../../../components/Layout';
+import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { useWaitingCountsQuery } from '../../../state/restock';
 import { usePageNavigation } from '../../navigation';
@@ -12,7 +13,7 @@ import { moved } from '../catalog/moved';
 import { StockForm } from '../catalog/StockForm';
 import { StockLevels } from '../catalog/StockLevels';
 import { retire } from './optionEdits';
-import { OptionsEditor } from './OptionsEditor';
+import { AddOptionButton, OptionsEditor } from './OptionsEditor';
 import { labelOf, toVariantDraft } from './productDraft';
 import { VariantDetails } from './VariantDetails';
 import { VariantRow } from './VariantRow';
@@ -66,12 +67,12 @@ export function VariantsSection({ form, product }) {
   const othersOnSale = variants.some(({ key, archived }) => key !== sheet.key && !archived);
 
   return (
-    <Section title="Variants">
-      <OptionsEditor form={form} />
+    <Section title={variants.length > 1 ? 'Variants' : 'Price and stock'}>
+      {optionNames.length > 0 && <OptionsEditor form={form} />}
       {variants.length > ROWS_AT_ONCE && (
-        <Field
+        <SearchField
           label="Find a variant"
-          placeholder="Name or SKU"
+          placeholder="Find a variant by name or SKU"
           value={filter}
           onChangeText={setFilter}
         />
@@ -95,6 +96,7 @@ export function VariantsSection({ form, product }) {
       <FieldNote error={form.errors.variants} />
       <Row wrap justify="space-between">
         <Button kind="secondary" small icon="add" label="Add variant" onPress={add} />
+        {optionNames.length === 0 && <AddOptionButton form={form} />}
         {found.length > room && (
           <Button
             kind="quiet"

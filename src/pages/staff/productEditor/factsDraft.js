@@ -1,6 +1,6 @@
 /** @import { Facts } from '../../../../server/rules/shapes/catalog.js' */
 import { MAX_MEASURE } from '../../../../server/rules/facts.js';
-import { typedNumber } from '../catalog/typed';
+import { typedNumber } from '../typed';
 
 const MEASURES = /** @type {const} */ (['netAmount', 'lengthIn', 'widthIn', 'depthIn', 'volumeMl']);
 

@@ -5,8 +5,8 @@ import moment from 'moment';
 import { v4 as newKey } from 'uuid';
 import { labelOfOptions, standingOf } from '../../../../server/rules/catalog.js';
 import { DAY_FORMAT } from '../../../components/DateField';
-import { storeClock } from '../catalog/storeClock';
-import { dollarsText, typedCents, typedList, typedNumber } from '../catalog/typed';
+import { storeClock } from '../storeClock';
+import { dollarsText, typedCents, typedList, typedNumber } from '../typed';
 import { toFacts, toFactsDraft } from './factsDraft';
 
 export const ONLY_VARIANT_LABEL = 'Default';

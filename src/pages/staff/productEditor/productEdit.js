@@ -3,9 +3,9 @@
 /** @import { ProductDraft } from './productDraft' */
 import { newVariantRules, productRules } from '../../../../server/rules/catalog.js';
 import { fieldErrors, onlyFor } from '../../../../server/rules/fields.js';
-import { changedFields } from '../catalog/changedFields';
-import { storeClock } from '../catalog/storeClock';
-import { typedNumber } from '../catalog/typed';
+import { changedFields } from '../changedFields';
+import { storeClock } from '../storeClock';
+import { typedCents, typedNumber } from '../typed';
 import { factsFault } from './factsDraft';
 import { dropTimeOf, toProductFields, toVariantFields } from './productDraft';
 
@@ -73,11 +73,16 @@ export function faultsOf(draft, { fields, variants }, timeZone) {
     else if (!time.isAfter(storeClock(Date.now(), timeZone)))
       product.publishAt = 'That time has passed.';
   }
+  const isForSale = draft.standing === 'active' || draft.standing === 'scheduled';
+  if (isForSale && draft.variants.every(({ archived }) => archived))
+    product.variants = 'Restore a variant and give it a price, so that there is something to sell.';
   /** @type {Map<string, Faults>} */
   const byVariant = new Map();
   for (const [at, changes] of variants.entries()) {
-    const { key, facts } = draft.variants[at];
-    const faults = changes ? faultsIn(newVariantRules, changes, facts) : {};
+    const { key, facts, price } = draft.variants[at];
+    // An import archives a variant that has no price, and it needs one to come back.
+    const restored = changes?.archived === false && { priceCents: typedCents(price) };
+    const faults = changes ? faultsIn(newVariantRules, { ...restored, ...changes }, facts) : {};
     if (Object.keys(faults).length > 0) byVariant.set(key, faults);
   }
   const [first] = [product, ...byVariant.values()].flatMap((faults) => Object.values(faults));

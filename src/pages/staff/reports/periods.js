@@ -1,5 +1,6 @@
 /** @import { DateRange } from '../../../../server/rules/shapes/fulfilment.js' */
-import moment from 'moment';
+import { DAY_FORMAT } from '../../../components/DateField';
+import { storeClock } from '../storeClock';
 
 /** @type {[label: string, unit: 'month' | 'quarter' | 'year', ago: number][]} */
 const PERIODS = [
@@ -17,13 +18,13 @@ const PERIODS = [
  * @returns {(DateRange & { label: string })[]}
  */
 export function usualPeriods(timeZone) {
-  const today = new Intl.DateTimeFormat('en-US', { timeZone }).format(new Date());
+  const today = storeClock(Date.now(), timeZone);
   return PERIODS.map(([label, unit, ago]) => {
-    const within = moment(today, 'M/D/YYYY').subtract(ago, unit);
+    const within = today.clone().subtract(ago, unit);
     return {
       label,
-      from: within.clone().startOf(unit).format('YYYY-MM-DD'),
-      to: within.endOf(unit).format('YYYY-MM-DD'),
+      from: within.clone().startOf(unit).format(DAY_FORMAT),
+      to: within.endOf(unit).format(DAY_FORMAT),
     };
   });
 }

@@ -1,8 +1,7 @@
-import { View } from 'react-native';
 import { Chip } from '../../../components/Choice';
 import { Field } from '../../../components/Field';
 import { Column, Row } from '../../../components/Layout';
-import { radius } from '../../../components/theme';
+import { Swatch } from '../../../components/Swatch';
 
 const SUGGESTIONS = {
   Berry: '#a3245c',
@@ -23,7 +22,7 @@ export function AccentField(field) {
         hint="For buttons and links. It is darkened or lightened where it would be hard to read."
         autoCapitalize="none"
         autoCorrect={false}
-        before={<Swatch color={isColor ? field.value : 'transparent'} />}
+        before={<Swatch size={18} colorHex={isColor ? field.value : 'transparent'} />}
         {...field}
       />
       <Row wrap role="radiogroup" aria-label="Suggested accents">
@@ -32,19 +31,12 @@ export function AccentField(field) {
             key={name}
             role="radio"
             label={name}
-            before={<Swatch color={color} />}
+            before={<Swatch size={18} colorHex={color} />}
             selected={field.value.toLowerCase() === color}
             onPress={() => field.onChangeText(color)}
           />
         ))}
       </Row>
     </Column>
-  );
-}
-
-/** @param {{ color: string }} props */
-function Swatch({ color }) {
-  return (
-    <View style={{ width: 18, height: 18, borderRadius: radius.round, backgroundColor: color }} />
   );
 }

@@ -1,5 +1,5 @@
 /** @import { StoreSettings } from '../../../../server/rules/shapes/store.js' */
-import pickBy from 'lodash/pickBy';
+import { changedFields } from '../changedFields';
 
 /** @typedef {Omit<StoreSettings, 'autoDeliverDays' | 'lowStockAt'> & { autoDeliverDays: string, lowStockAt: string }} SettingsValues */
 /** @typedef {ReturnType<typeof import('../../useForm').useForm<SettingsValues>>} SettingsForm */
@@ -11,16 +11,15 @@ export const toValues = (settings) => ({
   lowStockAt: String(settings.lowStockAt),
 });
 
+/** @type {(values: SettingsValues) => StoreSettings} */
+const toSettings = (values) => ({
+  ...values,
+  autoDeliverDays: Number(values.autoDeliverDays),
+  lowStockAt: Number(values.lowStockAt),
+});
+
 /**
  * Only what was edited, so that a colleague's changes to other settings stand.
  * @type {(values: SettingsValues, before: SettingsValues) => Partial<StoreSettings>}
  */
-export function toChanges(values, before) {
-  const settings = {
-    ...values,
-    autoDeliverDays: Number(values.autoDeliverDays),
-    lowStockAt: Number(values.lowStockAt),
-  };
-  const isEdited = (/** @type {keyof SettingsValues} */ name) => values[name] !== before[name];
-  return pickBy(settings, (_, name) => isEdited(/** @type {keyof SettingsValues} */ (name)));
-}
+export const toChanges = (values, before) => changedFields(toSettings(before), toSettings(values));

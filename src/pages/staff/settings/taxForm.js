@@ -1,8 +1,6 @@
 /** @import { TaxRate, TaxTable } from '../../../../server/rules/shapes/tax.js' */
 import { check } from '../../../../server/rules/fields.js';
-
-/** The most that the server takes: 25%. */
-const MAX_TAX_RATE_MILLI = 25_000;
+import { MAX_TAX_RATE_MILLI } from '../../../../server/rules/limits.js';
 
 /** @typedef {{ collects: boolean, rate: string, taxesShipping: boolean }} TypedRate */
 /** @typedef {Record<string, TypedRate>} TaxValues By state code. */

@@ -10,15 +10,14 @@ import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { useConfirm } from '../../../components/Confirm';
 import { Field } from '../../../components/Field';
-import { Row } from '../../../components/Layout';
 import { MoneyField } from '../../../components/MoneyField';
 import { RadioList } from '../../../components/Select';
+import { BAR_BUTTON, SelectionBar } from '../../../components/SelectionBar';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
 import { useEditInBulkMutation } from '../../../state/staffCatalog';
 import { toastShown, useAttempt } from '../../../state/toast';
 import { useForm } from '../../useForm';
-import { typedCents, typedList, typedNumber } from './typed';
+import { typedCents, typedList, typedNumber } from '../typed';
 
 const STATUS_ACTIONS = /** @type {const} */ ([
   {
@@ -54,7 +53,7 @@ const EXAMPLE = { priceCents: 1000, compareAtCents: null };
 /** @typedef {{ count: string, save: (edit: Omit<BulkEdit, 'ids'>) => Promise<unknown> }} FormProps */
 
 /** @param {{ ids: string[], onClear: () => void }} props */
-export function BulkActions({ ids, onClear }) {
+export function ProductActions({ ids, onClear }) {
   const [editInBulk, { isLoading }] = useEditInBulkMutation();
   const [sheet, setSheet] = useState(/** @type {'tags' | 'prices' | null} */ (null));
   const dispatch = useDispatch();
@@ -77,32 +76,26 @@ export function BulkActions({ ids, onClear }) {
     close();
   }
 
-  const small = /** @type {const} */ ({ kind: 'secondary', small: true, disabled: isLoading });
+  const button = { ...BAR_BUTTON, disabled: isLoading };
   return (
-    <Row wrap justify="space-between">
-      <Row gap="m">
-        <Text variant="strong" aria-live="polite">{`${ids.length} selected`}</Text>
-        <Button kind="quiet" small label="Clear" onPress={onClear} />
-      </Row>
-      <Row wrap style={{ flexShrink: 1 }}>
-        {STATUS_ACTIONS.map((action) => (
-          <Button
-            key={action.status}
-            {...small}
-            label={action.label}
-            onPress={() => changeStatus(action)}
-          />
-        ))}
-        <Button {...small} label="Tags" onPress={() => setSheet('tags')} />
-        <Button {...small} label="Prices" onPress={() => setSheet('prices')} />
-      </Row>
+    <SelectionBar count={count} onClear={onClear}>
+      {STATUS_ACTIONS.map((action) => (
+        <Button
+          key={action.status}
+          {...button}
+          label={action.label}
+          onPress={() => changeStatus(action)}
+        />
+      ))}
+      <Button {...button} label="Tags" onPress={() => setSheet('tags')} />
+      <Button {...button} label="Prices" onPress={() => setSheet('prices')} />
       <Sheet title="Change tags" isOpen={sheet === 'tags'} onClose={close}>
         <TagsForm count={count} save={save} />
       </Sheet>
       <Sheet title="Change prices" isOpen={sheet === 'prices'} onClose={close}>
         <PricesForm count={count} save={save} />
       </Sheet>
-    </Row>
+    </SelectionBar>
   );
 }
 

@@ -1,5 +1,5 @@
 /** Between what is typed in a field and what the API takes. */
-import { parseDollars, plainDollars } from '../../../../server/rules/money.js';
+import { parseDollars, plainDollars } from '../../../server/rules/money.js';
 
 /** Null for a blank, and NaN for what is not a number, which the rules then refuse. @param {string} text */
 export function typedNumber(text) {

@@ -1,14 +1,18 @@
 /** @import { Promotion, PromotionFields } from '../../../../server/rules/shapes/promotion.js' */
-import moment from 'moment';
 import { fieldErrors } from '../../../../server/rules/fields.js';
 import { promotionRules } from '../../../../server/rules/promotions.js';
 import { DAY_FORMAT } from '../../../components/DateField';
-import { dollarsText, typedCents, typedNumber } from './typed';
+import { storeClock } from '../storeClock';
+import { dollarsText, typedCents, typedNumber } from '../typed';
 
 const USUAL_DAYS = 7;
 
-/** A promotion as its form holds it. @param {Promotion} [saved] */
-export const toDraft = (saved) => ({
+/**
+ * A promotion as its form holds it.
+ * @param {Promotion | undefined} saved
+ * @param {string} timeZone
+ */
+export const toDraft = (saved, timeZone) => ({
   offer: /** @type {'percent' | 'fixed' | 'none'} */ (
     saved?.code === null ? 'none' : (saved?.kind ?? 'percent')
   ),
@@ -16,10 +20,10 @@ export const toDraft = (saved) => ({
   headline: saved?.headline ?? '',
   value: saved?.value ? (saved.kind === 'fixed' ? dollarsText : String)(saved.value) : '',
   minSubtotalCents: dollarsText(saved?.minSubtotalCents || null),
-  startsAt: saved?.firstDay ?? moment().format(DAY_FORMAT),
+  startsAt: saved?.firstDay ?? storeClock(Date.now(), timeZone).format(DAY_FORMAT),
   endsAt:
     saved?.lastDay ??
-    moment()
+    storeClock(Date.now(), timeZone)
       .add(USUAL_DAYS - 1, 'days')
       .format(DAY_FORMAT),
   maxUses: String(saved?.maxUses ?? ''),

@@ -1,0 +1,121 @@
+import Database from 'better-sqlite3';
+import { sqliteFile } from '../server/adapters/database/database.js';
+import { postReview, signUpBuyer } from '../server/testing/reviewing.js';
+import { addProduct, buy, ship } from '../server/testing/shopping.js';
+import { button } from './support/cart.js';
+import { DESKTOP, expect, openAs, seen, test } from './support/test.js';
+
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+test.use({ viewport: DESKTOP });
+
+/** The store takes hours to give up on a job, so these are written as it would leave them. */
+function addFailedMail(store, { user }, subjects) {
+  const db = new Database(sqliteFile(store.env));
+  const insert = db.prepare(
+    "insert into jobs (id, kind, payload, attempts, lastError, createdAt) values (?, 'mail', ?, 8, ?, ?)",
+  );
+  for (const subject of subjects) {
+    const payload = JSON.stringify({ userId: user.id, subject, text: subject });
+    insert.run(subject, payload, `Refused ${subject}`, new Date().toISOString());
+  }
+  db.close();
+}
+
+test('failed jobs are discarded, retried, and retried all at once', async ({
+  page,
+  store,
+  staff,
+}) => {
+  addFailedMail(store, staff, ['a', 'b', 'c', 'd']);
+  await openAs(page, staff, '/staff');
+  await page.getByRole('link', { name: '4 Failed jobs' }).click();
+
+  await button(page, 'Discard').first().click();
+  await button(page, 'Discard the job').click();
+  await expect(seen(page, 'Refused d')).toBeHidden();
+  await button(page, 'Retry').first().click();
+  await button(page, 'Retry all (2)').click();
+  await expect(seen(page, 'No failed jobs')).toBeVisible();
+
+  const sent = async () => (await staff.get('/staff/outbox')).items.map(({ subject }) => subject);
+  await expect.poll(async () => (await sent()).sort()).toEqual(['a', 'b', 'c']);
+});
+
+test("a reported review's alert is dismissed, and its count leads to it", async ({
+  page,
+  store,
+  staff,
+  shopper,
+}) => {
+  const product = await addProduct(staff);
+  const review = await postReview(await signUpBuyer(store, staff, product), product);
+  await shopper.post(`/reviews/${review.id}/report`, { reason: 'fake' });
+
+  await openAs(page, staff, '/staff');
+  await button(page, 'Dismiss: A shopper reported a review.').click();
+  await expect(seen(page, 'A shopper reported a review.')).toBeHidden();
+  expect((await staff.get('/staff/dashboard')).alerts).toEqual([]);
+
+  await page.getByRole('link', { name: '1 Reported reviews' }).click();
+  await expect(page.getByRole('radio', { name: 'Reported (1)' })).toBeChecked();
+});
+
+test('a mistyped tracking number is corrected', async ({ page, staff, shopper }) => {
+  const { id } = await ship(staff, await buy(shopper, (await addProduct(staff)).variants[0].id));
+  await openAs(page, staff, `/staff/orders/${id}`);
+  await button(page, 'Correct tracking').click();
+  await field(page, 'Tracking number').fill('');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Tracking number')).toHaveAttribute('aria-invalid', 'true');
+
+  await field(page, 'Tracking number').fill('986578788855');
+  await page.keyboard.press('Enter');
+  await expect(seen(page, 'FedEx 986578788855')).toBeVisible();
+  expect((await shopper.get(`/orders/${id}`)).tracking).toBe('986578788855');
+});
+
+test('a variant imported without a price needs one to go on sale', async ({
+  page,
+  store,
+  staff,
+}) => {
+  await openAs(page, staff, '/staff/import');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  const buffer = Buffer.from('Handle,Title,Variant Price\nsample,Sample Jar,0');
+  await (await chooser).setFiles({ name: 'products.csv', mimeType: 'text/csv', buffer });
+  await button(page, 'Import 1 product').click();
+  await button(page, 'See your products').click();
+  await page.getByRole('link', { name: /Sample Jar.*No price/ }).click();
+
+  await page.getByRole('radio', { name: /^Published/ }).click();
+  await button(page, 'Save product').click();
+  await expect(page.getByRole('alert')).toContainText('Restore a variant');
+  await button(page, 'Restore').click();
+  await button(page, 'Save product').click();
+  await expect(field(page, 'Price')).toHaveAttribute('aria-invalid', 'true');
+
+  await field(page, 'Price').fill('1.50');
+  await button(page, 'Save product').click();
+  await expect(seen(page, 'Product saved')).toBeVisible();
+  expect((await store.guest.get('/products/sample')).variants).toMatchObject([{ priceCents: 150 }]);
+});
+
+test('an edit that is saved offline is kept, and saves once the network is back', async ({
+  page,
+  context,
+  staff,
+}) => {
+  const { id } = await addProduct(staff);
+  await openAs(page, staff, `/staff/products/${id}`);
+  await field(page, 'Title').fill('Rosier Gold Glitter');
+  await context.setOffline(true);
+  await button(page, 'Save product').click();
+  await expect(seen(page, /reach the store/)).toBeVisible();
+
+  await context.setOffline(false);
+  await button(page, 'Save product').click();
+  await expect(seen(page, 'Product saved')).toBeVisible();
+  expect((await staff.get(`/staff/products/${id}`)).title).toBe('Rosier Gold Glitter');
+});
