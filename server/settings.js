@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { Type } from '@sinclair/typebox';
 import { envSchema } from 'env-schema';
@@ -59,12 +60,20 @@ export function readSettings(values) {
       throw badSetting(`set ${group.join(', ')} together or not at all; ${missing[0]} is missing`);
     }
   }
+  if (settings.TRUST_PROXY?.split(',').every(isProxyAddress) === false) {
+    throw badSetting("TRUST_PROXY takes the proxy's addresses, such as 127.0.0.1 or 10.0.0.0/8");
+  }
   return {
     ...settings,
     DATA_DIR: resolve(settings.DATA_DIR),
     PUBLIC_URL: settings.PUBLIC_URL?.replace(/\/$/, ''),
   };
 }
+
+/** An address, a range, or one of Fastify's names for a range. */
+const isProxyAddress = (/** @type {string} */ entry) =>
+  isIP(entry.trim().replace(/\/[1-9]\d{0,2}$/, '')) > 0 ||
+  /^(loopback|linklocal|uniquelocal)$/.test(entry.trim());
 
 /** Without Stripe keys the store takes test payments, through the stand-in. */
 export const isSandbox = (/** @type {Settings} */ settings) => !settings.STRIPE_SECRET_KEY;

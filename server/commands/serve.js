@@ -1,17 +1,16 @@
 /** @import { Shop } from '../shop.js' */
 import closeWithGrace from 'close-with-grace';
-import { FEATURES } from '../features/features.js';
 import { buildApp } from '../http/app.js';
 import { createRunner } from '../jobs/runner.js';
 import { Refusal } from '../refusals.js';
 import { isSandbox } from '../settings.js';
-import { openShop } from '../shop.js';
-import { settingsFromEnvironment } from './withShop.js';
+import { openConfiguredShop } from './withShop.js';
 
 const SHUTDOWN_GRACE_MS = 15_000;
+const IDLE_SWEEP_MS = 50;
 
 export async function serve() {
-  const shop = await openShop(settingsFromEnvironment(), { features: FEATURES });
+  const shop = await openConfiguredShop();
   let address;
   try {
     address = await startServing(shop);
@@ -37,13 +36,24 @@ export async function serve() {
 export async function startServing(shop) {
   const { HOST: host, PORT: port } = shop.settings;
   const app = await buildApp(shop);
-  shop.onClose(() => app.close());
-  const address = await app.listen({ host, port }).catch((error) => {
+  const address = await app.listen({ host, port }).catch(async (error) => {
+    await app.close();
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Refusal(409, 'port_in_use', `Port ${port} is in use. Set PORT to another one.`);
   });
   createRunner(shop).start();
+  // Last in, so first to close: a long job must not keep the door open until the time runs out.
+  shop.onClose(() => finishRequests(app));
   return address;
+}
+
+/**
+ * A connection that was busy when closing began would otherwise be kept alive, and waited for.
+ * @param {import('fastify').FastifyInstance} app
+ */
+async function finishRequests(app) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
+  await app.close().finally(() => clearInterval(sweep));
 }
 
 /**

@@ -2,10 +2,15 @@
 import { Refusal } from '../refusals.js';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
-const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|SQLITE_(BUSY|IOERR).*|08...|57P0.|40P01|53300)$/;
+const NETWORK_DOWN = /^E(CONN(REFUSED|RESET)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)$/;
+const DATABASE_AWAY = /^(SQLITE_(BUSY|IOERR).*|08...|57P0.|40P01|53300)$/;
 // The pg client gives these no code.
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
+
+/** @param {Error & { code?: string }} error */
+export const isDatabaseAway = ({ code = '', message }) =>
+  NETWORK_DOWN.test(code) || DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message);
 
 /**
  * @param {FastifyError} error
@@ -23,7 +28,7 @@ function asRefusal(error, request) {
   if (DISK_FULL.test(error.code)) {
     return new Refusal(507, 'disk_full', "The store's disk is full, so nothing was saved.");
   }
-  if (DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message)) {
+  if (isDatabaseAway(error)) {
     return new Refusal(503, 'unavailable', "The store can't reach its data. Please try again.");
   }
   return new Refusal(500, 'internal', 'Something went wrong on our side. Please try again.');

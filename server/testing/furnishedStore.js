@@ -8,7 +8,7 @@ import { addProduct, addToCart, buy, checkOut, deliver } from './shopping.js';
 
 /** Every text that only staff may see has the first word in it; the owner's own have the second. */
 export const STAFF_ONLY = 'undisclosed';
-export const OWNER_ONLY = 'confidential';
+export const OWNER_ONLY = 'hushhush';
 
 export const OWNER_ADDRESS = {
   name: `Robin ${OWNER_ONLY}`,

@@ -80,7 +80,8 @@ export async function startServer(env) {
 
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
-      await exited;
+      const [code] = await exited;
+      return code;
     },
   };
 }

@@ -1,12 +1,15 @@
 /**
- * No job or chore runs here, so nothing acts on a generated address. For a longer search:
+ * The job that copies images never runs here, so no generated address is fetched. For a longer run:
  *
  *   FUZZ_RUNS=300 FUZZ_SEED=7 node --test server/tests/badInput.test.js
  */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import pLimit from 'p-limit';
+import { imageCopyJob } from '../features/imports/imageCopyJob.js';
 import { findProblems } from '../features/integrity/findProblems.js';
+import { PASSWORD } from '../testing/apiClient.js';
 import { callRoute, exampleFor, idsIn, ROUTES, watchRows } from '../testing/everyRoute.js';
 import { furnish } from '../testing/furnishedStore.js';
 import { brokenFile, changesFor, oddText, spoil } from '../testing/oddInput.js';
@@ -14,6 +17,7 @@ import { openTestShop } from '../testing/testShop.js';
 
 const RUNS = Number(process.env.FUZZ_RUNS ?? 4);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
+const RACERS = 30;
 /** These would end the session, or slow the stand-in, for every request after them. */
 const LEFT_OUT = ['POST /auth/signout', 'PATCH /sandbox/faults', 'PUT /me/password'];
 /** A refused guess is counted, and a declined card is recorded. */
@@ -84,7 +88,14 @@ for (const access of ['public', 'shopper', 'staff']) {
       await t.test(route.name, () => fc.assert(property, { ...options, endOnFailure: true }));
     }
 
-    // Whatever was accepted must also be readable.
+    // Whatever was accepted must also be readable, by jobs and by every page.
+    const { db } = store.shop;
+    await db.deleteFrom('jobs').where('kind', '=', imageCopyJob.kind).execute();
+    await store.settle();
+    assert.deepEqual(
+      await db.selectFrom('jobs').selectAll().where('attempts', '>', 0).execute(),
+      [],
+    );
     for (const route of ROUTES.filter(({ method }) => method === 'GET')) {
       const { status } = await callRoute(world.staff, route, exampleFor(route, world));
       assert.ok(status < 500, `${route.name}: ${fault?.stack}`);
@@ -93,3 +104,38 @@ for (const access of ['public', 'shopper', 'staff']) {
     t.diagnostic(`Replies by status: ${JSON.stringify(statuses)}`);
   });
 }
+
+test('odd addresses of pages and files never give a 500, nor a file from elsewhere', async (t) => {
+  const { app } = await openTestShop(t);
+  const folders = ['', '/products', '/collections', '/images', '/_expo', '/assets', '/sitemap'];
+  const names = ['%', '%zz', '%00', '%c0%80', '%ED%A0%80', '9999', '//', '%5c', 'x'.repeat(5000)];
+  const escapes = ['..%2f..%2fpackage.json', '%2e%2e/%2e%2e/package.json', '..%2fstore.sqlite'];
+  for (const url of folders.flatMap((at) =>
+    [...names, ...escapes].map((name) => `${at}/${name}`),
+  )) {
+    const { statusCode, body } = await app.inject({ url, headers: { range: 'bytes=9-1' } });
+    assert.ok(statusCode < 500, `${url.slice(0, 50)}: ${statusCode}`);
+    assert.doesNotMatch(body, /"dependencies"|SQLite format/);
+  }
+});
+
+test('every write at once, twice over, racing the deletion of what it needs, gives no 500', async (t) => {
+  const store = await openTestShop(t, { LOG_LEVEL: 'silent' });
+  const world = await furnish(store);
+  const faults = [];
+  store.shop.events.on('fault', ({ stack }) => faults.push(stack));
+  const writes = ROUTES.filter(({ name, method }) => method !== 'GET' && !LEFT_OUT.includes(name));
+  const calls = writes.map((route) => {
+    const { id, input } = exampleFor(route, world);
+    const example = { id, input: route.name === 'DELETE /me' ? { password: PASSWORD } : input };
+    return () => callRoute(route.access === 'staff' ? world.staff : world.owner, route, example);
+  });
+  const twice = [...calls, ...calls];
+  const [shuffled] = fc.sample(fc.shuffledSubarray(twice, { minLength: twice.length }), {
+    seed: SEED,
+    numRuns: 1,
+  });
+  await pLimit(RACERS).map(shuffled, (call) => call());
+  assert.deepEqual(faults, []);
+  assert.deepEqual(await findProblems(store.shop, { settleMs: 0 }), []);
+});
