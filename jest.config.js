@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 /** The app's component tree under each phone's preset, against a real server. */
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
@@ -21,5 +23,10 @@ const project = (platform) => ({
   ],
 });
 
-// With a cold cache, the first test of a run also waits for the whole app to be compiled.
-export default { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };
+export default {
+  projects: ['ios', 'android'].map(project),
+  // With a cold cache, the first test of a run also waits for the whole app to be compiled.
+  testTimeout: 300_000,
+  // Tests often wait for the server, so two workers pay even on two cores.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+};

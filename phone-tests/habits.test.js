@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { addToCart } from '../server/testing/shopping.js';
 import { leaveAndReturn, moveKeyboard, pressBack } from './doubles/system';
@@ -8,10 +8,8 @@ import { launch, settle } from './support/phone';
 import { JPEG } from './support/pictures';
 import { shopper, staff, stock } from './support/store';
 
-const onAndroid = Platform.OS === 'android' ? test : test.skip;
-
-describe("Android's Back", () => {
-  onAndroid('closes a sheet, then the page, then goes to the tab before', async () => {
+if (Platform.OS === 'android') {
+  test('Back closes a sheet, then the page, then goes to the tab before', async () => {
     await stock();
     await launch({ path: '/products' });
     await tap(/^Sort/);
@@ -25,7 +23,7 @@ describe("Android's Back", () => {
     await gone('All products');
   });
 
-  onAndroid('asks before losing what was typed', async () => {
+  test('Back asks before losing what was typed', async () => {
     await launch({ path: '/account/contact', account: shopper });
     await fill({ Message: 'A question that took a while' });
     await pressBack();
@@ -33,6 +31,21 @@ describe("Android's Back", () => {
     await gone('Keep editing');
     expect(screen.getByDisplayValue('A question that took a while')).toBeOnTheScreen();
   });
+}
+
+test('a question that follows a sheet waits until the sheet has gone', async () => {
+  await staff.post('/staff/collections', { title: 'Molds' });
+  await launch({ path: '/staff/collections', account: staff });
+  await tap(/Molds/, 'link');
+  const { onDismiss } = screen.UNSAFE_getByType('Modal').props;
+  await tap(/Delete collection/);
+  await gone('Edit collection');
+  if (Platform.OS === 'ios') {
+    // iOS would ignore a modal presented before it has reported the last one dismissed.
+    expect(screen.queryByText('Delete Molds?')).toBeNull();
+    await act(async () => void onDismiss());
+  }
+  await see('Delete Molds?');
 });
 
 test('returning to the app refreshes the page and the cart', async () => {
@@ -99,10 +112,10 @@ describe('a tap draws only what it changes', () => {
   const texts = () => screen.UNSAFE_root.findAll(({ type }) => type === 'Text');
 
   /** The words that React drew again: an element that it skips keeps the very same props. */
-  async function redrawnBy(act) {
+  async function redrawnBy(tapping) {
     await settle();
     const before = new Set(texts().map(({ props }) => props));
-    await act();
+    await tapping();
     await settle();
     return texts()
       .filter(({ props }) => !before.has(props))

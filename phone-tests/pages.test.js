@@ -58,7 +58,7 @@ const PAGES = {
   Moderation: ['Did not care for it.'],
   Reports: [/\$\d/],
   Import: ['Choose a file'],
-  Settings: ['Time zone'],
+  Settings: [/Eastern|Central|Pacific|America\//],
   Tax: [/Alabama/],
   Synonyms: [/shimmer/],
   Team: [/@example\.com/],
@@ -90,6 +90,7 @@ beforeAll(async () => {
   await buyer.post(`/reviews/${review.id}/report`, { reason: 'fake' });
   await buyer.post(`/reviews/${review.id}/block-author`);
   await staff.post('/staff/synonyms', { terms: 'shimmer, sparkle' });
+  await staff.patch(`/staff/variants/${product.variantId}`, { priceCents: 450 });
   const order = await buy(buyer, product.variantId);
   await addToCart(buyer, product.variantId);
   await buyer.put(`/wishlist/${product.id}`);
@@ -123,7 +124,7 @@ async function open(name) {
   const { path, access } = addresses()[name];
   await launch({
     path: path.replace(/:(\w+)/g, (_, param) => records[record][param]),
-    account: name === 'SignIn' ? undefined : access === 'staff' ? staff : buyer,
+    account: name !== 'SignIn' && (access === 'staff' ? staff : buyer),
   });
   await settle();
   await see(words);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { runCommand } from '../server/testing/serverProcess.js';
-import { addToCart, buy } from '../server/testing/shopping.js';
+import { addToCart, buy, ship } from '../server/testing/shopping.js';
 import { network } from './doubles/network';
 import { keychain, screenLock, setItemAsync } from './doubles/secureStore';
 import { leaveAndReturn } from './doubles/system';
@@ -18,7 +18,7 @@ import {
   tap,
 } from './support/hands';
 import { goOffline, goOnline, launch, settle, storedValues } from './support/phone';
-import { quantitiesOf, shopper, stock, store } from './support/store';
+import { quantitiesOf, shopper, staff, stock, store } from './support/store';
 
 const MEGABYTE = 1_000_000;
 const storedText = async () => JSON.stringify(await storedValues());
@@ -50,6 +50,22 @@ test("one account's orders are never shown to the next, and go at sign-out", asy
   await tap(/Sign out/);
   await eventually(storedText, expect.not.stringContaining(shopper.user.id));
   expect(await storedText()).not.toContain('1 Main St');
+});
+
+test('offline, an order is as new as the list last showed it', async () => {
+  const order = await buy(shopper, (await stock()).variantId);
+  const path = `/account/orders/${order.id}`;
+  await launch({ path, account: shopper });
+  await settle();
+  const { tracking } = await ship(staff, order);
+  await launch({ path: '/account/orders' });
+  await see('Shipped');
+  await settle();
+
+  await goOffline();
+  await launch({ path });
+  await settle();
+  await see(new RegExp(tracking));
 });
 
 describe("a guest's cart", () => {

@@ -49,7 +49,7 @@ function* faultsOf(node) {
     }
   }
   if (node.type === 'TextInput' && !labelOf(node)) yield 'A field has no name';
-  if (!isControl(node)) return;
+  if (!isControl(node) || node.props['aria-hidden']) return;
   if (!nameOf(node)) yield `A ${role} has no name`;
   const outer = ancestorsOf(node).find((other) => isControl(other) || other.type === 'Modal');
   if (outer && isControl(outer)) yield `"${nameOf(outer)}" hides "${nameOf(node)}" from VoiceOver`;

@@ -11,9 +11,9 @@ import { keychain, screenLock, setItemAsync } from '../doubles/secureStore';
 import '../doubles/system';
 import { nativeFaults } from './nativeFaults';
 
-configure({ asyncUtilTimeout: Number(process.env.PATIENCE ?? 30_000) });
+configure({ asyncUtilTimeout: 30_000 });
 
-export const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Replies arrive whenever the server sends them, which React would report as outside `act`. */
 const IGNORED = /not wrapped in act|not configured to support act/;

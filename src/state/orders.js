@@ -2,6 +2,7 @@
 /** @import { Order } from '../../server/rules/shapes/order.js' */
 /** @import { Mutation, Pages, Query } from './api' */
 import { api, BY_CURSOR, post } from './api';
+import { useIsOffline } from './connection';
 
 export const {
   useOrdersInfiniteQuery,
@@ -41,13 +42,16 @@ export const {
 });
 
 /**
- * An order. Its copy in the list stands in while it loads, and offline if it was never opened.
+ * An order, from its own reply or the list's, whichever is newer. Offline that is taken to be
+ * the list, which loads with every order and also without.
  * @param {string} id
  */
 export function useOrder(id) {
-  const query = useOrderQuery(id);
-  const { data: list } = useOrdersInfiniteQuery();
-  const order =
-    query.currentData ?? list?.pages.flatMap(({ items }) => items).find((other) => other.id === id);
+  const query = useOrderQuery(id, { refetchOnMountOrArgChange: true });
+  const list = useOrdersInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const listed = list.data?.pages.flatMap(({ items }) => items).find((other) => other.id === id);
+  const isListNewer =
+    useIsOffline() || (list.fulfilledTimeStamp ?? 0) > (query.fulfilledTimeStamp ?? 0);
+  const order = isListNewer ? (listed ?? query.currentData) : (query.currentData ?? listed);
   return { ...query, data: order, currentData: order };
 }
