@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 const PHOTO_WIDTH = 60;
 
 /** Tucks a row of quiet buttons from `renderExtra` under the line's words. */
-export const UNDER_LINE_TITLE = { marginLeft: PHOTO_WIDTH + space.m, marginTop: -space.l };
+export const UNDER_LINE_TITLE = { marginLeft: PHOTO_WIDTH + space.m, marginTop: -space.m };
 
 /**
  * @template {Pick<OrderLine, 'variantId' | 'title' | 'label' | 'imageUrl' | 'qty' | 'unitPriceCents'> & { refundedQty?: number }} Line

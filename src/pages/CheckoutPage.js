@@ -133,9 +133,6 @@ function Review({ store, addresses, checkout, payment }) {
   const priceNews = cart.lines.filter(({ flags }) => flags.includes('price_changed')).map(itemName);
   const summary = (
     <>
-      <OrderLines
-        lines={cart.lines.map((line) => ({ ...line, unitPriceCents: line.priceCents }))}
-      />
       <Callout
         tone="warn"
         text={priceNews.length > 0 && `New price since you added it: ${priceNews.join(', ')}.`}
@@ -163,6 +160,12 @@ function Review({ store, addresses, checkout, payment }) {
           ]}
           value={SHIPPING_METHOD}
           onChange={() => {}}
+        />
+      </Section>
+      <Section title="Items">
+        {' '}
+        <OrderLines
+          lines={cart.lines.map((line) => ({ ...line, unitPriceCents: line.priceCents }))}
         />
       </Section>
     </SummaryPage>
