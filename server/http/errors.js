@@ -1,7 +1,9 @@
 /** @import { FastifyError, FastifyReply, FastifyRequest } from 'fastify' */
-import { Refusal } from '../refusals.js';
+import { conflict, Refusal } from '../refusals.js';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
+/** A write that refers to a row which another request has just deleted, such as its account. */
+const REFERENCE_GONE = /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/;
 const NETWORK_DOWN = /^E(CONN(REFUSED|RESET)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)$/;
 const DATABASE_AWAY = /^(SQLITE_(BUSY|IOERR).*|08...|57P0.|40P01|53300)$/;
 // The pg client gives these no code.
@@ -24,6 +26,12 @@ function asRefusal(error, request) {
   }
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(error.statusCode, 'malformed', error.message);
+  }
+  if (REFERENCE_GONE.test(error.code)) {
+    return conflict(
+      'just_removed',
+      'Something that this needs has just been removed. Please reload.',
+    );
   }
   if (DISK_FULL.test(error.code)) {
     return new Refusal(507, 'disk_full', "The store's disk is full, so nothing was saved.");

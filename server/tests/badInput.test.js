@@ -18,6 +18,8 @@ import { openTestShop } from '../testing/testShop.js';
 const RUNS = Number(process.env.FUZZ_RUNS ?? 4);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const RACERS = 30;
+/** A lone statement that PostgreSQL picks to undo gets a 503, and may be sent again. */
+const DEADLOCK = '40P01';
 /** These would end the session, or slow the stand-in, for every request after them. */
 const LEFT_OUT = ['POST /auth/signout', 'PATCH /sandbox/faults', 'PUT /me/password'];
 /** A refused guess is counted, and a declined card is recorded. */
@@ -123,7 +125,7 @@ test('every write at once, twice over, racing the deletion of what it needs, giv
   const store = await openTestShop(t, { LOG_LEVEL: 'silent' });
   const world = await furnish(store);
   const faults = [];
-  store.shop.events.on('fault', ({ stack }) => faults.push(stack));
+  store.shop.events.on('fault', ({ code, stack }) => code === DEADLOCK || faults.push(stack));
   const writes = ROUTES.filter(({ name, method }) => method !== 'GET' && !LEFT_OUT.includes(name));
   const calls = writes.map((route) => {
     const { id, input } = exampleFor(route, world);

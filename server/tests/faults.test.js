@@ -100,6 +100,34 @@ test(
   },
 );
 
+test('the loser of a deadlock runs again, and takes effect once', onPostgres, async (t) => {
+  const store = await openTestShop(t);
+  const ids = [(await store.signUp('A')).user.id, (await store.signUp('B')).user.id];
+  const mark = ({ db }, id) =>
+    db
+      .updateTable('users')
+      .set({ displayName: sql`"displayName" || '!'` })
+      .where('id', '=', id)
+      .execute();
+  let holding = 0;
+  let followUps = 0;
+  const markBoth = ([first, second]) =>
+    transact(store.shop, async (tx) => {
+      tx.afterCommit(() => followUps++);
+      await mark(tx, first);
+      holding++;
+      await eventually(() => holding >= 2);
+      await mark(tx, second);
+    });
+  await Promise.all([markBoth(ids), markBoth(ids.toReversed())]);
+  const users = await store.shop.db
+    .selectFrom('users')
+    .select('displayName')
+    .orderBy('id')
+    .execute();
+  assert.deepEqual([users.map(({ displayName }) => displayName), followUps], [['A!!', 'B!!'], 2]);
+});
+
 test('mail waits out a server that cannot be reached, and staff see what gave up', async (t) => {
   const mailbox = await startMailServer(t);
   const relay = await startRelay(t, mailbox.settings.SMTP_URL);
