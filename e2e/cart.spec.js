@@ -78,6 +78,16 @@ test("the banner's code is one tap away in the cart", async ({ page, staff, shop
   await expect(amount(page, 'Discount')).toContainText('−$5.00');
 });
 
+test('a cart that the server cannot give offers a retry', async ({ page, staff, shopper }) => {
+  await addToCart(shopper, (await addProduct(staff)).variants[0].id);
+  const error = { code: 'internal', message: 'Something went wrong.' };
+  await page.route('**/api/cart', (route) => route.fulfill({ status: 500, json: { error } }));
+  await openAs(page, shopper, '/cart');
+  await button(page, /^Couldn't load, tap to retry/).click();
+  await page.unroute('**/api/cart');
+  await expectQty(page, 1);
+});
+
 test('Acceptance 6: Free shipping', async ({ page, staff, shopper }) => {
   await openCartWith(page, { staff, shopper }, { priceCents: 4000 });
   await expect(seen(page, '$35.00 more for free shipping')).toBeVisible();

@@ -1,6 +1,5 @@
 /** Every page of the app with an address to see it at, for the screenshots and the page checks. */
 import { addProduct, addToCart } from '../../server/testing/shopping.js';
-import { expect } from './test.js';
 
 const LONG_TITLE =
   'Limited Edition Color-Shifting Chameleon Flakes for Resin, Nail Art, Tumblers and Polymer Clay';
@@ -119,10 +118,9 @@ async function addAwkwardProduct(staff, shopper) {
 
 /** Waits until nothing is loading and the pictures in view have arrived. */
 export async function settle(page) {
-  await expect(page.getByRole('tablist').first()).toBeVisible();
-  await expect(
-    page.getByRole('progressbar', { name: 'Loading' }).filter({ visible: true }),
-  ).toHaveCount(0);
+  await page.getByRole('tablist').first().waitFor();
+  const skeletons = page.getByRole('progressbar', { name: 'Loading' }).filter({ visible: true });
+  await skeletons.first().waitFor({ state: 'detached' });
   await page.waitForFunction(() =>
     [...document.images].every(
       (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',

@@ -59,6 +59,8 @@ export function PagedList({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
+      // Android would detach a focused field in the header, and a row whose sheet is open.
+      removeClippedSubviews={false}
       initialNumToRender={16}
       ItemSeparatorComponent={separator}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}

@@ -56,7 +56,15 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
       <KeyboardAvoidingView
         behavior="padding"
         enabled={Platform.OS !== 'web'}
-        style={[styles.room, { paddingTop: insets.top + space.xxl }, isWide && styles.centered]}
+        style={[
+          styles.room,
+          {
+            paddingTop: insets.top + space.xxl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+          isWide && styles.centered,
+        ]}
       >
         <View style={[styles.sheet, { paddingBottom: insets.bottom }, isWide && styles.dialog]}>
           <Row style={styles.header}>

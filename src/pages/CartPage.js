@@ -7,11 +7,11 @@ import { Callout } from '../components/Callout';
 import { Column, Stitch } from '../components/Layout';
 import { OrderTotals } from '../components/OrderTotals';
 import { Page } from '../components/Page';
-import { Skeleton } from '../components/Skeleton';
 import { Text } from '../components/Text';
 import { useCart, useCartActions, useIsCartLoading } from '../state/cart/useCart';
 import { useIsOffline } from '../state/connection';
 import { CartLine } from './cart/CartLine';
+import { CartLoading } from './cart/CartLoading';
 import { EmptyCart } from './cart/EmptyCart';
 import { FreeShipping } from './cart/FreeShipping';
 import { PromoCode } from './cart/PromoCode';
@@ -27,7 +27,7 @@ export function CartPage({ navigation }) {
   const paidOrder = usePaidMeanwhile();
   useFocusEffect(reload);
 
-  if (isLoading) return <Skeleton />;
+  if (isLoading) return <CartLoading />;
   const news = (
     <>
       {paidOrder && (

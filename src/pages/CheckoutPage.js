@@ -11,12 +11,12 @@ import { Loadable } from '../components/Loadable';
 import { OrderLines } from '../components/OrderLines';
 import { OrderTotals } from '../components/OrderTotals';
 import { RadioList } from '../components/Select';
-import { Skeleton } from '../components/Skeleton';
 import { useTheme } from '../components/theme';
 import { useAddressesQuery } from '../state/addresses';
 import { useCart, useHasUnsentEdits, useIsCartLoading } from '../state/cart/useCart';
 import { useIsOffline } from '../state/connection';
 import { useStoreDetailsQuery } from '../state/storeDetails';
+import { CartLoading } from './cart/CartLoading';
 import { EmptyCart } from './cart/EmptyCart';
 import { SummaryPage } from './cart/SummaryPage';
 import { PaymentSheet } from './checkout/PaymentSheet';
@@ -26,7 +26,7 @@ import { usePayment } from './checkout/usePayment';
 import { useDiscardQuestion, useOpenPath, usePageNavigation } from './navigation';
 
 export function CheckoutPage() {
-  return useIsCartLoading() ? <Skeleton /> : <Checkout />;
+  return useIsCartLoading() ? <CartLoading /> : <Checkout />;
 }
 
 function Checkout() {

@@ -48,7 +48,7 @@ export function StashPage() {
             'What you buy here lands in it. Tap "I already own this" on a product to add the rest.'
           }
         >
-          <Button label="Browse the store" onPress={() => openPath('/')} />
+          <Button label="Start shopping" onPress={() => openPath('/')} />
         </EmptyState>
       }
     />

@@ -50,7 +50,7 @@ function SavedItems() {
             title="Nothing saved yet"
             text="Tap the heart on anything you'd like to come back to."
           >
-            <Button label="Browse the store" onPress={() => openPath('/')} />
+            <Button label="Start shopping" onPress={() => openPath('/')} />
           </EmptyState>
         }
       />

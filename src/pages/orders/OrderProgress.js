@@ -24,7 +24,8 @@ export function OrderProgress({ order }) {
       {STEPS.map(({ status, timeField }, step) => {
         const time = timeField && order[timeField];
         const isDone = step <= reached;
-        const label = STATUS_LABELS[status];
+        // Four steps share a phone's width.
+        const label = status === 'fulfilling' ? 'Packing' : STATUS_LABELS[status];
         return (
           <Column
             key={status}
