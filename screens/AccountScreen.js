@@ -1,4 +1,4 @@
-import { AccountPage } from '../src/pages/AccountPage';
+import { lazyPage } from './lazyPage';
 import { SHOPPER_PAGES } from './shopperPages';
 
 /** @type {import('./PageStack').Screen} */
@@ -7,7 +7,11 @@ export const AccountScreen = {
   path: 'account',
   icons: ['person-outline', 'person'],
   pages: {
-    Account: { path: '', Page: AccountPage, title: 'Account' },
+    Account: {
+      path: '',
+      title: 'Account',
+      ...lazyPage('AccountPage', () => import('../src/pages/AccountPage')),
+    },
     ...SHOPPER_PAGES,
   },
 };

@@ -6,6 +6,7 @@ import { ThemeProvider } from '../src/components/theme';
 import { GestureRoot } from '../src/platform/device';
 import { openStore } from '../src/state/store';
 import { useStoreDetailsQuery } from '../src/state/storeDetails';
+import { Opening } from './Opening';
 import { Shell } from './Shell';
 
 export function App() {
@@ -21,7 +22,9 @@ export function App() {
       <Provider store={store}>
         <GestureRoot style={{ flex: 1 }}>
           <SafeAreaProvider>
-            <ThemedShell />
+            <Opening>
+              <ThemedShell />
+            </Opening>
           </SafeAreaProvider>
         </GestureRoot>
       </Provider>

@@ -1,4 +1,4 @@
-import { CartPage } from '../src/pages/CartPage';
+import { lazyPage } from './lazyPage';
 import { SHOPPER_PAGES } from './shopperPages';
 
 /** @type {import('./PageStack').Screen} */
@@ -7,7 +7,11 @@ export const CartScreen = {
   path: 'cart',
   icons: ['bag-handle-outline', 'bag-handle'],
   pages: {
-    Cart: { path: '', Page: CartPage, title: 'Cart' },
+    Cart: {
+      path: '',
+      title: 'Cart',
+      ...lazyPage('CartPage', () => import('../src/pages/CartPage')),
+    },
     ...SHOPPER_PAGES,
   },
 };

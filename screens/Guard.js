@@ -1,7 +1,5 @@
-import { Suspense } from 'react';
 import { CrashBoundary } from '../src/components/CrashBoundary';
 import { EmptyState } from '../src/components/EmptyState';
-import { Skeleton } from '../src/components/Skeleton';
 import { SignInForm } from '../src/pages/account/SignInForm';
 import { reportCrash } from '../src/platform/crashReports';
 import { useUser } from '../src/state/session';
@@ -22,9 +20,5 @@ export function Guard({ access, children }) {
       />
     );
   }
-  return (
-    <CrashBoundary onCrash={reportCrash}>
-      <Suspense fallback={<Skeleton />}>{children}</Suspense>
-    </CrashBoundary>
-  );
+  return <CrashBoundary onCrash={reportCrash}>{children}</CrashBoundary>;
 }

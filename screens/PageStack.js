@@ -4,7 +4,12 @@ import { Header } from '../src/components/Header';
 import { Guard } from './Guard';
 
 /** @typedef {React.ComponentType<PageProps>} PageComponent */
-/** @typedef {{ path: string, title: string, Page: PageComponent, access?: 'shopper' | 'staff' }} PageEntry */
+/**
+ * @typedef {{
+ *   path: string, title: string, Page: PageComponent, access?: 'shopper' | 'staff', preload?: () => Promise<void>,
+ *   width?: import('../src/components/Page').PageWidth,
+ * }} PageEntry
+ */
 /** @typedef {Record<string, PageEntry>} PageTable */
 /**
  * @typedef {{
@@ -36,11 +41,12 @@ export function PageStack({ screen: { pages, Layout, HeaderAction } }) {
         // The page scrolls inside the card on the web too, which keeps its place on Back.
         cardStyle: { flex: 1 },
         headerMode: 'screen',
-        header: ({ options, back, navigation }) => (
+        header: ({ options, back, navigation, route }) => (
           <Header
             title={
               typeof options.headerTitle === 'string' ? options.headerTitle : (options.title ?? '')
             }
+            width={pages[route.name].width}
             onBack={back && navigation.goBack}
             actions={
               <>

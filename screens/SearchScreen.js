@@ -1,4 +1,4 @@
-import { SearchPage } from '../src/pages/SearchPage';
+import { lazyPage } from './lazyPage';
 import { SHOPPER_PAGES } from './shopperPages';
 
 /** @type {import('./PageStack').Screen} */
@@ -7,7 +7,11 @@ export const SearchScreen = {
   path: 'search',
   icons: ['search-outline', 'search'],
   pages: {
-    Search: { path: '', Page: SearchPage, title: 'Search' },
+    Search: {
+      path: '',
+      title: 'Search',
+      ...lazyPage('SearchPage', () => import('../src/pages/SearchPage')),
+    },
     ...SHOPPER_PAGES,
   },
 };

@@ -18,6 +18,7 @@ import { SHOPPER_PAGES } from './shopperPages';
 import { STAFF_PAGES } from './staffPages';
 import { Tabs } from './Tabs';
 import { Toaster } from './Toaster';
+import { usePreloadedPages } from './usePreloadedPages';
 
 /** What surrounds every page: safe areas, the keyboard, the status strips and the tabs. */
 export function Shell() {
@@ -26,6 +27,7 @@ export function Shell() {
   const { data: store } = useStoreDetailsQuery();
   const isOffline = useIsOffline();
   const navigation = useSignInAfterExpiry();
+  usePreloadedPages();
 
   const navigationTheme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;

@@ -9,7 +9,7 @@ import { Sheet } from '../src/components/Sheet';
 import { space, useIsWide } from '../src/components/theme';
 import { usePageNavigation } from '../src/pages/navigation';
 import { useUser } from '../src/state/session';
-import { STAFF_PAGES, STAFF_SECTIONS } from './staffPages';
+import { SECTION_OF_PAGE, STAFF_PAGES, STAFF_SECTIONS } from './staffPages';
 
 const SIDEBAR_WIDTH = 216;
 
@@ -37,7 +37,7 @@ const openSection =
 export function StaffSidebarLayout({ state, navigation, children }) {
   const isStaff = useUser()?.isStaff;
   const hasSidebar = useIsWide() && isStaff;
-  const current = state.routes.filter((route) => route.name in STAFF_SECTIONS).pop()?.name;
+  const page = state.routes[state.index].name;
   return (
     <Row gap="none" align="stretch" fill>
       {hasSidebar && (
@@ -48,7 +48,7 @@ export function StaffSidebarLayout({ state, navigation, children }) {
           <Menu
             label="Staff"
             items={SECTIONS}
-            current={current}
+            current={SECTION_OF_PAGE[page] ?? page}
             onChoose={(name) => navigation.dispatch(openSection(name))}
           />
         </ScrollView>

@@ -1,4 +1,4 @@
-import { WishlistPage } from '../src/pages/WishlistPage';
+import { lazyPage } from './lazyPage';
 import { SHOPPER_PAGES } from './shopperPages';
 
 /** @type {import('./PageStack').Screen} */
@@ -7,7 +7,11 @@ export const WishlistScreen = {
   path: 'wishlist',
   icons: ['heart-outline', 'heart'],
   pages: {
-    Wishlist: { path: '', Page: WishlistPage, title: 'Wishlist' },
+    Wishlist: {
+      path: '',
+      title: 'Wishlist',
+      ...lazyPage('WishlistPage', () => import('../src/pages/WishlistPage')),
+    },
     ...SHOPPER_PAGES,
   },
 };

@@ -1,67 +1,37 @@
-import { AddressPage } from '../src/pages/AddressPage';
-import { AddressesPage } from '../src/pages/AddressesPage';
-import { BlockedAuthorsPage } from '../src/pages/BlockedAuthorsPage';
-import { CheckoutPage } from '../src/pages/CheckoutPage';
-import { CollectionPage } from '../src/pages/CollectionPage';
-import { ContactPage } from '../src/pages/ContactPage';
-import { DeleteAccountPage } from '../src/pages/DeleteAccountPage';
-import { NoticesPage } from '../src/pages/NoticesPage';
-import { OrderConfirmationPage } from '../src/pages/OrderConfirmationPage';
-import { OrderPage } from '../src/pages/OrderPage';
-import { OrdersPage } from '../src/pages/OrdersPage';
-import { PolicyPage } from '../src/pages/PolicyPage';
 import { ProductPage } from '../src/pages/ProductPage';
-import { ProfilePage } from '../src/pages/ProfilePage';
-import { ReviewsPage } from '../src/pages/ReviewsPage';
-import { ShopByColorPage } from '../src/pages/ShopByColorPage';
-import { SignInPage } from '../src/pages/SignInPage';
-import { StashPage } from '../src/pages/StashPage';
-import { ThreadPage } from '../src/pages/ThreadPage';
-import { ThreadsPage } from '../src/pages/ThreadsPage';
-import { WriteReviewPage } from '../src/pages/WriteReviewPage';
+import { lazyPage } from './lazyPage';
+
+const collectionPage = lazyPage('CollectionPage', () => import('../src/pages/CollectionPage'));
 
 /**
  * Each shopper's tab can open any of these, so that following a link never changes tabs.
+ * The website's first download holds only Home and the product page, where most links lead.
  * @type {import('./PageStack').PageTable}
  */
+// prettier-ignore
 export const SHOPPER_PAGES = {
-  AllProducts: { path: 'products', Page: CollectionPage, title: 'All products' },
-  Collection: { path: 'collections/:slug', Page: CollectionPage, title: '' },
+  AllProducts: { path: 'products', title: 'All products', ...collectionPage },
+  Collection: { path: 'collections/:slug', title: '', ...collectionPage },
   // Shopify also links to a product through its collection.
-  CollectionProduct: { path: 'collections/:slug/products/:id', Page: ProductPage, title: '' },
-  ShopByColor: { path: 'color', Page: ShopByColorPage, title: 'Shop by color' },
-  Product: { path: 'products/:id', Page: ProductPage, title: '' },
-  Reviews: { path: 'products/:id/reviews', Page: ReviewsPage, title: 'Reviews' },
-  WriteReview: {
-    path: 'products/:id/review',
-    Page: WriteReviewPage,
-    title: 'Write review',
-    access: 'shopper',
-  },
-  Checkout: { path: 'checkout', Page: CheckoutPage, title: 'Checkout', access: 'shopper' },
-  OrderConfirmation: {
-    path: 'orders/:id/confirmation',
-    Page: OrderConfirmationPage,
-    title: 'Order confirmation',
-    access: 'shopper',
-  },
-  Orders: { path: 'orders', Page: OrdersPage, title: 'Orders', access: 'shopper' },
-  Order: { path: 'orders/:id', Page: OrderPage, title: 'Order', access: 'shopper' },
-  Addresses: { path: 'addresses', Page: AddressesPage, title: 'Addresses', access: 'shopper' },
-  Address: { path: 'addresses/:id', Page: AddressPage, title: 'Address', access: 'shopper' },
-  Stash: { path: 'stash', Page: StashPage, title: 'My stash', access: 'shopper' },
-  BlockedAuthors: {
-    path: 'blocked',
-    Page: BlockedAuthorsPage,
-    title: 'Blocked reviewers',
-    access: 'shopper',
-  },
-  Contact: { path: 'contact', Page: ContactPage, title: 'Contact us' },
-  Threads: { path: 'messages', Page: ThreadsPage, title: 'Messages', access: 'shopper' },
-  Thread: { path: 'messages/:id', Page: ThreadPage, title: 'Message', access: 'shopper' },
-  Notices: { path: 'notices', Page: NoticesPage, title: 'Notices', access: 'shopper' },
-  SignIn: { path: 'sign-in', Page: SignInPage, title: 'Sign in' },
-  Profile: { path: 'profile', Page: ProfilePage, title: 'Profile', access: 'shopper' },
-  DeleteAccount: { path: 'delete-account', Page: DeleteAccountPage, title: 'Delete account' },
-  Policy: { path: 'policies/:name', Page: PolicyPage, title: '' },
+  CollectionProduct: { path: 'collections/:slug/products/:id', title: '', Page: ProductPage },
+  ShopByColor: { path: 'color', title: 'Shop by color', ...lazyPage('ShopByColorPage', () => import('../src/pages/ShopByColorPage')) },
+  Product: { path: 'products/:id', title: '', Page: ProductPage },
+  Reviews: { path: 'products/:id/reviews', title: 'Reviews', width: 'reading', ...lazyPage('ReviewsPage', () => import('../src/pages/ReviewsPage')) },
+  WriteReview: { path: 'products/:id/review', title: 'Write review', access: 'shopper', width: 'form', ...lazyPage('WriteReviewPage', () => import('../src/pages/WriteReviewPage')) },
+  Checkout: { path: 'checkout', title: 'Checkout', access: 'shopper', ...lazyPage('CheckoutPage', () => import('../src/pages/CheckoutPage')) },
+  OrderConfirmation: { path: 'orders/:id/confirmation', title: 'Order confirmation', access: 'shopper', ...lazyPage('OrderConfirmationPage', () => import('../src/pages/OrderConfirmationPage')) },
+  Orders: { path: 'orders', title: 'Orders', access: 'shopper', width: 'reading', ...lazyPage('OrdersPage', () => import('../src/pages/OrdersPage')) },
+  Order: { path: 'orders/:id', title: 'Order', access: 'shopper', ...lazyPage('OrderPage', () => import('../src/pages/OrderPage')) },
+  Addresses: { path: 'addresses', title: 'Addresses', access: 'shopper', width: 'form', ...lazyPage('AddressesPage', () => import('../src/pages/AddressesPage')) },
+  Address: { path: 'addresses/:id', title: 'Address', access: 'shopper', width: 'form', ...lazyPage('AddressPage', () => import('../src/pages/AddressPage')) },
+  Stash: { path: 'stash', title: 'My stash', access: 'shopper', ...lazyPage('StashPage', () => import('../src/pages/StashPage')) },
+  BlockedAuthors: { path: 'blocked', title: 'Blocked reviewers', access: 'shopper', width: 'reading', ...lazyPage('BlockedAuthorsPage', () => import('../src/pages/BlockedAuthorsPage')) },
+  Contact: { path: 'contact', title: 'Contact us', width: 'form', ...lazyPage('ContactPage', () => import('../src/pages/ContactPage')) },
+  Threads: { path: 'messages', title: 'Messages', access: 'shopper', width: 'reading', ...lazyPage('ThreadsPage', () => import('../src/pages/ThreadsPage')) },
+  Thread: { path: 'messages/:id', title: 'Message', access: 'shopper', width: 'reading', ...lazyPage('ThreadPage', () => import('../src/pages/ThreadPage')) },
+  Notices: { path: 'notices', title: 'Notices', access: 'shopper', width: 'reading', ...lazyPage('NoticesPage', () => import('../src/pages/NoticesPage')) },
+  SignIn: { path: 'sign-in', title: 'Sign in', width: 'form', ...lazyPage('SignInPage', () => import('../src/pages/SignInPage')) },
+  Profile: { path: 'profile', title: 'Profile', access: 'shopper', width: 'form', ...lazyPage('ProfilePage', () => import('../src/pages/ProfilePage')) },
+  DeleteAccount: { path: 'delete-account', title: 'Delete account', width: 'form', ...lazyPage('DeleteAccountPage', () => import('../src/pages/DeleteAccountPage')) },
+  Policy: { path: 'policies/:name', title: '', width: 'reading', ...lazyPage('PolicyPage', () => import('../src/pages/PolicyPage')) },
 };

@@ -1,5 +1,5 @@
 /** @import { PageComponent, PageEntry } from './PageStack' */
-import { lazy } from 'react';
+import { lazyPage } from './lazyPage';
 
 /**
  * Shoppers on the web never download these.
@@ -14,7 +14,7 @@ const page = (path, title, name, load) => ({
   path,
   title,
   access: 'staff',
-  Page: lazy(async () => ({ default: /** @type {PageComponent} */ ((await load())[name]) })),
+  ...lazyPage(name, load),
 });
 
 // prettier-ignore
@@ -44,7 +44,7 @@ export const STAFF_PAGES = {
   Outbox: page('outbox', 'Test outbox', 'OutboxPage', () => import('../src/pages/staff/OutboxPage')),
 };
 
-/** The staff menu, with each section's icon. The other pages open from these. */
+/** The staff menu, with each section's icon. */
 export const STAFF_SECTIONS = {
   Dashboard: 'speedometer-outline',
   OrderBoard: 'cube-outline',
@@ -57,4 +57,23 @@ export const STAFF_SECTIONS = {
   Reports: 'bar-chart-outline',
   Import: 'swap-vertical-outline',
   Settings: 'settings-outline',
+};
+
+/**
+ * The section that each of the other pages belongs to.
+ * @type {Record<string, keyof typeof STAFF_SECTIONS | undefined>}
+ */
+export const SECTION_OF_PAGE = {
+  StaffOrder: 'OrderBoard',
+  PickList: 'OrderBoard',
+  ProductEditor: 'ProductList',
+  StockHistory: 'ProductList',
+  PromotionEditor: 'Promotions',
+  StaffThread: 'Inbox',
+  Tax: 'Settings',
+  Synonyms: 'Settings',
+  Team: 'Settings',
+  StaffLog: 'Settings',
+  FailedJobs: 'Settings',
+  Outbox: 'Settings',
 };

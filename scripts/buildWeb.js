@@ -6,6 +6,7 @@ import { run } from './run.js';
 import { filesUnder, stamp } from './stamp.js';
 import { addFonts } from './web/fonts.js';
 import { writeServiceWorker } from './web/serviceWorker.js';
+import { compileEntryEarly, deferSharedCode } from './web/startUp.js';
 
 const OUTPUT = 'server/public';
 const SOURCES = [
@@ -35,6 +36,8 @@ const built = stamp(`${OUTPUT}/.built`, inputs);
 if (!built.isFresh || !process.argv.includes('--if-stale')) {
   console.log('Building the website.');
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT]);
+  deferSharedCode(OUTPUT);
+  compileEntryEarly(OUTPUT);
   await addFonts(OUTPUT, inputs);
   await writeServiceWorker(OUTPUT);
   await Promise.all(

@@ -7,8 +7,13 @@ export const ENTRY_BUDGET_KB = 450;
 export const loadedAtStart = (website) =>
   readFileSync(join(website, 'index.html'), 'utf8').match(/(?<=(src|href)="\/)[^"]+/g) ?? [];
 
-/** All of the JavaScript among them, gzipped. @param {string} website */
+/** @param {string} website */
+export const entryScripts = (website) =>
+  loadedAtStart(website).filter((file) => file.endsWith('.js'));
+
+/** Their size, gzipped. @param {string} website */
 export const entryKilobytes = (website) =>
-  loadedAtStart(website)
-    .filter((file) => file.endsWith('.js'))
-    .reduce((sum, file) => sum + statSync(join(website, `${file}.gz`)).size / 1000, 0);
+  entryScripts(website).reduce(
+    (sum, file) => sum + statSync(join(website, `${file}.gz`)).size / 1000,
+    0,
+  );

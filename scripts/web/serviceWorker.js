@@ -1,6 +1,13 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
+import { loadedAtStart } from './entry.js';
+
+/** Metro names a lazy script after its file. Staff pages, in a folder below, are kept once used. */
+const shoppersScripts = () =>
+  ['__common.js', ...readdirSync('src/pages').filter((file) => file.endsWith('Page.js'))].map(
+    (file) => file.replace('.js', ''),
+  );
 
 /**
  * Writes the service worker. It keeps the app's own files and catalog photos, and never an API
@@ -8,12 +15,10 @@ import { generateSW } from 'workbox-build';
  * @param {string} website
  */
 export async function writeServiceWorker(website) {
-  const shell = readFileSync(join(website, 'index.html'), 'utf8');
-  const loadedAtStart = shell.match(/(?<=(src|href)="\/)[^"]+/g) ?? [];
   await generateSW({
     swDest: join(website, 'offline.js'),
     globDirectory: website,
-    globPatterns: ['index.html', ...loadedAtStart],
+    globPatterns: ['index.html', ...loadedAtStart(website), `_expo/**/{${shoppersScripts()}}-*.js`],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 5_000_000,
     // Pages come from the server while it answers, so a new release shows at the next visit.

@@ -14,15 +14,21 @@ import { Touchable } from './Touchable';
 /**
  * Fills the width that it is given; `width` only chooses the photo's size.
  * @param {{
- *   card: Card, width: number, onPress: () => void, onApproach: () => void,
+ *   card: Card, width: number, href: string, onPress: () => void, onApproach: () => void,
  *   corner?: React.ReactNode, note?: React.ReactNode,
  * }} props `onApproach` comes just before a likely press. `corner` is a control over the photo.
  */
-export function ProductCard({ card, width, onPress, onApproach, corner, note }) {
+export function ProductCard({ card, width, href, onPress, onApproach, corner, note }) {
   const isOnSale = (card.compareAtCents ?? 0) > card.priceCents;
   return (
     <View>
-      <Touchable role="link" onPress={onPress} onPressIn={onApproach} onHoverIn={onApproach}>
+      <Touchable
+        role="link"
+        href={href}
+        onPress={onPress}
+        onTouchStart={onApproach}
+        onHoverIn={onApproach}
+      >
         <Photo url={card.imageUrl} width={width} style={styles.photo} />
         <Column gap="none" style={styles.words}>
           <Text variant="small" numberOfLines={2}>
@@ -71,7 +77,7 @@ function Details({ card: { swatches = [], moreSwatches, variantId, ratingAvg, ra
           role="img"
           aria-label={`${ratingAvg.toFixed(1)} out of 5 stars, ${counted(ratingCount, 'review')}`}
         >
-          <Icon name="star" size={12} color="warn" />
+          <Icon name="star" size={12} color="star" />
           <Text variant="caption" color="muted">
             {ratingAvg.toFixed(1)}
           </Text>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import ContentLoader, { Rect } from 'react-content-loader/native';
 import { Platform, View } from 'react-native';
+import { ContentLoader, Rect } from '../platform/outlines';
 import { pageContent } from './Page';
 import { radius, useTheme } from './theme';
 
@@ -35,8 +35,9 @@ export function Skeleton({ blocks = rows, width: pageWidth = 'reading' }) {
     >
       <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {height > 0 && (
-          // On the web the shimmer redraws from JavaScript, which slows the load that it stands for.
+          // On the web the shimmer repaints every frame, which slows the load that it stands for.
           <ContentLoader
+            aria-hidden
             width={width}
             height={height}
             animate={Platform.OS !== 'web'}

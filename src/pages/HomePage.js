@@ -1,6 +1,7 @@
 /** @import { Card } from '../../server/rules/shapes/search.js' */
 /** @import { Block } from '../components/Skeleton' */
-import { useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { BelowTheFold } from '../components/BelowTheFold';
 import { Button } from '../components/Button';
 import { Grid, gridBlocks, useGrid } from '../components/Grid';
 import { Section } from '../components/Layout';
@@ -9,27 +10,22 @@ import { Page } from '../components/Page';
 import { Skeleton } from '../components/Skeleton';
 import { Text } from '../components/Text';
 import { space, useIsWide } from '../components/theme';
-import { useCollectionsQuery } from '../state/catalog';
-import { useBannerQuery } from '../state/promotions';
-import { useFirstProductsQuery } from '../state/search';
+import { useProductGridPrefetch } from '../state/search';
 import { useStoreDetailsQuery } from '../state/storeDetails';
 import { NoProductsYet } from './browse/NoProductsYet';
 import { ProductTile } from './browse/ProductTile';
 import { CollectionTiles } from './home/CollectionTiles';
 import { ColorInvitation } from './home/ColorInvitation';
 import { PromotionBanner } from './home/PromotionBanner';
+import { useHomeContent } from './home/useHomeContent';
 import { usePageTitle } from './navigation';
-
-const NEWEST = { sort: /** @type {const} */ ('newest'), limit: 12 };
 
 /** @type {(card: Card, width: number) => React.ReactElement} */
 const renderTile = (card, width) => <ProductTile card={card} width={width} />;
 
 /** @param {import('./navigation').PageProps} props */
 export function HomePage({ navigation }) {
-  const newest = useFirstProductsQuery(NEWEST);
-  const collections = useCollectionsQuery();
-  const banner = useBannerQuery();
+  const { newest, collections, banner } = useHomeContent();
   const { columns } = useGrid();
   const isWide = useIsWide();
   usePageTitle(useStoreDetailsQuery().data?.name);
@@ -65,22 +61,33 @@ export function HomePage({ navigation }) {
               >
                 <Grid items={items.slice(0, firstRows)} renderItem={renderTile} />
               </Section>
-              <ColorInvitation />
-              <Grid items={items.slice(firstRows)} renderItem={renderTile} />
-              {total > items.length && (
-                <Button
-                  kind="secondary"
-                  label={`See all ${total.toLocaleString('en-US')} products`}
-                  onPress={seeAll}
-                  style={{ alignSelf: 'center' }}
-                />
-              )}
+              <BelowTheFold>
+                <ColorInvitation />
+                <PrefetchAllProducts />
+                <Grid items={items.slice(firstRows)} renderItem={renderTile} />
+                {total > items.length && (
+                  <Button
+                    kind="secondary"
+                    label={`See all ${total.toLocaleString('en-US')} products`}
+                    onPress={seeAll}
+                    style={{ alignSelf: 'center' }}
+                  />
+                )}
+              </BelowTheFold>
             </>
           )}
         </Page>
       )}
     </Loadable>
   );
+}
+
+/** "See all" and the Search tab both open on this grid. */
+function PrefetchAllProducts() {
+  const prefetch = useProductGridPrefetch();
+  const prefetchOnce = useEffectEvent(() => void prefetch({}));
+  useEffect(() => prefetchOnce(), []);
+  return null;
 }
 
 /** @type {(width: number, columns: number) => Block[]} */

@@ -2,9 +2,10 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
-import { gridBlocks, LongGrid, useGrid } from '../../components/Grid';
+import { gridBlocks, useGrid } from '../../components/Grid';
 import { Column } from '../../components/Layout';
 import { LoadFailure } from '../../components/Loadable';
+import { LongGrid } from '../../components/LongGrid';
 import { pageContent, useRefreshControl } from '../../components/Page';
 import { loadMore, MoreToLoad, useItems } from '../../components/PagedList';
 import { Skeleton } from '../../components/Skeleton';

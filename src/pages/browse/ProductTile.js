@@ -23,6 +23,7 @@ function Tile({ card, width, onOpen }) {
     <ProductCard
       card={card}
       width={width}
+      href={`/products/${id}${variantId ? `?variant=${variantId}` : ''}`}
       onPress={open}
       onApproach={() => prefetch(id)}
       corner={<HeartButton productId={id} title={title} variantId={variantId} />}

@@ -67,7 +67,7 @@ function Tile({ collection: { slug, title, imageUrl }, width }) {
     <Touchable
       href={`/collections/${slug}`}
       onPress={() => navigation.navigate('Collection', { slug })}
-      onPressIn={() => prefetch({ collection: slug })}
+      onTouchStart={() => prefetch({ collection: slug })}
       onHoverIn={() => prefetch({ collection: slug })}
       style={{ width, gap: space.s }}
     >

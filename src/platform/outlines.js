@@ -1,0 +1,1 @@
+export { default as ContentLoader, Rect } from 'react-content-loader/native';

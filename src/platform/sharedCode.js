@@ -1,0 +1,2 @@
+/** A phone app is one bundle, with nothing to fetch later. */
+export async function loadSharedCode() {}
