@@ -3,6 +3,7 @@
 import { sql } from 'kysely';
 import { countOf, pageOf } from '../../adapters/database/paging.js';
 import { awaitsShipping, BOARD_TABS, tabOf } from '../../rules/fulfilment.js';
+import { sumOf } from '../../rules/refunds.js';
 import { OrderStatus, PaymentStatus } from '../../rules/shapes/order.js';
 import { timestamp } from '../../shop.js';
 import { findOrderIds } from './findOrders.js';
@@ -43,8 +44,14 @@ export function ordersIn(shop, tabs) {
 /** @param {Shop} shop */
 export async function countByTab(shop) {
   const counts = /** @type {BoardCounts} */ ({});
-  for (const tab of BOARD_TABS) counts[tab] = await countOf(ordersIn(shop, [tab]));
-  return counts;
+  for (const tab of BOARD_TABS) {
+    if (tab !== 'delivered') counts[tab] = await countOf(ordersIn(shop, [tab]));
+  }
+  // Nearly every order ends as delivered, so the rest are quicker to count.
+  const voided = ordersIn(shop, ['all']).where('status', 'in', STATUSES).where('voided', '=', true);
+  const { all, ...others } = counts;
+  const elsewhere = sumOf(Object.values(others), (count) => count) + (await countOf(voided));
+  return { ...counts, delivered: Math.max(0, all - elsewhere) };
 }
 
 /**

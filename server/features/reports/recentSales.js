@@ -34,7 +34,7 @@ export async function salesTrend(shop, dayCount) {
  * @returns {Promise<BestSeller[]>}
  */
 export async function bestSellers(shop, dayCount) {
-  /** @type {Map<string, number>} */
+  /** @type {Map<string, { id: string, units: number }>} */
   const sold = new Map();
   for await (const sales of salesInSlices(shop, (await storeDays(shop)).lastDays(dayCount))) {
     // Packed into one text, as reading a row for each product costs three times as much.
@@ -45,17 +45,16 @@ export async function bestSellers(shop, dayCount) {
       .executeTakeFirstOrThrow();
     const parts = lines ? String(lines).split(' ') : [];
     for (let at = 0; at < parts.length; at += 2) {
-      sold.set(parts[at], (sold.get(parts[at]) ?? 0) + Number(parts[at + 1]));
+      const [id, units] = [parts[at], Number(parts[at + 1])];
+      const tally = sold.get(id);
+      if (tally) tally.units += units;
+      else if (units > 0) sold.set(id, { id, units });
     }
   }
-  const least = Uint32Array.from(sold.values()).sort().at(-BEST_SELLERS) || 1;
-  const best = [...sold]
-    .filter(([, units]) => units >= least)
-    .sort(([, a], [, b]) => b - a)
-    .slice(0, BEST_SELLERS);
+  const best = [...sold.values()].sort((a, b) => b.units - a.units).slice(0, BEST_SELLERS);
 
   return Promise.all(
-    best.map(async ([id, units]) => {
+    best.map(async ({ id, units }) => {
       const { title, imageUrls } = await shop.db
         .selectFrom('products')
         .select(['title', 'imageUrls'])
