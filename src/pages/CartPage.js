@@ -4,10 +4,11 @@ import { blocksCheckout } from '../../server/rules/cart.js';
 import { formatCents } from '../../server/rules/money.js';
 import { Button } from '../components/Button';
 import { Callout } from '../components/Callout';
-import { Column, Stitch } from '../components/Layout';
+import { Column, Row, Stitch } from '../components/Layout';
 import { OrderTotals } from '../components/OrderTotals';
 import { Page } from '../components/Page';
 import { Text } from '../components/Text';
+import { useIsWide } from '../components/theme';
 import { useCart, useCartActions, useIsCartLoading } from '../state/cart/useCart';
 import { useIsOffline } from '../state/connection';
 import { CartLine } from './cart/CartLine';
@@ -24,6 +25,7 @@ export function CartPage({ navigation }) {
   const { reload, keep } = useCartActions();
   const isLoading = useIsCartLoading();
   const isOffline = useIsOffline();
+  const isWide = useIsWide();
   const paidOrder = usePaidMeanwhile();
   useFocusEffect(reload);
 
@@ -76,12 +78,22 @@ export function CartPage({ navigation }) {
               {obstacle}
             </Text>
           )}
-          <Button
-            label={`Checkout · ${formatCents(totals.totalCents)}`}
-            aria-label="Checkout"
-            disabled={Boolean(obstacle)}
-            onPress={() => navigation.navigate('Checkout')}
-          />
+          <Row gap="l">
+            {!isWide && (
+              <Column gap="none" aria-hidden>
+                <Text variant="caption" color="muted">
+                  Before tax
+                </Text>
+                <Text variant="strong">{formatCents(totals.totalCents)}</Text>
+              </Column>
+            )}
+            <Button
+              label="Checkout"
+              disabled={Boolean(obstacle)}
+              onPress={() => navigation.navigate('Checkout')}
+              style={{ flex: 1 }}
+            />
+          </Row>
         </>
       }
     >
