@@ -1,14 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { fixture } from '../server/testing/catalogFiles.js';
+import { chooseFile } from './support/forms.js';
 import { DESKTOP, expect, openAs, seen, test } from './support/test.js';
-
-async function chooseFile(page, button, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button }).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'products_export.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
 
 test('An owner moves in from Shopify, and a shopper finds the products', async ({
   page,

@@ -1,16 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { ADDRESS, addProduct, buy } from '../server/testing/shopping.js';
+import { addProduct, ADDRESS, buy } from '../server/testing/shopping.js';
 import { button } from './support/cart.js';
+import { chooseFile } from './support/forms.js';
 import { DESKTOP, expect, openAs, seen, test } from './support/test.js';
 
 const printout = (page) => page.frameLocator('iframe[title="Printout"]');
-
-async function importTracking(page, csv) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Import tracking').click();
-  const file = { name: 'labels.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) };
-  await (await choosing).setFiles(file);
-}
 
 test.describe('at a desk', () => {
   test.use({ viewport: DESKTOP });
@@ -57,7 +51,7 @@ test.describe('at a desk', () => {
 
     // The label service fills in the file's last column.
     const labels = addresses.replace(/^(\d+),.*,(?=\r)/gm, (row, number) => `${row}TRACK${number}`);
-    await importTracking(page, labels);
+    await chooseFile(page, 'Import tracking', labels);
     await button(page, 'Ship 60 orders').click();
 
     await expect(page.getByRole('radio', { name: 'Shipped (60)' })).toBeVisible();
@@ -89,7 +83,7 @@ test('on a phone, orders are packed, scanned and found again', async ({ page, st
   await button(page, 'Ship 2 orders').click();
   await expect(page.getByRole('radio', { name: 'Packing (1)' })).toBeVisible();
 
-  await importTracking(page, `Order,Tracking\n${orders[2].number},9.4E+21`);
+  await chooseFile(page, 'Import tracking', `Order,Tracking\n${orders[2].number},9.4E+21`);
   await expect(seen(page, /Row 2: A spreadsheet has turned the tracking number/)).toBeVisible();
   await button(page, 'Close').click();
 

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { addProduct, buy } from '../server/testing/shopping.js';
+import { button } from './support/cart.js';
+import { field } from './support/forms.js';
 import { DESKTOP, expect, openAs, seen, test } from './support/test.js';
 
-const field = (within, name) => within.getByRole('textbox', { name, exact: true });
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const variant = (page, number) => page.getByRole('group', { name: `Variant ${number}` });
 
 async function save(page) {

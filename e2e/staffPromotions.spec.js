@@ -1,7 +1,6 @@
+import { button } from './support/cart.js';
+import { field } from './support/forms.js';
 import { expect, openAs, seen, test } from './support/test.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** The browser's today may be the store's tomorrow. */
 const LONG_AGO = '2020-01-01';

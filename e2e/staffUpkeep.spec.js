@@ -3,9 +3,8 @@ import { sqliteFile } from '../server/adapters/database/database.js';
 import { postReview, signUpBuyer } from '../server/testing/reviewing.js';
 import { addProduct, buy, ship } from '../server/testing/shopping.js';
 import { button } from './support/cart.js';
+import { chooseFile, field } from './support/forms.js';
 import { DESKTOP, expect, openAs, seen, test } from './support/test.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test.use({ viewport: DESKTOP });
 
@@ -81,10 +80,7 @@ test('a variant imported without a price needs one to go on sale', async ({
   staff,
 }) => {
   await openAs(page, staff, '/staff/import');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  const buffer = Buffer.from('Handle,Title,Variant Price\nsample,Sample Jar,0');
-  await (await chooser).setFiles({ name: 'products.csv', mimeType: 'text/csv', buffer });
+  await chooseFile(page, 'Choose a file', 'Handle,Title,Variant Price\nsample,Sample Jar,0');
   await button(page, 'Import 1 product').click();
   await button(page, 'See your products').click();
   await page.getByRole('link', { name: /Sample Jar.*No price/ }).click();
@@ -118,4 +114,21 @@ test('an edit that is saved offline is kept, and saves once the network is back'
   await button(page, 'Save product').click();
   await expect(seen(page, 'Product saved')).toBeVisible();
   expect((await staff.get(`/staff/products/${id}`)).title).toBe('Rosier Gold Glitter');
+});
+
+test('a scan after a tap on a low-stock variant goes to the search box', async ({
+  page,
+  staff,
+}) => {
+  await addProduct(staff, {
+    variants: [
+      { label: '2 oz', sku: 'GL-1', priceCents: 600, stock: 0 },
+      { label: '8 oz', sku: 'GL-8', priceCents: 1800, stock: 50 },
+    ],
+  });
+  await openAs(page, staff, '/staff/stock');
+  await button(page, 'Add Rose Gold Glitter, 2 oz').click();
+  await page.keyboard.type('GL-8\n');
+  await expect(field(page, 'Units of Rose Gold Glitter, 8 oz')).toHaveValue('1');
+  await expect(field(page, 'Units of Rose Gold Glitter, 2 oz')).toHaveValue('1');
 });

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addProduct, ADDRESS, buy } from '../server/testing/shopping.js';
+import { field } from './support/forms.js';
 import { DESKTOP, expect, openAs, seen, test } from './support/test.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test.use({ viewport: DESKTOP });
 

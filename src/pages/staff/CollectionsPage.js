@@ -11,6 +11,7 @@ import { Page } from '../../components/Page';
 import { Photo } from '../../components/Photo';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import {
   useRemoveCollectionMutation,
   useReorderCollectionsMutation,
@@ -78,20 +79,19 @@ export function CollectionsPage({ navigation }) {
     return (
       <Column gap="none">
         <Text variant="small" color="muted">
-          Home shows them in this order.
+          Home shows them in this order. Open one to change it.
         </Text>
         {items.map((collection, at) => (
           <Fragment key={collection.id}>
             {at > 0 && <Stitch />}
             <Row gap="none">
-              <Column fill>
+              <Touchable role="link" onPress={() => open(collection)} style={{ flex: 1 }}>
                 <ListRow
                   title={collection.title}
                   detail={counted(collection.productCount, 'product')}
                   before={<Photo url={collection.imageUrl} width={52} />}
-                  onPress={() => open(collection)}
                 />
-              </Column>
+              </Touchable>
               <IconButton
                 icon="arrow-up"
                 label={`Move ${collection.title} up`}

@@ -33,6 +33,7 @@ export function FailedJobsPage() {
           <Callout text="The store tried these several times and gave up. Fix the cause, such as the mail server's password, and then retry them.">
             <Button
               kind="quiet"
+              flush
               small
               label={`Retry all (${total})`}
               busy={isLoading}

@@ -36,6 +36,7 @@ export function OutboxPage() {
         <Callout text="Until mail and push are set up, what this test store would send lands here for a week. Only staff can see it.">
           <Button
             kind="quiet"
+            flush
             small
             icon="refresh"
             label="Check again"

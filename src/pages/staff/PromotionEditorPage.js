@@ -8,6 +8,7 @@ import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
 import { RadioList } from '../../components/Select';
 import { SideBySide } from '../../components/SideBySide';
+import { useIsWide } from '../../components/theme';
 import {
   useChangePromotionMutation,
   useCreatePromotionMutation,
@@ -50,6 +51,7 @@ export function PromotionEditorPage({ route }) {
 
 /** @param {{ saved?: Promotion, timeZone: string }} props */
 function PromotionForm({ saved, timeZone }) {
+  const isWide = useIsWide();
   const navigation = usePageNavigation();
   const [create] = useCreatePromotionMutation();
   const [change] = useChangePromotionMutation();
@@ -70,15 +72,19 @@ function PromotionForm({ saved, timeZone }) {
   });
   useDiscardQuestion(form.hasUnsavedChanges);
   const isDiscount = form.values.offer !== 'none';
+  const notification = saved && (
+    <Notification promotion={saved} hasUnsavedChanges={form.hasUnsavedChanges} />
+  );
 
   return (
     <Page width="wide" footer={<SaveBar label="Save promotion" form={form} />}>
-      {saved && <Notification promotion={saved} hasUnsavedChanges={form.hasUnsavedChanges} />}
+      {!isWide && notification}
       <SideBySide
         main={<OfferSection form={form} />}
         aside={
           <>
             {' '}
+            {isWide && notification}
             <Section title="Dates">
               <Row gap="m" align="flex-start">
                 <DateField fill label="First day" {...form.field('startsAt')} />

@@ -1,5 +1,5 @@
 /** @import { StockItem } from '../../../server/rules/shapes/catalog.js' */
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as newUuid } from 'uuid';
 import { stockCountFault } from '../../../server/rules/catalog.js';
 import { counted } from '../../../server/rules/wording.js';
@@ -28,6 +28,7 @@ const isCounted = (/** @type {Line} */ line) =>
 export function ReceiveStockPage() {
   const isWide = useIsWide();
   const [receiveDelivery] = useReceiveDeliveryMutation();
+  const finder = useRef(/** @type {import('react-native').TextInput | null} */ (null));
   const [uuid, setUuid] = useState(() => newUuid());
   const [lines, setLines] = useState(/** @type {Line[]} */ ([]));
   const [outcome, setOutcome] = useState(
@@ -59,6 +60,8 @@ export function ReceiveStockPage() {
 
   /** Each scan or tap is one more unit, and brings its line to the top. @param {StockItem} item */
   function addOne(item) {
+    // A scanner types wherever the focus is. On a phone the keyboard would cover the page.
+    if (isWide) finder.current?.focus();
     setOutcome(null);
     setLines((current) => {
       const before = Number(current.find((line) => line.item.id === item.id)?.units) || 0;
@@ -82,7 +85,11 @@ export function ReceiveStockPage() {
   return (
     <Page width="wide" footer={footer}>
       <SideBySide
-        main={<StockFinder onPick={addOne}>{isWide && <RunningLow onPick={addOne} />}</StockFinder>}
+        main={
+          <StockFinder ref={finder} autoFocus={isWide} onPick={addOne}>
+            {isWide && <RunningLow onPick={addOne} />}
+          </StockFinder>
+        }
         aside={
           <Section title="This delivery">
             <Callout {...outcome} />

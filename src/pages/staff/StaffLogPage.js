@@ -77,6 +77,7 @@ function Entry({ entry }) {
   return (
     <TableItem columns={COLUMNS} item={entry} onPress={link ? () => openPath(link) : undefined}>
       <ListRow
+        isPlain
         icon={iconOf(action)}
         title={text}
         detail={`${staffName} · ${formatTime(createdAt)}`}

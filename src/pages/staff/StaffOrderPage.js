@@ -4,7 +4,7 @@ import { Callout } from '../../components/Callout';
 import { formatTime } from '../../components/dates';
 import { Column, Row, Section } from '../../components/Layout';
 import { Loadable } from '../../components/Loadable';
-import { OrderLines } from '../../components/OrderLines';
+import { OrderLines, UNDER_LINE_TITLE } from '../../components/OrderLines';
 import { OrderTotals } from '../../components/OrderTotals';
 import { Page } from '../../components/Page';
 import { SideBySide } from '../../components/SideBySide';
@@ -17,9 +17,6 @@ import { canMoveOn, NextStep } from './orders/NextStep';
 import { OrderTags } from './orders/OrderTags';
 import { Payment } from './orders/Payment';
 import { Shipping } from './orders/Shipping';
-
-/** Past a line's photo. */
-const LINE_INDENT = 72;
 
 /** @type {Partial<Record<StaffOrder['paymentStatus'], string>>} */
 const HOLD_REASONS = {
@@ -95,7 +92,7 @@ function Items({ order }) {
         onOpen={({ productId }) => navigation.navigate('ProductEditor', { id: productId })}
         renderExtra={({ groundOnly }) =>
           groundOnly && (
-            <Row style={{ paddingLeft: LINE_INDENT }}>
+            <Row style={{ marginLeft: UNDER_LINE_TITLE.marginLeft }}>
               <Tag tone="warn" label="Ground only" />
             </Row>
           )

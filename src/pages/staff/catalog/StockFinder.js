@@ -7,7 +7,6 @@ import { ListRow } from '../../../components/ListRow';
 import { Loadable } from '../../../components/Loadable';
 import { Photo } from '../../../components/Photo';
 import { SearchField } from '../../../components/SearchField';
-import { useIsWide } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useLazyStockMatchesQuery, useStockMatchesQuery } from '../../../state/staffCatalog';
 import { useAttempt } from '../../../state/toast';
@@ -42,11 +41,13 @@ export function StockChoice({ item, onPress }) {
 
 /**
  * Finds a variant by typing, or with a barcode scanner, which types a SKU and then Enter.
- * @param {{ onPick: (item: StockItem) => void, children: React.ReactNode }} props
+ * @param {{
+ *   onPick: (item: StockItem) => void, children: React.ReactNode,
+ *   autoFocus: boolean, ref: React.Ref<import('react-native').TextInput>,
+ * }} props
  *   `children` show while nothing is typed.
  */
-export function StockFinder({ onPick, children }) {
-  const isWide = useIsWide();
+export function StockFinder({ onPick, children, ...field }) {
   const [query, setQuery] = useState(/** @type {string | undefined} */ (undefined));
   const { value: text, onChangeText: setText } = useSearchBox(query, setQuery);
   const matches = useStockMatchesQuery(query ?? '', { skip: !query });
@@ -70,12 +71,11 @@ export function StockFinder({ onPick, children }) {
   }
 
   return (
-    <Column gap="s">
+    <Column gap="l">
       <SearchField
         label="SKU or title"
-        placeholder="Scan a barcode, or type a SKU or title"
-        // A scanner types wherever the focus is. On a phone the keyboard would cover the page.
-        autoFocus={isWide}
+        placeholder="Scan, or type a SKU or title"
+        {...field}
         value={text}
         onChangeText={setText}
         onSubmitEditing={takeScan}

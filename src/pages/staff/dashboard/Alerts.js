@@ -26,12 +26,14 @@ export function Alerts({ alerts }) {
       {shown.map(({ id, text, link, createdAt }) => (
         <Row key={id} gap="none" role="status" style={styles.alert}>
           <Icon name="warning-outline" size={20} color="warn" />
-          <Text variant="small" style={styles.text}>
-            {text}{' '}
-            <Text variant="small" color="muted">
-              · {formatAge(createdAt)}
+          <Row wrap fill style={styles.words}>
+            <Text variant="small" style={{ flexShrink: 1 }}>
+              {text}
             </Text>
-          </Text>
+            <Text variant="small" color="muted">
+              {formatAge(createdAt)}
+            </Text>
+          </Row>
           {link ? <Button kind="quiet" small label="Open" onPress={() => openPath(link)} /> : null}
           <IconButton
             icon="close"
@@ -56,5 +58,5 @@ export function Alerts({ alerts }) {
 
 const useStyles = themedStyles(({ tint }) => ({
   alert: { paddingLeft: space.m, borderRadius: radius.m, backgroundColor: tint('warn') },
-  text: { flex: 1, padding: space.s },
+  words: { rowGap: 0, padding: space.s },
 }));

@@ -27,6 +27,7 @@ export function FindingList({ title, count, lines }) {
         <Button
           kind="quiet"
           small
+          flush
           label={isOpen ? 'Show fewer' : 'Show more'}
           aria-label={`${isOpen ? 'Show fewer' : 'Show more'}: ${title}`}
           aria-expanded={isOpen}

@@ -56,6 +56,7 @@ export function ImportHome({ onOpen }) {
                 {isWide && chooseFile}
                 <Button
                   kind="quiet"
+                  flush
                   label="No file? Add a product by hand"
                   onPress={() => navigation.navigate('ProductEditor', { id: 'new' })}
                 />

@@ -34,7 +34,7 @@ export function BoardControls({ filters, counts, onChange, actions }) {
         <SearchField
           fill
           label="Search orders"
-          placeholder="Number, name, email or tracking"
+          placeholder="Order, name, email, tracking"
           {...searchBox}
         />
         <IconButton

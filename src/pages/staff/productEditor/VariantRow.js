@@ -33,7 +33,7 @@ export function VariantRow({
   const { options, archived, imageUrl, colorHex } = variant;
   const { label, sku, priceCents, stock, ...inDetails } = errors;
   const hasOptions = options.length > 0;
-  const standIn = isOnly ? 'One version' : `Variant ${number}`;
+  const standIn = isOnly ? 'Only variant' : `Variant ${number}`;
   const name = (options.every(Boolean) && labelOf(variant)) || standIn;
   /** @param {'label' | 'sku' | 'price' | 'openingStock'} field */
   const typing = (field) => ({

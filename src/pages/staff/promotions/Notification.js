@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { useConfirm } from '../../../components/Confirm';
 import { formatTime } from '../../../components/dates';
+import { space } from '../../../components/theme';
 import { useNotifyPromotionMutation } from '../../../state/promotions';
 import { useAttempt } from '../../../state/toast';
 
@@ -44,6 +45,7 @@ export function Notification({ promotion, hasUnsavedChanges }) {
         busy={isLoading}
         disabled={hasUnsavedChanges}
         onPress={send}
+        style={{ marginTop: space.xs }}
       />
     </Callout>
   );
