@@ -58,8 +58,9 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  // A system error, such as a missing file or an unreachable database, explains itself.
-  const isExpected = error instanceof Refusal || (error instanceof Error && 'syscall' in error);
-  console.error(isExpected ? error.message : error);
+  // A system error, such as a missing file or a full disk, explains itself.
+  const { code, syscall, message } = /** @type {NodeJS.ErrnoException} */ (error);
+  const isExpected = error instanceof Refusal || syscall || code === 'SQLITE_FULL';
+  console.error(isExpected ? message : error);
   process.exitCode = 1;
 }

@@ -27,7 +27,7 @@ const SettingsShape = Type.Object({
   MAIL_FROM: optionalText,
   FIREBASE_CREDENTIALS: optionalText,
   SENTRY_DSN: optionalText,
-  SENTRY_APP_DSN: optionalText,
+  SENTRY_APP_DSN: Type.Optional(Type.String({ pattern: '^https?://' })),
   S3_BUCKET_URL: Type.Optional(Type.String({ pattern: '^https?://' })),
   S3_ACCESS_KEY_ID: optionalText,
   S3_SECRET_ACCESS_KEY: optionalText,

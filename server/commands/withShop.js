@@ -1,10 +1,14 @@
 import { existsSync } from 'node:fs';
-import { usesPostgres } from '../adapters/database/database.js';
+import { sqliteFile, usesPostgres } from '../adapters/database/database.js';
 import { FEATURES } from '../features/features.js';
 import { isDatabaseAway } from '../http/errors.js';
 import { Refusal } from '../refusals.js';
 import { readSettings } from '../settings.js';
 import { openShop } from '../shop.js';
+
+const UNUSABLE_FILE = /^SQLITE_(NOTADB|CORRUPT|CANTOPEN|READONLY|FULL|IOERR)/;
+
+const cannotOpen = (/** @type {string} */ message) => new Refusal(503, 'unavailable', message);
 
 /** The environment's settings, with those of `.env` where it is silent. */
 function settingsFromEnvironment() {
@@ -15,14 +19,13 @@ function settingsFromEnvironment() {
 export async function openConfiguredShop() {
   const settings = settingsFromEnvironment();
   return openShop(settings, { features: FEATURES }).catch((error) => {
-    if (!usesPostgres(settings) || !(isDatabaseAway(error) || error.severity === 'FATAL'))
-      throw error;
     const cause = error.message || error.code;
-    throw new Refusal(
-      503,
-      'unavailable',
-      `Can't reach the database that DATABASE_URL names: ${cause}.`,
-    );
+    if (usesPostgres(settings) && (isDatabaseAway(error) || error.severity === 'FATAL')) {
+      throw cannotOpen(`Can't reach the database that DATABASE_URL names: ${cause}.`);
+    }
+    if (UNUSABLE_FILE.test(error.code))
+      throw cannotOpen(`Can't open ${sqliteFile(settings)}: ${cause}.`);
+    throw error;
   });
 }
 

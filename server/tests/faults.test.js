@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, openSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { transact } from '../shop.js';
@@ -126,6 +127,16 @@ test('the loser of a deadlock runs again, and takes effect once', onPostgres, as
     .orderBy('id')
     .execute();
   assert.deepEqual([users.map(({ displayName }) => displayName), followUps], [['A!!', 'B!!'], 2]);
+});
+
+test('a damaged store file is named, and left as it is', onSqlite, async (t) => {
+  const { env } = await storeForServers(t);
+  const file = join(env.DATA_DIR, 'store.sqlite');
+  const noise = 'not a database'.repeat(100);
+  await writeFile(file, noise);
+  const { code, stderr } = await runCommand(['serve'], env);
+  assert.deepEqual([code, stderr], [1, `Can't open ${file}: file is not a database.\n`]);
+  assert.equal(await readFile(file, 'utf8'), noise);
 });
 
 test('mail waits out a server that cannot be reached, and staff see what gave up', async (t) => {

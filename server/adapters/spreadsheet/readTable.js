@@ -4,6 +4,11 @@ import { brokenRule } from '../../refusals.js';
 const SEPARATORS = [',', ';', '\t', '|'];
 /** How far down the header may be, below a title and notes. */
 const MAX_HEADER_ROW = 30;
+/** Each is past what a spreadsheet holds, and keeps a freak file from taking minutes or gigabytes. */
+const MAX_ROWS = 2_000_000;
+const MAX_SEPARATORS_IN_LINE = 100_000;
+/** Short rows are filled out to the header's width, so a small file could ask for any number. */
+const MAX_CELLS_PER_CHARACTER = 10;
 /** The apostrophe that keeps a spreadsheet from running a cell as a formula. */
 const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r＝＋－＠])/;
 
@@ -44,6 +49,7 @@ export async function readTable(bytes, isHeaderRow) {
   const text = decoded.replace(/\r\n?/g, '\n');
 
   for (const delimiter of SEPARATORS) {
+    if (widestLine(text, delimiter) > MAX_SEPARATORS_IN_LINE) throw tooLarge('columns');
     const dialect = { delimiter, newline: /** @type {const} */ ('\n') };
     /** @type {string[][]} */
     const top = Papa.parse(text, { ...dialect, preview: MAX_HEADER_ROW, fastMode: false }).data;
@@ -61,7 +67,11 @@ export async function readTable(bytes, isHeaderRow) {
       step({ data, errors }) {
         number += 1;
         if (number <= headerIndex + 1) return;
+        if (number > MAX_ROWS) throw tooLarge('rows');
+        if (rows.length * headers.length > text.length * MAX_CELLS_PER_CHARACTER)
+          throw tooLarge('columns');
         if (errors.length > 0) throw brokenRow(number, 'has a quotation mark that is not closed');
+        if (!data.some(Boolean)) return;
         const cells = toCells(data, headers.length, number);
         const isRepeatedHeader = cells.every((cell, column) => cell === writtenHeaders[column]);
         if (cells.some(Boolean) && !isRepeatedHeader) rows.push({ number, cells });
@@ -71,6 +81,22 @@ export async function readTable(bytes, isHeaderRow) {
   }
   return null;
 }
+
+/** The most separators on any one line. @type {(text: string, separator: string) => number} */
+function widestLine(text, separator) {
+  let [widest, count, lineEnd] = [0, 0, -1];
+  for (let at = text.indexOf(separator); at !== -1; at = text.indexOf(separator, at + 1)) {
+    if (at > lineEnd) {
+      const next = text.indexOf('\n', at);
+      [count, lineEnd] = [0, next === -1 ? text.length : next];
+    }
+    widest = Math.max(widest, ++count);
+  }
+  return widest;
+}
+
+const tooLarge = (/** @type {'rows' | 'columns'} */ parts) =>
+  brokenRule('bad_file', `The file has too many ${parts}. Delete the empty ones, or split it.`);
 
 /**
  * @param {string[]} values

@@ -43,3 +43,13 @@ test('gives null without a header, and names a broken row', async () => {
   await assert.rejects(read('Name,Note\nMica,ok\n"Ink,open\n'), /Row 3 has a quotation mark/);
   await assert.rejects(read('Name,Price\nMica,4,35\n'), /Row 2 has more cells/);
 });
+
+test('a file with a freak number of rows or columns is refused', async () => {
+  const refusalOf = (text) => readTable(Buffer.from(text), ([first]) => first === 'a');
+  await assert.rejects(refusalOf(`a,b\n${','.repeat(200_000)}`), /too many columns/);
+  await assert.rejects(
+    refusalOf(`a${','.repeat(50_000)}${'\n1'.repeat(50_000)}`),
+    /too many columns/,
+  );
+  await assert.rejects(refusalOf(`a,b${'\n'.repeat(2_000_001)}`), /too many rows/);
+});
