@@ -23,11 +23,16 @@ export async function up(db) {
     },
     { indexes: [['kind', 'runAt']] },
   );
-  await createTable(db, 'rateLimits', {
-    key: primaryKey,
-    attempts: required('integer'),
-    resetsAt: required('text'),
-  });
+  await createTable(
+    db,
+    'rateLimits',
+    {
+      key: primaryKey,
+      attempts: required('integer'),
+      resetsAt: required('text'),
+    },
+    { indexes: [['resetsAt']] },
+  );
   await createTable(
     db,
     'staffActions',

@@ -89,5 +89,10 @@ export async function up(db) {
     },
     { indexes: [['variantId', 'id']] },
   );
-  await createTable(db, 'stockDeliveries', { id: primaryKey, createdAt: required('text') });
+  await createTable(
+    db,
+    'stockDeliveries',
+    { id: primaryKey, createdAt: required('text') },
+    { indexes: [['createdAt']] },
+  );
 }

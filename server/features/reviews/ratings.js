@@ -33,7 +33,7 @@ export const changeReviews = (shop, productId, change) =>
       .selectFrom('products')
       .select('id')
       .where('id', '=', productId)
-      .forUpdate()
+      .forNoKeyUpdate()
       .execute();
     const result = await change(tx);
     const rating = summarizeRatings(await histogramOf(tx, productId));

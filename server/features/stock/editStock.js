@@ -1,5 +1,6 @@
 /** @import { Delivery, StockEdit } from '../../rules/shapes/catalogEdits.js' */
 /** @import { Shop } from '../../shop.js' */
+import { pruneUpTo } from '../../adapters/database/pruning.js';
 import { brokenRule, conflict, malformed, notFound } from '../../refusals.js';
 import { stockCountFault } from '../../rules/catalog.js';
 import { counted } from '../../rules/wording.js';
@@ -19,7 +20,7 @@ async function lockLevels(tx, ids) {
     .select(['id', 'stock', 'held'])
     .where('id', 'in', ids)
     .orderBy('id')
-    .forUpdate()
+    .forNoKeyUpdate()
     .execute();
   if (levels.length < ids.length) throw notFound('variant');
   return levels;
@@ -95,7 +96,8 @@ export function receiveDelivery(shop, staffId, { uuid, lines }) {
 
 /** @param {Shop} shop */
 export const forgetOldDeliveries = (shop) =>
-  shop.db
-    .deleteFrom('stockDeliveries')
-    .where('createdAt', '<', timestamp(shop, -DELIVERY_MEMORY_SECONDS))
-    .execute();
+  pruneUpTo(
+    shop.db,
+    { table: 'stockDeliveries', column: 'createdAt' },
+    timestamp(shop, -DELIVERY_MEMORY_SECONDS),
+  );
