@@ -3,6 +3,7 @@
 /** @import { ApiError } from '../state/http' */
 import { useWindowDimensions } from 'react-native';
 import { openingVariant } from '../../server/rules/variantChoice.js';
+import { BelowTheFold } from '../components/BelowTheFold';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Column, Row } from '../components/Layout';
@@ -109,8 +110,10 @@ function ProductDetails({ product, variant, onRefresh }) {
           <CraftFacts product={product} variant={variant} />
         </Column>
       </Columns>
-      <ColorMatches product={product} variant={variant} />
-      <NewestReviews productId={product.id} />
+      <BelowTheFold>
+        <ColorMatches product={product} variant={variant} />
+        <NewestReviews productId={product.id} />
+      </BelowTheFold>
     </Page>
   );
 }

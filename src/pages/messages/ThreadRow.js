@@ -14,24 +14,20 @@ export const STATUS_TAGS = {
   closed: { label: 'Closed', tone: 'muted' },
 };
 
-/** @param {{ thread: ThreadSummary, asStaff?: boolean, onPress: () => void }} props */
-export function ThreadRow({ thread, asStaff, onPress }) {
-  const { subject, orderNumber, shopperName, status, isUnread, lastText, lastSentAt } = thread;
-  const details = [
-    asStaff && shopperName,
-    orderNumber && `Order ${orderNumber}`,
-    formatAge(lastSentAt),
-  ];
+/** @param {{ thread: ThreadSummary, onPress: () => void }} props */
+export function ThreadRow({ thread, onPress }) {
+  const { subject, orderNumber, status, isUnread, lastText, lastSentAt } = thread;
+  const details = [orderNumber && `Order ${orderNumber}`, formatAge(lastSentAt)];
   return (
-    <Touchable role="link" onPress={onPress} style={{ paddingVertical: space.m }}>
+    <Touchable
+      href={`/messages/${thread.id}`}
+      onPress={onPress}
+      style={{ paddingVertical: space.m }}
+    >
       <Column gap="xs">
         <Row justify="space-between" wrap>
           <Text variant="strong">{SUBJECTS[subject]}</Text>
-          {isUnread && !asStaff ? (
-            <Tag label="New reply" tone="accent" />
-          ) : (
-            <Tag {...STATUS_TAGS[status]} />
-          )}
+          {isUnread ? <Tag label="New reply" tone="accent" /> : <Tag {...STATUS_TAGS[status]} />}
         </Row>
         <Text numberOfLines={2}>{lastText}</Text>
         <Text variant="small" color="muted">
