@@ -1,5 +1,7 @@
 /** @import { Shop } from '../../shop.js' */
+import { sql } from 'kysely';
 import { newId } from '../../adapters/database/database.js';
+import { prepared } from '../../adapters/database/prepared.js';
 import { putInOutbox } from '../../sandbox/outbox.js';
 import { isSandbox } from '../../settings.js';
 import { paragraphs, queueMail, webLink } from './mail.js';
@@ -22,7 +24,7 @@ import { noticePushJob, queuePush } from './push.js';
  * @param {News} news
  */
 export async function notifyShopper(tx, userId, news) {
-  if (userId) await tell(tx, await listeners(tx).where('id', '=', userId).execute(), news);
+  if (userId) await tell(tx, (await selectShopper(tx.db, userId)).rows, news);
 }
 
 /**
@@ -31,14 +33,13 @@ export async function notifyShopper(tx, userId, news) {
  * @param {News} news
  */
 export async function notifyStaff(tx, news) {
-  const wish = news.kind === 'new_order' ? 'hearsOfOrders' : 'hearsOfMessages';
-  const staff = listeners(tx).where('isStaff', '=', true).where(wish, '=', true);
-  await tell(tx, await staff.execute(), news);
+  const selectStaff = news.kind === 'new_order' ? staffWhoHearOfOrders : staffWhoHearOfMessages;
+  await tell(tx, (await selectStaff(tx.db)).rows, news);
 }
 
-/** The lock keeps an account from being deleted before its notice is written. @param {Shop} tx */
-const listeners = (tx) =>
-  tx.db
+/** The lock keeps an account from being deleted before its notice is written. @param {Shop['db']} db */
+const listeners = (db) =>
+  db
     .selectFrom('users')
     .select(({ exists, selectFrom }) => [
       'id',
@@ -48,6 +49,16 @@ const listeners = (tx) =>
       ),
     ])
     .forKeyShare();
+
+const selectShopper = prepared((db, /** @type {string} */ id) =>
+  listeners(db).where('id', '=', id),
+);
+
+/** @param {'hearsOfOrders' | 'hearsOfMessages'} wish */
+const staffWho = (wish) =>
+  prepared((db) => listeners(db).where('isStaff', '=', sql.lit(true)).where(wish, '=', true));
+const staffWhoHearOfOrders = staffWho('hearsOfOrders');
+const staffWhoHearOfMessages = staffWho('hearsOfMessages');
 
 /**
  * @param {Shop} tx

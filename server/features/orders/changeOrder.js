@@ -1,6 +1,7 @@
 /** @import { OrderRow } from '../../adapters/database/tables/orders.js' */
 /** @import { Shop } from '../../shop.js' */
 /** @import { StoredOrder } from './readOrders.js' */
+import { updateRow } from '../../adapters/database/prepared.js';
 import { moveStock } from '../stock/moves.js';
 
 /**
@@ -10,7 +11,7 @@ import { moveStock } from '../stock/moves.js';
  * @returns {Promise<StoredOrder>}
  */
 export async function changeOrder(tx, order, changes) {
-  await tx.db.updateTable('orders').set(changes).where('id', '=', order.id).execute();
+  await updateRow(tx.db, 'orders', order.id, changes);
   return { ...order, ...changes };
 }
 

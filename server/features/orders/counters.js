@@ -1,16 +1,23 @@
-/**
- * Adds one to a counter, which starts from 0. Others wait for it until the commit.
- * @param {import('../../shop.js').Shop} tx
- * @param {import('../../adapters/database/tables/orders.js').OrderTables['counters']['name']} name
- */
-export async function count(tx, name) {
-  const { value } = await tx.db
+import { prepared } from '../../adapters/database/prepared.js';
+
+/** @typedef {import('../../adapters/database/tables/orders.js').OrderTables['counters']['name']} Name */
+
+const increment = prepared((db, /** @type {Name} */ name) =>
+  db
     .insertInto('counters')
     .values({ name, value: 1 })
     .onConflict((clash) =>
       clash.column('name').doUpdateSet((row) => ({ value: row('counters.value', '+', 1) })),
     )
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
+    .returning('value'),
+);
+
+/**
+ * Adds one to a counter, which starts from 0. Others wait for it until the commit.
+ * @param {import('../../shop.js').Shop} tx
+ * @param {Name} name
+ */
+export async function count(tx, name) {
+  const { rows } = await increment(tx.db, name);
+  return rows[0].value;
 }

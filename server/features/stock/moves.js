@@ -2,11 +2,23 @@
 /** @import { Shop } from '../../shop.js' */
 import { sql } from 'kysely';
 import { newId } from '../../adapters/database/database.js';
+import { insertRows, prepared } from '../../adapters/database/prepared.js';
 import { conflict } from '../../refusals.js';
 import { timestamp } from '../../shop.js';
 import { noteCatalogChange } from '../search/changes.js';
 
 /** @typedef {{ variantId: string, stockChange?: number, heldChange?: number }} Move */
+
+const applyMove = prepared(
+  /** @param {string} id @param {number} stockChange @param {number} heldChange @param {number} freeUnitsNeeded */
+  (db, id, stockChange, heldChange, freeUnitsNeeded) =>
+    db
+      .updateTable('variants')
+      .set({ stock: sql`stock + ${stockChange}`, held: sql`held + ${heldChange}` })
+      .where('id', '=', id)
+      .where(sql`stock - held`, '>=', freeUnitsNeeded)
+      .returning('productId'),
+);
 
 /**
  * The one way that an existing variant's stock changes. Throws a `short_stock` conflict, which
@@ -27,21 +39,18 @@ export async function moveStock(tx, moves, cause) {
     .sort((a, b) => (a.variantId < b.variantId ? -1 : 1));
   const productIds = new Set();
   for (const { variantId, stockChange, heldChange } of rows) {
-    const moved = await tx.db
-      .updateTable('variants')
-      .set({ stock: sql`stock + ${stockChange}`, held: sql`held + ${heldChange}` })
-      .where('id', '=', variantId)
-      .where(sql`stock - held`, '>=', heldChange - stockChange)
-      .returning('productId')
-      .executeTakeFirst();
+    const [moved] = (
+      await applyMove(tx.db, variantId, stockChange, heldChange, heldChange - stockChange)
+    ).rows;
     if (!moved) throw conflict('short_stock', 'There is not enough of that in stock.');
     productIds.add(moved.productId);
   }
   const createdAt = timestamp(tx);
-  await tx.db
-    .insertInto('stockMoves')
-    .values(rows.map((row) => ({ ...row, ...cause, id: newId(), createdAt })))
-    .execute();
+  await insertRows(
+    tx.db,
+    'stockMoves',
+    rows.map((row) => ({ id: newId(), createdAt, ...row, ...cause })),
+  );
   await noteCatalogChange(tx, [...productIds]);
 }
 
