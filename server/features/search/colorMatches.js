@@ -1,9 +1,10 @@
 /** @import { ColorMatches } from '../../rules/shapes/search.js' */
 /** @import { Shop } from '../../shop.js' */
+/** @import { CatalogIndex } from './index/catalogIndex.js' */
 import { notFound } from '../../refusals.js';
 import { cardOf } from './index/cards.js';
 import { Filter } from './index/filter.js';
-import { scan } from './index/scan.js';
+import { Ranking } from './index/ranking.js';
 import { liveIndexOf } from './liveIndex.js';
 import { slotOf } from './text/hits.js';
 
@@ -29,19 +30,22 @@ export async function colorMatches(shop, productId, variantId) {
   if (!variant.swatch) return { otherMaterials: [], inStockShades: [] };
 
   const filter = new Filter(index, { nearColor: variant.swatch.colorHex, inStock: true });
-  const alike = new Set(index.memberships[own].flatMap(({ members }) => members.map(slotOf)));
-  alike.add(own);
+  const isAlike = new Uint8Array(index.ids.length);
+  isAlike[own] = 1;
+  for (const { members } of index.memberships[own]) {
+    for (const hit of members) isAlike[slotOf(hit)] = 1;
+  }
 
-  /** @type {(isAlike: boolean, within: number) => number[]} */
-  function nearest(isAlike, within) {
-    const candidates = index.everySlot.filter((hit) => alike.has(slotOf(hit)) === isAlike);
-    const page = { order: /** @type {const} */ ('nearest'), size: CONSIDERED, after: null };
-    const { slots, keys } = scan(index, candidates, filter, page).ranking;
-    return slots.filter((_, at) => keys[at] <= within);
+  const page = { size: CONSIDERED, after: null, isIdRising: true };
+  const [matches, standIns] = [new Ranking(index.ids, page), new Ranking(index.ids, page)];
+  for (let slot = 0; slot < isAlike.length; slot++) {
+    const distance = distanceOf(index, slot, filter);
+    if (distance > (isAlike[slot] ? STAND_IN_WITHIN : MATCH_WITHIN)) continue;
+    (isAlike[slot] ? standIns : matches).offer(slot, distance);
   }
 
   const taken = new Map();
-  const varied = nearest(false, MATCH_WITHIN).filter((slot) => {
+  const varied = matches.slots.filter((slot) => {
     const [material = slot] = index.memberships[slot];
     taken.set(material, (taken.get(material) ?? 0) + 1);
     return taken.get(material) <= MOST_FROM_ONE_COLLECTION;
@@ -53,6 +57,19 @@ export async function colorMatches(shop, productId, variantId) {
       .filter((card) => card.variantId !== variantId);
   return {
     otherMaterials: cardsOf(varied),
-    inStockShades: cardsOf(nearest(true, STAND_IN_WITHIN)),
+    inStockShades: cardsOf(standIns.slots),
   };
+}
+
+/**
+ * To the product's nearest variant that the filter admits, or Infinity.
+ * @type {(index: CatalogIndex, slot: number, filter: Filter) => number}
+ */
+function distanceOf({ firstRows, endRows, shades }, slot, filter) {
+  let nearest = Infinity;
+  for (let row = firstRows[slot]; row < endRows[slot]; row++) {
+    if (filter.shade && filter.admits(row))
+      nearest = Math.min(nearest, shades.distance(row, filter.shade));
+  }
+  return nearest;
 }

@@ -35,7 +35,10 @@ export async function findProducts(shop, asked, hiddenIds) {
     !match && !hiddenIds && filter.admitsEveryRow && filter.facetBits === bitOf('collection');
   const shelf = isPlainCollection ? index.collections.get(String(asked.collection)) : undefined;
   let candidates = match?.hits ?? shelf?.members ?? index.everySlot;
-  if (hiddenIds) candidates = candidates.filter((hit) => !hiddenIds.has(index.ids[slotOf(hit)]));
+  if (hiddenIds) {
+    const hidden = new Set([...hiddenIds].map((id) => index.slots.get(id)));
+    candidates = candidates.filter((hit) => !hidden.has(slotOf(hit)));
+  }
 
   const page = { order, size: limit + 1, after };
   const { ranking, total, counts } = scan(index, candidates, filter, page);

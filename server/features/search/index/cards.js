@@ -2,7 +2,6 @@
 /** @import { CatalogIndex } from './catalogIndex.js' */
 /** @import { Listing } from './describe.js' */
 /** @import { Filter } from './filter.js' */
-import { distanceBetween } from './colors.js';
 
 const MAX_SWATCHES = 5;
 
@@ -62,9 +61,7 @@ function makeCard(index, slot, filter, isNarrowed) {
  * @type {(index: CatalogIndex, shade: Filter['shade'], row: number, rival: number) => boolean}
  */
 function showsBetter({ shades, inStock, prices }, shade, row, rival) {
-  const own = shades[row];
-  const other = shades[rival];
-  const lead = shade && own && other && distanceBetween(shade, other) - distanceBetween(shade, own);
+  const lead = shade && shades.distance(rival, shade) - shades.distance(row, shade);
   if (lead) return lead > 0;
   return inStock[row] === inStock[rival] ? prices[row] < prices[rival] : inStock[row];
 }

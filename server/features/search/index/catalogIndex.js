@@ -1,13 +1,12 @@
 /** @import { Card } from '../../../rules/shapes/search.js' */
 /** @import { Hits } from '../text/hits.js' */
-/** @import { Shade } from './colors.js' */
 /** @import { Listing } from './describe.js' */
 /** @import { StoredProduct } from './readProducts.js' */
 import { hash } from 'node:crypto';
 import { hitOn, slotOf } from '../text/hits.js';
 import { TextIndex } from '../text/textIndex.js';
 import { Thesaurus } from '../text/thesaurus.js';
-import { shadeOf } from './colors.js';
+import { Shades } from './colors.js';
 import { describe, listingOf } from './describe.js';
 import { NO_SET, Traits } from './traits.js';
 
@@ -47,7 +46,7 @@ export class CatalogIndex {
   /** @type {number[]} */ prices = [];
   /** @type {boolean[]} */ inStock = [];
   /** @type {number[]} */ traitSets = [];
-  /** @type {(Shade | null)[]} */ shades = [];
+  shades = new Shades();
 
   get retiredCount() {
     return this.ids.length - this.slots.size;
@@ -99,7 +98,7 @@ export class CatalogIndex {
     for (const { priceCents, stock, held, colorHex } of product.variants) {
       this.prices[row] = priceCents;
       this.inStock[row] = stock > held;
-      this.shades[row++] = colorHex ? shadeOf(colorHex) : null;
+      this.shades.set(row++, colorHex);
     }
   }
 

@@ -53,7 +53,7 @@ export class Filter {
       prices[row] >= this.#minCents &&
       prices[row] <= this.#maxCents &&
       (!this.#mustBeInStock || inStock[row]) &&
-      (this.shade === null || shades[row] !== null)
+      (this.shade === null || shades.has(row))
     );
   }
 

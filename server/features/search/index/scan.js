@@ -4,7 +4,6 @@
 /** @import { Filter } from './filter.js' */
 /** @import { Place } from './ranking.js' */
 import { penaltyOf, slotOf } from '../text/hits.js';
-import { distanceBetween } from './colors.js';
 import { Ranking } from './ranking.js';
 import { Tally } from './tally.js';
 import { NO_SET } from './traits.js';
@@ -58,8 +57,7 @@ export function scan(index, candidates, filter, { order, size, after }) {
         if (traitSets[row] !== set) tally.countVariant((set = traitSets[row]), slot);
         if (filter.failedFacets(set) !== 0) continue;
         if (price < 0 || prices[row] < price) price = prices[row];
-        const own = shade && shades[row];
-        if (own) distance = Math.min(distance, distanceBetween(shade, own));
+        if (shade) distance = Math.min(distance, shades.distance(row, shade));
       }
     }
 
