@@ -3,7 +3,7 @@ import { pino } from 'pino';
 /** @typedef {import('pino').Logger} Log */
 
 /** A write for each line would take a tenth of a busy server's time. What is left is written at exit. */
-const BATCHING = { minLength: 8192, periodicFlush: 100 };
+const BATCHING = { minLength: 8192, maxLength: 2 ** 20, periodicFlush: 100 };
 
 /**
  * Database and mail errors carry the values that caused them, so only these parts are kept.
@@ -16,8 +16,13 @@ const describeError = ({ name, code, message, stack }) => ({ type: name, code, m
  * @param {string} level
  * @returns {Log}
  */
-export const createLog = (level) =>
-  pino(
+export function createLog(level) {
+  const destination = pino.destination({ dest: process.stderr.fd, sync: false, ...BATCHING });
+  // A log on a full disk must not stop the store. Its lines wait for the next write, but the
+  // last flush, at exit, would retry for ever.
+  destination.on('error', () => (destination.flushSync = () => {}));
+  return pino(
     { level, base: { pid: process.pid }, serializers: { err: describeError } },
-    pino.destination({ dest: process.stderr.fd, sync: false, ...BATCHING }),
+    destination,
   );
+}

@@ -2,9 +2,11 @@
 /** @import { Feature } from './features/feature.js' */
 /** @import { Settings } from './settings.js' */
 import { EventEmitter } from 'node:events';
-import { openDatabase } from './adapters/database/database.js';
+import { isDeadlock, openDatabase } from './adapters/database/database.js';
 import { migrate } from './adapters/database/migrate.js';
 import { createLog } from './log.js';
+
+const MAX_TRANSACTION_TRIES = 3;
 
 /**
  * What every piece of server logic takes as its first argument.
@@ -59,7 +61,8 @@ export async function openShop(settings, { features, now = () => new Date() }) {
 
 /**
  * Runs `work` in one transaction, or in the one that `shop` is already in.
- * Make no network call inside: on SQLite every other writer waits.
+ * Make no network call inside: on SQLite every other writer waits, and on PostgreSQL the
+ * loser of a deadlock is run again.
  * @template T
  * @param {Shop} shop
  * @param {(tx: Shop) => Promise<T>} work
@@ -67,6 +70,17 @@ export async function openShop(settings, { features, now = () => new Date() }) {
  */
 export async function transact(shop, work) {
   if (shop.db.isTransaction) return work(shop);
+  for (let tries = 1; ; tries++) {
+    try {
+      return await transactOnce(shop, work);
+    } catch (error) {
+      if (!isDeadlock(error) || tries === MAX_TRANSACTION_TRIES) throw error;
+    }
+  }
+}
+
+/** @type {typeof transact} */
+async function transactOnce(shop, work) {
   /** @type {(() => void)[]} */
   const followUps = [];
   const result = await shop.db

@@ -33,6 +33,12 @@ export async function openDatabase(settings, log) {
 }
 
 /**
+ * Whether PostgreSQL undid a transaction so that another, which it was waiting for, could go on.
+ * @param {unknown} error
+ */
+export const isDeadlock = (error) => /** @type {{ code: string }} */ (error)?.code === '40P01';
+
+/**
  * Whether a write failed because it would have repeated a unique value.
  * @param {unknown} error
  */

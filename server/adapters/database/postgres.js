@@ -5,6 +5,7 @@ import { encodeJson } from './parameters.js';
 import { keptQueries } from './prepared.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_MS = 10_000;
 
 /** PostgreSQL's code for "cached plan must not change result type", among others. */
 const PLAN_IS_STALE = '0A000';
@@ -42,6 +43,11 @@ export function postgresDialect(connectionString, log) {
     connectionString,
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Otherwise a query to a database that has gone silent would wait for ever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+    // Compiling a query takes PostgreSQL longer than running any of ours.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // Without listeners, a connection that the database drops would end the process.
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));

@@ -3,7 +3,7 @@ import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { GroupCommit } from './groupCommit.js';
 import { SqliteHandle } from './sqliteHandle.js';
 
-const WRITER_CACHE_KILOBYTES = 16_000;
+const WRITER_CACHE_KILOBYTES = 8000;
 
 class QueryCompiler extends SqliteQueryCompiler {
   /** One writer at a time already holds every row, so `forUpdate()` has nothing to add. @override */

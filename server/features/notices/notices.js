@@ -1,6 +1,7 @@
 /** @import { Shop } from '../../shop.js' */
 import { newId } from '../../adapters/database/database.js';
 import { countOf, pageOf } from '../../adapters/database/paging.js';
+import { insertRows } from '../../adapters/database/prepared.js';
 import { pruneUpTo } from '../../adapters/database/pruning.js';
 import { timestamp } from '../../shop.js';
 
@@ -19,8 +20,8 @@ const MAX_NOTICE_TOTAL = 1000;
  */
 export async function addNotices(tx, userIds, notice) {
   const createdAt = timestamp(tx);
-  const rows = userIds.map((userId) => ({ ...notice, id: newId(), userId, createdAt }));
-  await tx.db.insertInto('notices').values(rows).execute();
+  const rows = userIds.map((userId) => ({ id: newId(), userId, createdAt, ...notice }));
+  await insertRows(tx.db, 'notices', rows);
 }
 
 /**
