@@ -1,6 +1,7 @@
 /** @import { PageProps } from '../src/pages/navigation' */
 import { createStackNavigator } from '@react-navigation/stack';
 import { Header } from '../src/components/Header';
+import { backAcrossTabs } from './backAcrossTabs';
 import { Guard } from './Guard';
 
 /** @typedef {React.ComponentType<PageProps>} PageComponent */
@@ -33,9 +34,11 @@ import { Guard } from './Guard';
 const Stack = createStackNavigator();
 
 /** @param {{ screen: Screen }} props */
-export function PageStack({ screen: { pages, Layout, HeaderAction } }) {
+export function PageStack({ screen }) {
+  const { pages, Layout, HeaderAction } = screen;
   return (
     <Stack.Navigator
+      UNSTABLE_router={backAcrossTabs(screen)}
       layout={Layout && ((props) => <Layout {...props} />)}
       screenOptions={{
         // The page scrolls inside the card on the web too, which keeps its place on Back.

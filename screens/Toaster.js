@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { space } from '../src/components/theme';
+import { space, useIsWide } from '../src/components/theme';
 import { Toast } from '../src/components/Toast';
 import { useOpenPath } from '../src/pages/navigation';
 import { toastDismissed } from '../src/state/toast';
@@ -16,7 +16,7 @@ export function Toaster() {
   );
   const dispatch = useDispatch();
   const openPath = useOpenPath();
-  const { top } = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + (useIsWide() ? 2 * space.xxxl : space.xl);
 
   useEffect(() => {
     if (!toast) return;
@@ -37,5 +37,5 @@ export function Toaster() {
       openPath(link.path);
     },
   };
-  return <Toast text={text} isError={isError} action={action} top={top + space.xxxl + space.xxl} />;
+  return <Toast key={text} text={text} isError={isError} action={action} top={top} />;
 }

@@ -16,3 +16,7 @@ export const SCREENS = [
 
 /** @param {import('./PageStack').Screen} screen */
 export const tabNameOf = ({ label }) => `${label}Tab`;
+
+/** The screen that an address such as `/search/products/1` belongs to. @param {string} address */
+export const screenAt = (address) =>
+  SCREENS.find(({ path }) => path === address.split('/')[1]) ?? HomeScreen;

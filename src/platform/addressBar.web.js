@@ -1,0 +1,2 @@
+/** @type {typeof import('./addressBar').addressBarPath} */
+export const addressBarPath = () => location.pathname;
