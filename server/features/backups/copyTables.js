@@ -1,5 +1,5 @@
 /** @import { Kysely } from 'kysely' */
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 import { encodeJson } from '../../adapters/database/parameters.js';
 
 /** @typedef {Kysely<Record<string, Record<string, unknown>>>} AnyDatabase */
@@ -7,6 +7,7 @@ import { encodeJson } from '../../adapters/database/parameters.js';
 
 /** Even the widest table then stays under both engines' limits on parameters. */
 const BATCH_ROWS = 500;
+const BULK_CACHE_KILOBYTES = 128_000;
 
 /**
  * The store's tables in the order they were made, so each comes after those that it refers to.
@@ -60,7 +61,8 @@ export function rowWriter(db, { name, columns }) {
   let insert;
   const blank = Object.fromEntries(columns.map((column) => [column, '']));
   return (rows) => {
-    const parameters = rows.flatMap((row) => columns.map((column) => encodeJson(row[column])));
+    const parameters = [];
+    for (const row of rows) for (const column of columns) parameters.push(encodeJson(row[column]));
     if (insert?.parameters.length !== parameters.length) {
       insert = db
         .insertInto(name)
@@ -72,6 +74,15 @@ export function rowWriter(db, { name, columns }) {
 }
 
 /**
+ * Spares SQLite from writing the same index pages over and over in a bulk load.
+ * @param {AnyDatabase} tx
+ */
+export async function widenCache(tx) {
+  if (!(tx.getExecutor().adapter instanceof SqliteAdapter)) return;
+  await sql`pragma cache_size = ${sql.lit(-BULK_CACHE_KILOBYTES)}`.execute(tx);
+}
+
+/**
  * Replaces what `target` holds, such as rows that a migration put there, in one transaction.
  * @param {AnyDatabase} target
  * @param {Table[]} tables
@@ -79,6 +90,7 @@ export function rowWriter(db, { name, columns }) {
  */
 export const copyTables = (target, tables, rowsOf) =>
   target.transaction().execute(async (db) => {
+    await widenCache(db);
     for (const { name } of tables.toReversed()) await db.deleteFrom(name).execute();
     for (const table of tables) {
       const write = rowWriter(db, table);

@@ -91,7 +91,7 @@ test("a day runs from midnight to midnight on the store's clock, when the clocks
 });
 
 test('the trend gives each order to its day, on a day of 23 hours too', async (t) => {
-  const { store, staff, order, mark } = await openPackingShop(t);
+  const { store, order, mark } = await openPackingShop(t);
   for (const time of ['14T05:59:59.999', '14T06:00:00.000', '15T04:59:59.999', '15T05:00:00.000']) {
     await mark(await order(), { paidAt: `2027-03-${time}Z` });
   }
