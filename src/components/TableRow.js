@@ -31,7 +31,11 @@ export function TableRow({ columns, item }) {
             {typeof content === 'object' ? (
               content
             ) : (
-              <Text variant={item ? 'small' : 'caption'} color={item ? 'text' : 'muted'}>
+              <Text
+                style={{ maxWidth: '100%' }}
+                variant={item ? 'small' : 'caption'}
+                color={item ? 'text' : 'muted'}
+              >
                 {content}
               </Text>
             )}

@@ -10,7 +10,7 @@ import { Column, Row } from '../components/Layout';
 import { Loadable } from '../components/Loadable';
 import { Page } from '../components/Page';
 import { Skeleton } from '../components/Skeleton';
-import { pageWidths, space, useIsWide } from '../components/theme';
+import { pageWidths, space } from '../components/theme';
 import { useProductQuery } from '../state/catalog';
 import { ColorMatches } from './browse/ColorMatches';
 import { usePageNavigation, usePageTitle } from './navigation';
@@ -26,22 +26,26 @@ import { NewestReviews } from './reviews/NewestReviews';
 import { HeartButton } from './wishlist/HeartButton';
 
 const MAX_PHOTO_WIDTH = 560;
+const SPLIT_FROM_WIDTH = 700;
+
+/** From a tablet's width up, the photo stands beside the details. */
+const useIsSplit = () => useWindowDimensions().width >= SPLIT_FROM_WIDTH;
 
 function usePhotoWidth() {
   const content = Math.min(useWindowDimensions().width, pageWidths.wide) - 2 * space.l;
-  return Math.min(MAX_PHOTO_WIDTH, useIsWide() ? Math.round(content / 2) : content);
+  return Math.min(MAX_PHOTO_WIDTH, useIsSplit() ? Math.round(content / 2) : content);
 }
 
 /** @param {import('./navigation').PageProps} props */
 export function ProductPage({ navigation, route: { params = {} } }) {
   const query = useProductQuery(params.id ?? '');
   const photoWidth = usePhotoWidth();
-  const isWide = useIsWide();
+  const isSplit = useIsSplit();
   usePageTitle(query.data?.title, { inHeader: false });
 
   /** @type {(width: number) => Block[]} */
   function outline(width) {
-    const [x, y] = isWide ? [photoWidth + space.xxxl, 0] : [0, photoWidth + space.l];
+    const [x, y] = isSplit ? [photoWidth + space.xxxl, 0] : [0, photoWidth + space.l];
     return [
       [0, 0, photoWidth, photoWidth],
       [x, y, (width - x) * 0.8, 28],
@@ -78,23 +82,25 @@ export function ProductPage({ navigation, route: { params = {} } }) {
 /** @param {{ product: Product, variant: Variant, onRefresh: () => unknown }} props */
 function ProductDetails({ product, variant, onRefresh }) {
   const navigation = usePageNavigation();
-  const isWide = useIsWide();
+  const isSplit = useIsSplit();
   const photoWidth = usePhotoWidth();
-  const Columns = isWide ? Row : Column;
+  const Columns = isSplit ? Row : Column;
   const buyBar = <BuyBar key={variant.id} product={product} variant={variant} />;
 
   return (
-    <Page width="wide" footer={!isWide && buyBar} onRefresh={onRefresh}>
+    <Page width="wide" footer={!isSplit && buyBar} onRefresh={onRefresh}>
       <Columns
-        gap={isWide ? 'xxxl' : 'l'}
-        align={isWide ? 'flex-start' : 'stretch'}
+        gap={isSplit ? 'xxxl' : 'l'}
+        align={isSplit ? 'flex-start' : 'stretch'}
         style={{ marginTop: -space.m }}
       >
-        <Gallery product={product} variant={variant} width={photoWidth}>
-          <ShareButton product={product} variant={variant} />
-          <HeartButton productId={product.id} title={product.title} variantId={variant.id} />
-        </Gallery>
-        <Column gap="xl" fill={isWide}>
+        <Column>
+          <Gallery product={product} variant={variant} width={photoWidth}>
+            <ShareButton product={product} variant={variant} />
+            <HeartButton productId={product.id} title={product.title} variantId={variant.id} />
+          </Gallery>
+        </Column>
+        <Column gap="xl" fill={isSplit}>
           <Column gap="l">
             <ProductHeading product={product} variant={variant} />
             <VariantPicker
@@ -103,7 +109,7 @@ function ProductDetails({ product, variant, onRefresh }) {
               onChoose={({ id }) => navigation.setParams({ variant: id })}
             />
             <StockNote product={product} variant={variant} />
-            {isWide && buyBar}
+            {isSplit && buyBar}
             <BuyingNotes product={product} variant={variant} />
           </Column>
           <Description text={product.description} />

@@ -1,17 +1,22 @@
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { Row } from '../components/Layout';
 import { PageFooter } from '../components/Page';
 import { PagedList } from '../components/PagedList';
+import { useIsWide } from '../components/theme';
 import { useThreadsInfiniteQuery } from '../state/threads';
 import { ThreadRow } from './messages/ThreadRow';
 
 /** @param {import('./navigation').PageProps} props */
 export function ThreadsPage({ navigation }) {
   const query = useThreadsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const isWide = useIsWide();
+  const write = <Button label="New message" onPress={() => navigation.navigate('Contact')} />;
   return (
     <>
       <PagedList
         query={query}
+        header={isWide && <Row>{write}</Row>}
         renderItem={(thread) => (
           <ThreadRow
             thread={thread}
@@ -26,9 +31,7 @@ export function ThreadsPage({ navigation }) {
           />
         }
       />
-      <PageFooter width="reading">
-        <Button label="New message" onPress={() => navigation.navigate('Contact')} />
-      </PageFooter>
+      {!isWide && <PageFooter width="reading">{write}</PageFooter>}
     </>
   );
 }
