@@ -2,6 +2,7 @@
 import { hash } from 'node:crypto';
 import { isIPv6 } from 'node:net';
 import { sql } from 'kysely';
+import { pruneUpTo } from '../adapters/database/pruning.js';
 import { Refusal } from '../refusals.js';
 import { timestamp } from '../shop.js';
 
@@ -53,9 +54,8 @@ export async function spendAttempt(shop, key, { max, seconds }) {
 }
 
 /** @param {Shop} shop */
-export async function pruneRateLimits(shop) {
-  await shop.db.deleteFrom('rateLimits').where('resetsAt', '<=', timestamp(shop)).execute();
-}
+export const pruneRateLimits = (shop) =>
+  pruneUpTo(shop.db, { table: 'rateLimits', key: 'key', column: 'resetsAt' }, timestamp(shop));
 
 /**
  * Clears the count under `key`, for limits that count only failures.

@@ -10,6 +10,7 @@ import { counted } from '../../rules/wording.js';
 import { timestamp, transact } from '../../shop.js';
 import { logStaffAction } from '../audit/staffActions.js';
 import { noteCatalogChange } from '../search/changes.js';
+import { requireSomethingToSell } from './variants.js';
 
 const ROWS_AT_ONCE = 1000;
 
@@ -55,6 +56,7 @@ async function setStatus(tx, ids, status) {
   const chosen = tx.db.updateTable('products').where('id', 'in', ids);
   await chosen.set({ status }).execute();
   if (status !== 'active') return;
+  await requireSomethingToSell(tx, ids);
   const now = timestamp(tx);
   await chosen
     .set({ publishAt: now })

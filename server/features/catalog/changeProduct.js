@@ -16,7 +16,12 @@ import { publishTimeOf, withUtcPublishTime } from './publishTime.js';
 import { loadProduct, readStaffProduct } from './readProduct.js';
 import { refuseTakenSlug } from './slugs.js';
 import { tidy } from './tidy.js';
-import { checkVariantSet, insertVariants, newVariantRow } from './variants.js';
+import {
+  checkVariantSet,
+  insertVariants,
+  newVariantRow,
+  requireSomethingToSell,
+} from './variants.js';
 
 /** @typedef {{ current: StoredProduct['variants'][number], changes: VariantFields }} VariantUpdate */
 
@@ -54,6 +59,7 @@ export async function changeProduct(
     await writeProduct(tx, product, changes);
     for (const update of updates) await writeVariant(tx, staff, product, update);
     await insertVariants(tx, staff.id, added);
+    if (changes.status === 'active') await requireSomethingToSell(tx, [id]);
     await noteCatalogChange(tx, [id]);
   });
   return readStaffProduct(shop, id);

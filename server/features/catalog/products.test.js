@@ -246,3 +246,22 @@ test('collections keep their order, and deleting one keeps its products', async 
     assert.equal((await store.guest.get(`/products?${search}`)).total, total);
   assert.deepEqual((await store.guest.get(`/products/${id}`)).collectionIds, [inks.id]);
 });
+
+test('a product whose variants are all archived is not published until one is restored', async (t) => {
+  const store = await openTestShop(t);
+  const staff = await store.signUpStaff();
+  const { id, variants } = await addProduct(staff, { status: 'draft' });
+  await store.shop.db.updateTable('variants').set({ archived: true }).execute();
+  const status = 'active';
+  for (const reply of [
+    await staff.call('POST', '/staff/products/bulk', { ids: [id], status }),
+    await staff.call('PATCH', `/staff/products/${id}`, { status }),
+  ]) {
+    assert.deepEqual([reply.status, reply.body.error.code], [422, 'nothing_to_sell']);
+  }
+  await staff.patch(`/staff/products/${id}`, {
+    status,
+    variants: [{ id: variants[0].id, archived: false }],
+  });
+  assert.equal((await store.guest.get(`/products/${id}`)).status, status);
+});

@@ -72,3 +72,22 @@ export function checkVariantSet(optionNames, variants) {
     labels.add(label.toLowerCase());
   }
 }
+
+/**
+ * An import can leave a product with only archived variants, and published it would not be found.
+ * @type {(tx: import('../../shop.js').Shop, productIds: string[]) => Promise<void>}
+ */
+export async function requireSomethingToSell({ db }, productIds) {
+  const onSale = db.selectFrom('variants').select('variants.id').where('archived', '=', false);
+  const bare = await db
+    .selectFrom('products')
+    .select('title')
+    .where('id', 'in', productIds)
+    .where(({ not, exists, ref }) =>
+      not(exists(onSale.where('productId', '=', ref('products.id')))),
+    )
+    .executeTakeFirst();
+  if (!bare) return;
+  const message = `${bare.title} has no variant to sell. Restore one and give it a price first.`;
+  throw brokenRule('nothing_to_sell', message, 'variants');
+}
