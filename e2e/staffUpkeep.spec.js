@@ -132,3 +132,23 @@ test('a scan after a tap on a low-stock variant goes to the search box', async (
   await expect(field(page, 'Units of Rose Gold Glitter, 8 oz')).toHaveValue('1');
   await expect(field(page, 'Units of Rose Gold Glitter, 2 oz')).toHaveValue('1');
 });
+
+test('a page that is first opened offline loads once the network is back', async ({
+  page,
+  context,
+  staff,
+}) => {
+  await openAs(page, staff, '/staff');
+  await expect(seen(page, '0 of 5 done')).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('link', { name: 'Promotions' }).click();
+  const retry = page.getByRole('button', { name: /tap to retry/ });
+  await expect(retry).toBeVisible();
+
+  await context.setOffline(false);
+  // Its data reloads by itself, but its code, if that had not arrived yet, waits for a tap.
+  await expect(async () => {
+    if (await retry.isVisible()) await retry.click({ timeout: 1000 });
+    await expect(seen(page, 'No promotions yet')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});

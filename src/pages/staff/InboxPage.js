@@ -22,13 +22,20 @@ const topicOf = ({ subject, orderNumber }) =>
 
 /** @type {import('../../components/TableRow').TableColumn<ThreadSummary>[]} */
 const COLUMNS = [
-  { title: 'From', cell: ({ shopperName }) => <Text variant="label">{shopperName}</Text> },
+  {
+    title: 'From',
+    cell: ({ shopperName }) => (
+      <Text variant="label" style={{ maxWidth: '100%' }}>
+        {shopperName}
+      </Text>
+    ),
+  },
   { title: 'About', flex: 1.4, cell: topicOf },
   {
     title: 'Latest message',
     flex: 3,
     cell: ({ lastText }) => (
-      <Text variant="small" numberOfLines={2}>
+      <Text variant="small" numberOfLines={2} style={{ maxWidth: '100%' }}>
         {lastText}
       </Text>
     ),

@@ -37,11 +37,15 @@ const COLUMNS = [
   {
     title: 'Promotion',
     flex: 2,
-    cell: (promotion) => <Text variant="label">{WORDS.name(promotion)}</Text>,
+    cell: (promotion) => (
+      <Text variant="label" style={{ maxWidth: '100%' }}>
+        {WORDS.name(promotion)}
+      </Text>
+    ),
   },
   { title: 'Offer', flex: 2, cell: WORDS.offer },
   { title: 'Dates', flex: 2, cell: WORDS.dates },
-  { title: 'Who sees it', cell: WORDS.audience },
+  { title: 'Audience', cell: WORDS.audience },
   { title: 'Uses', cell: WORDS.uses },
   { title: 'Status', width: 104, cell: phaseTag },
 ];

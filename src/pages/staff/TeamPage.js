@@ -12,6 +12,8 @@ import { Page } from '../../components/Page';
 import { SideBySide } from '../../components/SideBySide';
 import { Text } from '../../components/Text';
 import { useAccountQuery } from '../../state/account';
+import { useDashboardQuery } from '../../state/reports';
+import { useStoreDetailsQuery } from '../../state/storeDetails';
 import {
   useInviteStaffMutation,
   useRevokeStaffMutation,
@@ -20,6 +22,7 @@ import {
 } from '../../state/team';
 import { toastShown, useAttempt } from '../../state/toast';
 import { EmailField } from '../account/fields';
+import { usePageNavigation } from '../navigation';
 import { useForm } from '../useForm';
 
 export function TeamPage() {
@@ -93,8 +96,22 @@ function Members({ members }) {
 function Invitations({ invitations }) {
   const [withdraw] = useWithdrawInvitationMutation();
   const attempt = useAttempt();
+  const navigation = usePageNavigation();
+  const isSandbox = useStoreDetailsQuery().data?.payments === 'sandbox';
+  const lacksMail = useDashboardQuery().data?.setUp.mail === false;
   return (
     <Section title="Invited">
+      <Callout
+        text={isSandbox && lacksMail && 'Mail is not connected yet, so pass each code on yourself.'}
+      >
+        <Button
+          kind="quiet"
+          small
+          flush
+          label="Find it in the test outbox"
+          onPress={() => navigation.navigate('Outbox')}
+        />
+      </Callout>
       <Column gap="none">
         {invitations.map(({ id, email, expiresAt }) => (
           <ListRow

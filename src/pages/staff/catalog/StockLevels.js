@@ -8,11 +8,11 @@ export function StockLevels({ variant: { stock, held, unshipped } }) {
     <Column gap="s">
       <Row wrap align="stretch">
         <Figure label="Unsold" value={stock} />
-        <Figure label="Of those, held" value={held} />
+        <Figure label="Held" value={held} />
         <Figure label="Sold, to ship" value={unshipped} />
       </Row>
       <Text variant="small" color="muted">
-        {`Held units are in unpaid orders. Counting what is still to ship, you should have ${stock + unshipped} on hand.`}
+        {`Held units are unsold ones in unpaid orders. Counting what is still to ship, you should have ${stock + unshipped} on hand.`}
       </Text>
     </Column>
   );

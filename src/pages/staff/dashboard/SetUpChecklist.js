@@ -16,7 +16,7 @@ const STEPS = [
   {
     name: 'products',
     title: 'Add your first products',
-    detail: 'Import a Shopify, WooCommerce or Etsy file, or add them one by one in Products.',
+    detail: 'Import a Shopify, WooCommerce or Etsy file, or add them one by one.',
     page: 'Import',
   },
   {

@@ -23,14 +23,26 @@ export const BOARD_COLUMNS = [
       </Text>
     ),
   },
-  { title: 'Placed', flex: 1.6, cell: (order) => formatTime(order.createdAt) },
-  { title: 'Name', flex: 2, cell: (order) => order.addressSnapshot.name },
-  { title: 'Ships to', flex: 1.8, cell: placeOf },
+  { title: 'Placed', flex: 1.8, cell: (order) => formatTime(order.createdAt) },
+  {
+    title: 'Ships to',
+    flex: 3,
+    cell: (order) => (
+      <Column gap="none" style={{ alignSelf: 'stretch' }}>
+        <Text variant="label" numberOfLines={1}>
+          {order.addressSnapshot.name}
+        </Text>
+        <Text variant="small" color="muted" numberOfLines={1}>
+          {placeOf(order)}
+        </Text>
+      </Column>
+    ),
+  },
   { title: 'Items', width: 40, isNumber: true, cell: (order) => order.units },
   { title: 'Total', width: 80, isNumber: true, cell: (order) => formatCents(order.totalCents) },
   {
     title: 'Status',
-    flex: 2.4,
+    flex: 2.8,
     cell: (order) => <OrderTags order={order} groundOnly={order.groundOnly} />,
   },
 ];

@@ -103,7 +103,7 @@ function Option({ form: { draft, set }, axis }) {
           fill
           hideLabel
           label={`Values of ${name}`}
-          placeholder={`Values, like ${exampleValues}`}
+          placeholder={values.length > 0 ? 'Another value' : `Values, like ${exampleValues}`}
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={addTyped}
