@@ -233,7 +233,7 @@ test('a delivery is scanned in, and shows in the stock history', async ({
     await expect(field(page, 'Units of Rose Gold Glitter, 2 oz')).toHaveValue(units);
   }
   await field(page, 'SKU or title').fill('rose');
-  await button(page, 'Add Rose Gold Glitter, 8 oz').click();
+  await button(page, /^Rose Gold Glitter 8 oz/).click();
   await field(page, 'Units of Rose Gold Glitter, 8 oz').fill('24');
   await button(page, 'Add 26 units to stock').click();
   await expect(seen(page, 'Added 26 units to stock.')).toBeVisible();

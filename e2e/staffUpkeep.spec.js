@@ -127,7 +127,7 @@ test('a scan after a tap on a low-stock variant goes to the search box', async (
     ],
   });
   await openAs(page, staff, '/staff/stock');
-  await button(page, 'Add Rose Gold Glitter, 2 oz').click();
+  await button(page, /^Rose Gold Glitter 2 oz/).click();
   await page.keyboard.type('GL-8\n');
   await expect(field(page, 'Units of Rose Gold Glitter, 8 oz')).toHaveValue('1');
   await expect(field(page, 'Units of Rose Gold Glitter, 2 oz')).toHaveValue('1');

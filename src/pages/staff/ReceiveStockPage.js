@@ -16,7 +16,7 @@ import { useReceiveDeliveryMutation } from '../../state/staffCatalog';
 import { useDiscardQuestion } from '../navigation';
 import { useForm } from '../useForm';
 import { RunningLow } from './catalog/RunningLow';
-import { nameOf, StockFinder, StockItemRow } from './catalog/StockFinder';
+import { StockFinder, StockItemRow } from './catalog/StockFinder';
 import { typedNumber } from './typed';
 
 /** @typedef {{ item: StockItem, units: string }} Line */
@@ -118,7 +118,7 @@ export function ReceiveStockPage() {
 
 /** @param {{ line: Line, onChange: (units: string) => void, onRemove: () => void }} props */
 function DeliveryLine({ line, onChange, onRemove }) {
-  const name = nameOf(line.item);
+  const name = `${line.item.title}, ${line.item.label}`;
   return (
     <Column gap="none">
       <Row gap="xs">

@@ -12,8 +12,6 @@ import { useLazyStockMatchesQuery, useStockMatchesQuery } from '../../../state/s
 import { useAttempt } from '../../../state/toast';
 import { useSearchBox } from '../useSearchBox';
 
-export const nameOf = (/** @type {StockItem} */ { title, label }) => `${title}, ${label}`;
-
 /** @param {{ item: StockItem, after?: React.ReactNode }} props */
 export function StockItemRow({ item: { title, label, sku, stock, photoUrl }, after }) {
   const detail = [label, sku, `${stock} in stock`].filter(Boolean).join(' · ');
@@ -30,7 +28,7 @@ export function StockItemRow({ item: { title, label, sku, stock, photoUrl }, aft
 /** @param {{ item: StockItem, onPress: () => void }} props */
 export function StockChoice({ item, onPress }) {
   return (
-    <Touchable aria-label={`Add ${nameOf(item)}`} onPress={onPress}>
+    <Touchable accessibilityHint="Adds one to this delivery" onPress={onPress}>
       <StockItemRow
         item={item}
         after={<Icon name="add-circle-outline" size={26} color="accent" />}
