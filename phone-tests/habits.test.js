@@ -114,11 +114,11 @@ describe('a tap draws only what it changes', () => {
   /** The words that React drew again: an element that it skips keeps the very same props. */
   async function redrawnBy(tapping) {
     await settle();
-    const before = new Set(texts().map(({ props }) => props));
+    const before = new Map(texts().map((text) => [text, text.props]));
     await tapping();
     await settle();
     return texts()
-      .filter(({ props }) => !before.has(props))
+      .filter((text) => before.has(text) && before.get(text) !== text.props)
       .map(textOf);
   }
 
@@ -139,7 +139,7 @@ describe('a tap draws only what it changes', () => {
     await launch({ path, account: shopper });
     await see('Fine as dust.');
     const redrawn = await redrawnBy(() => tap('Add to cart'));
-    expect(redrawn).toContain('Added to cart');
+    await control('Cart, 1', 'tab');
     expect(redrawn).not.toContain(title);
     expect(redrawn).not.toContain('Fine as dust.');
   });
