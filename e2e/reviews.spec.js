@@ -27,6 +27,24 @@ test('Acceptance 9: Review gating', async ({ page, store, staff, shopper }) => {
   await expect(page.getByRole('article').first()).toContainText('Lovely in a tumbler.');
 });
 
+test('a delivery opens reviewing from the order, with no reload', async ({
+  page,
+  staff,
+  shopper,
+}) => {
+  const product = await addProduct(staff);
+  const order = await buy(shopper, product.variants[0].id);
+  const asked = page.waitForResponse('**/own-review');
+  await openAs(page, shopper, `/products/${product.id}`);
+  await asked;
+  await deliver(staff, order);
+  await page.getByRole('tab', { name: /^Account/ }).click();
+  await page.getByRole('link', { name: 'Orders' }).click();
+  await page.getByRole('link', { name: order.number }).click();
+  await button(page, 'Write review').click();
+  await expect(bodyField(page)).toBeVisible();
+});
+
 test('the form names its faults, keeps the text, and waits while offline', async ({
   page,
   context,

@@ -12,7 +12,8 @@ export function WriteReviewPage({ navigation, route: { params = {} } }) {
   const id = params.id ?? '';
   const user = useUser();
   const productQuery = useProductQuery(id);
-  const ownQuery = useOwnReviewQuery(id);
+  // The order may have been delivered since the product's page asked.
+  const ownQuery = useOwnReviewQuery(id, { refetchOnMountOrArgChange: true });
   const skeleton = <Skeleton width="form" />;
 
   return (
