@@ -5,9 +5,9 @@ import { FEATURES } from '../features/features.js';
 import { perShop } from '../shop.js';
 import { PASSWORD } from './apiClient.js';
 import { manyProducts } from './catalogFiles.js';
-import { ALWAYS, OWNER_ADDRESS } from './furnishedStore.js';
+import { ALWAYS } from './furnishedStore.js';
 import { REVIEW } from './reviewing.js';
-import { CARDS } from './shopping.js';
+import { ADDRESS, CARDS } from './shopping.js';
 
 export const ROUTES = FEATURES.flatMap(({ routes }) => routes ?? []).map((route) => ({
   ...route,
@@ -84,13 +84,13 @@ function inputsFor({ product, collection, order, owner, checkout, photo }) {
     'GET /suggestions': { query: 'glit' },
     'POST /staff/synonyms': { terms: 'pigment, tint' },
     'PUT /staff/synonyms/:id': { terms: 'sparkles, glitter' },
-    'POST /addresses': OWNER_ADDRESS,
+    'POST /addresses': ADDRESS,
     'PUT /staff/tax': { states: [state] },
     'POST /staff/promotions': offer,
     'PUT /cart': { uuid, edits: [{ op: 'set', ...line }] },
     'POST /quote': { lines: [line], promoCode: 'WELCOME', state: 'MN' },
     'POST /stripe/webhook': Buffer.from('{}'),
-    'POST /checkout': { uuid, address: OWNER_ADDRESS, expectedTotalCents: 1695 },
+    'POST /checkout': { uuid, address: ADDRESS, expectedTotalCents: 1695 },
     'POST /staff/orders/:id/status': { status: 'fulfilling' },
     'POST /staff/orders/:id/refunds': { uuid, lines: [line], restock: true },
     'POST /products/:id/review-photos': photo,
@@ -103,7 +103,7 @@ function inputsFor({ product, collection, order, owner, checkout, photo }) {
     'POST /thread-photos': photo,
     'POST /staff/imports': Buffer.from(manyProducts(2)),
     'POST /staff/order-moves': { status: 'fulfilling', orders: [{ id: order.id }] },
-    'PUT /staff/orders/:id/address': OWNER_ADDRESS,
+    'PUT /staff/orders/:id/address': ADDRESS,
     'PUT /staff/orders/:id/tracking': { tracking: 'Parcel 1' },
     'POST /staff/packing/slips': { orderIds: [order.id] },
     'POST /staff/packing/addresses': { orderIds: [order.id] },

@@ -10,7 +10,7 @@ import { addProduct, addToCart, buy, checkOut, deliver } from './shopping.js';
 export const STAFF_ONLY = 'undisclosed';
 export const OWNER_ONLY = 'hushhush';
 
-export const OWNER_ADDRESS = {
+const OWNER_ADDRESS = {
   name: `Robin ${OWNER_ONLY}`,
   line1: `12 ${OWNER_ONLY} Lane`,
   city: 'Portland',
