@@ -48,7 +48,7 @@ const PAGES = {
   PickList: [TITLE],
   ProductList: [TITLE],
   ProductEditor: ['Save product', 'product'],
-  ReceiveStock: ['Nothing unpacked yet'],
+  ReceiveStock: ['This delivery'],
   StockHistory: [TITLE, 'variant'],
   Collections: ['Micas'],
   Promotions: [/SPRING/],
