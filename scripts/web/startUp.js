@@ -10,7 +10,9 @@ import { entryScripts } from './entry.js';
 export function deferSharedCode(website) {
   const shell = join(website, 'index.html');
   const html = readFileSync(shell, 'utf8');
-  const [tag, path] = /<script src="([^"]+\/__common-[^"]+)"[^>]*><\/script>/.exec(html);
+  const script = /<script src="([^"]+\/__common-[^"]+)"[^>]*><\/script>/.exec(html);
+  if (!script) throw new Error("Expo's index.html no longer loads a common chunk.");
+  const [tag, path] = script;
   const address = `<meta name="shared-code" content="${path}" />`;
   writeFileSync(shell, html.replace(tag, '').replace('</head>', `${address}</head>`));
 }
