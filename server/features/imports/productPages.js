@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { readStored } from './stored.js';
 
-const PAGE_SIZE = 100;
+/** A page is read and written out in one turn, and a shopper's request may wait for several. */
+const PAGE_SIZE = 25;
 
 /**
  * The whole catalog, oldest first, a page at a time with room for other work between.
