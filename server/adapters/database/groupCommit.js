@@ -4,6 +4,7 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 /** @typedef {{ resolve: () => void, reject: (error: unknown) => void }} Waiter */
 
 const MAX_GROUP_MS = 10;
+const MAX_GATHERING_ROUNDS = 4;
 const LOCK_TIMEOUT_MS = 8000;
 const LOCK_RETRY_MS = 1;
 
@@ -76,8 +77,7 @@ export class GroupCommit {
 
   async #runGroups() {
     while (this.#waitingToBegin.length > 0) {
-      // Lets the requests that are already at the socket join this group.
-      await setImmediate();
+      await this.#gather();
       try {
         await this.#takeWriteLock();
       } catch (error) {
@@ -87,6 +87,15 @@ export class GroupCommit {
       await this.#runGroup();
     }
     this.#running = null;
+  }
+
+  /** Lets the requests at the socket join this group, for as long as more keep coming. */
+  async #gather() {
+    for (let round = 0, gathered = 0; round < MAX_GATHERING_ROUNDS; round++) {
+      if (this.#waitingToBegin.length === gathered) return;
+      gathered = this.#waitingToBegin.length;
+      await setImmediate();
+    }
   }
 
   async #runGroup() {
