@@ -15,6 +15,7 @@ import { ownedProductIds } from '../stash/owned.js';
 import { pruneChanges } from './changes.js';
 import { colorMatches } from './colorMatches.js';
 import { findProducts } from './findProducts.js';
+import { listJson } from './listJson.js';
 import { liveIndexOf } from './liveIndex.js';
 import { missedSearches, pruneMissedSearches, saveMissedSearches } from './missedSearches.js';
 import { suggestSearches } from './suggestions.js';
@@ -38,9 +39,11 @@ export const search = {
     publicRoute(
       'GET /products',
       { summary: 'Browse or search the catalog', query: ProductQuery, reply: ProductList },
-      async ({ shop, user, query }) => {
+      async ({ shop, user, query, reply }) => {
         const owned = query.hideOwned && user ? await ownedProductIds(shop, user.id) : undefined;
-        return findProducts(shop, query, owned);
+        const list = await findProducts(shop, query, owned);
+        reply.type('application/json; charset=utf-8').serializer(listJson);
+        return list;
       },
     ),
     publicRoute(
