@@ -163,7 +163,6 @@ function Review({ store, addresses, checkout, payment }) {
         />
       </Section>
       <Section title="Items">
-        {' '}
         <OrderLines
           lines={cart.lines.map((line) => ({ ...line, unitPriceCents: line.priceCents }))}
         />

@@ -83,7 +83,6 @@ function PromotionForm({ saved, timeZone }) {
         main={<OfferSection form={form} />}
         aside={
           <>
-            {' '}
             {isWide && notification}
             <Section title="Dates">
               <Row gap="m" align="flex-start">
