@@ -147,6 +147,10 @@ test('signing out offline warns of unsent edits, and ends the session later', as
   const product = await addProduct(staff);
   await openAs(page, shopper, `/products/${product.id}`);
   const addToCart = page.getByRole('button', { name: /^Add to cart/ });
+  // On a first visit, the Account page's code has yet to be downloaded.
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
   await expect(addToCart).toBeEnabled();
   await context.setOffline(true);
   await addToCart.click();
