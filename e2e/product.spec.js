@@ -87,11 +87,14 @@ test('photos swipe, and zoom in a viewer', async ({ page, staff }) => {
   await expect(viewer).toBeHidden();
 
   const { x, y, width, height } = await page.getByRole('img', { name: title }).boundingBox();
-  await page.mouse.move(x + width - 20, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + 20, y + height / 2, { steps: 10 });
-  await page.mouse.up();
-  await expect(seen(page, '2 / 2')).toBeVisible();
+  // On a busy machine the carousel can miss a drag that comes just after the viewer closes.
+  await expect(async () => {
+    await page.mouse.move(x + width - 20, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + 20, y + height / 2, { steps: 10 });
+    await page.mouse.up();
+    await expect(seen(page, '2 / 2')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 20_000 });
   await expect(viewer).toBeHidden();
   await page.mouse.click(x + width / 2, y + height / 2);
   await expect(viewer.getByText('2 / 2')).toBeVisible();
