@@ -3,15 +3,12 @@
 /** @import { Shop } from '../shop.js' */
 /** @import { Route } from './route.js' */
 import { randomUUID } from 'node:crypto';
-import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { MAX_JSON_BYTES } from '../rules/limits.js';
-import { ErrorReply } from '../rules/shapes/common.js';
-import { isSandbox } from '../settings.js';
-import { VERSION } from '../version.js';
 import { admit } from './access.js';
 import { replyWithError } from './errors.js';
 import { networkOf, spendAttempt } from './rateLimits.js';
+import { routesOf, schemaOf } from './routeTable.js';
 import { compileSchemasLazily, ignoreTypeOfEmptyBody, refuseUnstorableText } from './schemas.js';
 
 /** @typedef {FastifyRequest & { user: User | null }} AdmittedRequest */
@@ -35,22 +32,13 @@ export async function buildApp(shop) {
   app.decorateRequest('user', null);
   logRequests(app, shop);
   app.addHook('onRequest', ignoreTypeOfEmptyBody);
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Craft shop API', version: VERSION },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-    },
-  });
 
   for (const feature of shop.features) await feature.setUp?.(app, shop);
   app.addHook('onRequest', async (request) => {
     /** @type {AdmittedRequest} */ (request).user = await admit(shop, request);
   });
 
-  const routes = shop.features
-    .flatMap((feature) => feature.routes ?? [])
-    .filter(({ path }) => isSandbox(shop.settings) || !path.startsWith('/sandbox/'));
+  const routes = routesOf(shop);
   await app.register(async (json) => {
     for (const route of routes) if (!route.maxBytes) addRoute(json, shop, route);
   });
@@ -92,14 +80,7 @@ function addRoute(app, shop, route) {
     url: `/api${path}`,
     bodyLimit: route.maxBytes,
     config: { access },
-    schema: {
-      summary: route.summary,
-      tags: [access],
-      security: access === 'public' ? [] : [{ session: [] }],
-      ...(route.query && { querystring: route.query }),
-      ...(route.body && { body: route.body }),
-      response: { ...(route.reply && { 200: route.reply }), '4xx': ErrorReply },
-    },
+    schema: schemaOf(route),
     async handler(request, reply) {
       const { user, params } = /** @type {AdmittedRequest} */ (request);
       const query = route.query && request.query;

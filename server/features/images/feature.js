@@ -13,7 +13,7 @@ export const images = {
     ),
   ],
   setUp(app, shop) {
-    const options = { config: { access: 'public' }, schema: { hide: true } };
+    const options = { config: { access: 'public' } };
     app.get('/images/:name', options, async (request, reply) => {
       const { name } = /** @type {{ name: string }} */ (request.params);
       const bytes = await readPublicImage(shop, name);

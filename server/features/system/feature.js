@@ -1,5 +1,6 @@
 import { Type } from '@sinclair/typebox';
 import { sql } from 'kysely';
+import { openApiOf } from '../../http/routeTable.js';
 import { pruneRateLimits } from '../../http/rateLimits.js';
 import { publicRoute } from '../../http/route.js';
 import { Text } from '../../rules/shapes/common.js';
@@ -16,9 +17,7 @@ export const system = {
         return { version: VERSION };
       },
     ),
-    publicRoute('GET /openapi.json', { summary: 'This document' }, ({ request }) =>
-      request.server.swagger(),
-    ),
+    publicRoute('GET /openapi.json', { summary: 'This document' }, ({ shop }) => openApiOf(shop)),
   ],
   chores: [{ everySeconds: 600, run: pruneRateLimits }],
 };

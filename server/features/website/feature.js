@@ -13,7 +13,7 @@ import { robotsFile, sitemapIndex, sitemapPart } from './sitemap.js';
 
 const WEBSITE = fileURLToPath(new URL('../../public', import.meta.url));
 const SHELL = join(WEBSITE, 'index.html');
-const PUBLIC = { config: { access: 'public' }, schema: { hide: true } };
+const PUBLIC = { config: { access: 'public' } };
 const NOT_A_PAGE = /^\/(api|images|_expo|assets|\.well-known)\//;
 
 /** @type {(shop: Shop, request: import('fastify').FastifyRequest) => string} */
