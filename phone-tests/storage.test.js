@@ -158,8 +158,11 @@ test('after 3,000 products, a restart offline has the cart and orders, and no va
   const grid = await eventually(() => gridOnScreen().props.data.length, 48).then(gridOnScreen);
   while (grid.props.data.length < 3000) {
     const loaded = grid.props.data.length;
-    fireEvent(grid, 'endReached');
-    await eventually(() => grid.props.data.length > loaded, true);
+    // The grid ignores its end while it is loading, so the shopper keeps pulling.
+    await eventually(() => {
+      if (grid.props.data.length === loaded) fireEvent(grid, 'endReached');
+      return grid.props.data.length > loaded;
+    }, true);
   }
   await settle();
 
@@ -187,4 +190,5 @@ async function importProducts(count) {
   const file = join(store.env.DATA_DIR, 'products.csv');
   writeFileSync(file, [header, ...rows].join('\n'));
   expect(await runCommand(['import', file], store.env)).toMatchObject({ code: 0 });
+  await eventually(async () => (await store.guest.get('/products?query=sparkling')).total, count);
 }
