@@ -9,7 +9,7 @@ import {
   expectQty,
   increase,
 } from './support/cart.js';
-import { expect, openAs, seen, submitSignIn, test } from './support/test.js';
+import { expect, goOffline, openAs, seen, submitSignIn, test } from './support/test.js';
 
 const ALWAYS = { startsAt: '2020-01-01', endsAt: '2099-01-01' };
 const isCartEdit = (route) => route.request().method() === 'PUT';
@@ -106,7 +106,7 @@ test('Acceptance 11: Offline', async ({ page, context, staff, shopper }) => {
   const orderLink = page.getByRole('link', { name: `Order ${order.number}` });
   await expect(orderLink).toBeVisible();
 
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(seen(page, 'Offline', { exact: true })).toBeVisible();
   await orderLink.click();
   await expect(seen(page, 'Teal Mica')).toBeVisible();
@@ -155,7 +155,7 @@ test("two offline tabs keep each other's edits", async ({ page, context, staff, 
   await other.goto('/cart');
   await expectQty(other, 1, 'Teal Mica');
 
-  await context.setOffline(true);
+  await goOffline(page);
   for (let tap = 0; tap < 3; tap += 1) {
     await increase(page).click();
     await increase(other, 'Teal Mica').click();

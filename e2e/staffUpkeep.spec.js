@@ -152,3 +152,13 @@ test('a page that is first opened offline loads once the network is back', async
     await expect(seen(page, 'No promotions yet')).toBeVisible({ timeout: 1000 });
   }).toPass();
 });
+
+test('the sidebar marks the section of a page that was opened by its address', async ({
+  page,
+  staff,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAs(page, staff, '/staff/team');
+  const sidebar = page.getByRole('navigation', { name: 'Staff' });
+  await expect(sidebar.locator('[aria-current="page"]')).toContainText('Settings');
+});

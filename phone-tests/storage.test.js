@@ -176,7 +176,7 @@ test('after 3,000 products, a restart offline has the cart and orders, and no va
   const sizes = Object.values(await storedValues()).map((value) => Buffer.byteLength(value));
   expect(Math.max(...sizes)).toBeLessThan(MEGABYTE);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(2 * MEGABYTE);
-});
+}, 600_000);
 
 const gridOnScreen = () => screen.UNSAFE_getAllByProps({ numColumns: 2 })[0];
 

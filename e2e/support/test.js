@@ -71,3 +71,9 @@ export async function openAs(page, { token, user }, path) {
 /** Pages further back in a stack stay mounted, so text is looked for among what can be seen. */
 export const seen = (page, text, options) =>
   page.getByText(text, options).filter({ visible: true });
+
+/** Cuts the network, once a first visit has had its moment to save the website on the device. */
+export async function goOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+}

@@ -19,6 +19,7 @@ export function Menu({ label, items, current, onChoose }) {
           <Touchable
             key={item.name}
             role="link"
+            aria-current={isCurrent ? 'page' : undefined}
             onPress={() => onChoose(item.name)}
             style={[styles.item, isCurrent && styles.current]}
           >
