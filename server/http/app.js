@@ -7,6 +7,7 @@ import Fastify from 'fastify';
 import { MAX_JSON_BYTES } from '../rules/limits.js';
 import { admit } from './access.js';
 import { replyWithError } from './errors.js';
+import { fallInStep } from './inStep.js';
 import { networkOf, spendAttempt } from './rateLimits.js';
 import { routesOf, schemaOf } from './routeTable.js';
 import { compileSchemasLazily, ignoreTypeOfEmptyBody, refuseUnstorableText } from './schemas.js';
@@ -35,6 +36,7 @@ export async function buildApp(shop) {
 
   for (const feature of shop.features) await feature.setUp?.(app, shop);
   app.addHook('onRequest', async (request) => {
+    await fallInStep();
     /** @type {AdmittedRequest} */ (request).user = await admit(shop, request);
   });
 
@@ -93,7 +95,9 @@ function addRoute(app, shop, route) {
       reply.header('cache-control', 'no-store');
       const bytes = route.maxBytes && (request.body ?? Buffer.alloc(0));
       const asked = { shop, user, params, query, body, bytes, request, reply };
-      return (await route.handle(/** @type {never} */ (asked))) ?? {};
+      const answer = await route.handle(/** @type {never} */ (asked));
+      await fallInStep();
+      return answer ?? {};
     },
   });
 }
