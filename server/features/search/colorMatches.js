@@ -5,7 +5,7 @@ import { notFound } from '../../refusals.js';
 import { cardOf } from './index/cards.js';
 import { Filter } from './index/filter.js';
 import { Ranking } from './index/ranking.js';
-import { liveIndexOf } from './liveIndex.js';
+import { shoppersView } from './shoppersView.js';
 import { slotOf } from './text/hits.js';
 
 const SHOWN = 8;
@@ -20,16 +20,21 @@ const STAND_IN_WITHIN = 0.2;
  * @param {Shop} shop
  * @param {string} productId
  * @param {string} variantId
+ * @param {string | undefined} userId
  * @returns {Promise<ColorMatches>}
  */
-export async function colorMatches(shop, productId, variantId) {
-  const index = await liveIndexOf(shop).current();
+export async function colorMatches(shop, productId, variantId, userId) {
+  const { index, ownVariantIds } = await shoppersView(shop, userId);
   const own = index.slots.get(productId) ?? -1;
   const variant = index.listings[own]?.variants.find(({ id }) => id === variantId);
   if (!variant) throw notFound('product');
   if (!variant.swatch) return { otherMaterials: [], inStockShades: [] };
 
-  const filter = new Filter(index, { nearColor: variant.swatch.colorHex, inStock: true });
+  const filter = new Filter(
+    index,
+    { nearColor: variant.swatch.colorHex, inStock: true },
+    ownVariantIds,
+  );
   const isAlike = new Uint8Array(index.ids.length);
   isAlike[own] = 1;
   for (const { members } of index.memberships[own]) {

@@ -11,7 +11,6 @@ import {
   SynonymForm,
   SynonymGroup,
 } from '../../rules/shapes/search.js';
-import { ownedProductIds } from '../stash/owned.js';
 import { pruneChanges } from './changes.js';
 import { colorMatches } from './colorMatches.js';
 import { findProducts } from './findProducts.js';
@@ -40,8 +39,7 @@ export const search = {
       'GET /products',
       { summary: 'Browse or search the catalog', query: ProductQuery, reply: ProductList },
       async ({ shop, user, query, reply }) => {
-        const owned = query.hideOwned && user ? await ownedProductIds(shop, user.id) : undefined;
-        const list = await findProducts(shop, query, owned);
+        const list = await findProducts(shop, query, user?.id);
         reply.type('application/json; charset=utf-8').serializer(listJson);
         return list;
       },
@@ -53,7 +51,7 @@ export const search = {
         query: Type.Object({ variantId: Id }),
         reply: ColorMatches,
       },
-      ({ shop, params, query }) => colorMatches(shop, params.id, query.variantId),
+      ({ shop, user, params, query }) => colorMatches(shop, params.id, query.variantId, user?.id),
     ),
     publicRoute(
       'GET /suggestions',

@@ -3,13 +3,14 @@
 /** @import { CatalogIndex } from './index/catalogIndex.js' */
 /** @import { Order } from './index/scan.js' */
 import { DEFAULT_PAGE_SIZE } from '../../rules/limits.js';
+import { ownedProductIds } from '../stash/owned.js';
 import { cursorAt, placeOf } from './cursors.js';
 import { cardOf } from './index/cards.js';
 import { Filter } from './index/filter.js';
 import { scan } from './index/scan.js';
 import { bitOf } from './index/traits.js';
-import { liveIndexOf } from './liveIndex.js';
 import { noteMissedSearch } from './missedSearches.js';
+import { shoppersView } from './shoppersView.js';
 import { slotOf } from './text/hits.js';
 import { matchText } from './text/matchText.js';
 
@@ -17,17 +18,18 @@ import { matchText } from './text/matchText.js';
  * One page of the products that match, with the counts of every facet.
  * @param {Shop} shop
  * @param {ProductQuery} asked
- * @param {Set<string>} [hiddenIds]
+ * @param {string | undefined} userId
  * @returns {Promise<ProductList>}
  */
-export async function findProducts(shop, asked, hiddenIds) {
+export async function findProducts(shop, asked, userId) {
   const { limit = DEFAULT_PAGE_SIZE, cursor } = asked;
   const query = asked.query?.trim();
   const order = orderOf(asked, Boolean(query));
   const after = cursor ? placeOf(order, cursor) : null;
+  const hiddenIds = asked.hideOwned && userId ? await ownedProductIds(shop, userId) : undefined;
 
-  const index = await liveIndexOf(shop).current();
-  const filter = new Filter(index, asked);
+  const { index, ownVariantIds } = await shoppersView(shop, userId);
+  const filter = new Filter(index, asked, ownVariantIds);
   const match = query ? matchText(index, query) : null;
   if (query && !cursor && match?.hits.length === 0) noteMissedSearch(shop, query);
 

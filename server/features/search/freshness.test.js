@@ -72,6 +72,22 @@ test('a hold sells a card out without indexing its words again', async (t) => {
   assert.equal((await liveIndexOf(store.shop).current()).retiredCount, 0);
 });
 
+test('the last unit is in stock for the shopper who holds it, and for nobody else', async (t) => {
+  const { store, staff, find } = await openStore(t);
+  const { variants } = await addProduct(staff, { stock: 1 });
+  const [holder, other] = [await store.signUp(), await store.signUp()];
+  await addToCart(holder, variants[0].id);
+  await checkOut(holder);
+  const seenBy = async (client) => [
+    (await client.get('/products')).items[0].inStock,
+    (await client.get('/products?inStock=true')).total,
+  ];
+  assert.deepEqual(await seenBy(holder), [true, 1]);
+  assert.deepEqual(await seenBy(other), [false, 0]);
+  assert.deepEqual(await seenBy(holder), [true, 1]);
+  assert.equal((await find()).items[0].inStock, false);
+});
+
 test('renaming or deleting a collection changes what its products are found by', async (t) => {
   const { staff, find, titles } = await openStore(t);
   const { id, slug } = await staff.post('/staff/collections', { title: 'Halloween' });

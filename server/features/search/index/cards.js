@@ -14,16 +14,18 @@ const MAX_SWATCHES = 5;
  */
 export function cardOf(index, slot, filter) {
   let isNarrowed = filter.shade !== null;
+  let isHeldByCaller = false;
   for (let row = index.firstRows[slot]; row < index.endRows[slot]; row++) {
     isNarrowed ||= !filter.isMetBy(row);
+    isHeldByCaller ||= !index.inStock[row] && filter.hasStock(row);
   }
-  if (isNarrowed) return makeCard(index, slot, filter, true);
+  if (isNarrowed || isHeldByCaller) return makeCard(index, slot, filter, isNarrowed);
   return (index.wholeCards[slot] ??= makeCard(index, slot, filter, false));
 }
 
 /** @type {(index: CatalogIndex, slot: number, filter: Filter, isNarrowed: boolean) => Card} */
 function makeCard(index, slot, filter, isNarrowed) {
-  const { prices, inStock } = index;
+  const { prices } = index;
   const listing = index.listings[slot];
   const first = index.firstRows[slot];
   let cheapest = -1;
@@ -32,10 +34,10 @@ function makeCard(index, slot, filter, isNarrowed) {
   let priceVaries = false;
   for (let row = first; row < index.endRows[slot]; row++) {
     if (!filter.isMetBy(row)) continue;
-    isInStock ||= inStock[row];
+    isInStock ||= filter.hasStock(row);
     priceVaries ||= cheapest >= 0 && prices[row] !== prices[cheapest];
     if (cheapest < 0 || prices[row] < prices[cheapest]) cheapest = row;
-    if (best < 0 || showsBetter(index, filter.shade, row, best)) best = row;
+    if (best < 0 || showsBetter(index, filter, row, best)) best = row;
   }
 
   const shown = isNarrowed ? listing.variants[best - first] : undefined;
@@ -58,12 +60,14 @@ function makeCard(index, slot, filter, isNarrowed) {
 
 /**
  * The nearest shade, if one was asked for; then one in stock; then the cheapest.
- * @type {(index: CatalogIndex, shade: Filter['shade'], row: number, rival: number) => boolean}
+ * @type {(index: CatalogIndex, filter: Filter, row: number, rival: number) => boolean}
  */
-function showsBetter({ shades, inStock, prices }, shade, row, rival) {
+function showsBetter({ shades, prices }, filter, row, rival) {
+  const { shade } = filter;
   const lead = shade && shades.distance(rival, shade) - shades.distance(row, shade);
   if (lead) return lead > 0;
-  return inStock[row] === inStock[rival] ? prices[row] < prices[rival] : inStock[row];
+  const hasStock = filter.hasStock(row);
+  return hasStock === filter.hasStock(rival) ? prices[row] < prices[rival] : hasStock;
 }
 
 /**

@@ -1,5 +1,6 @@
 /** @import { Card } from '../../../rules/shapes/search.js' */
 /** @import { Hits } from '../text/hits.js' */
+/** @import { ProductText } from '../text/textIndex.js' */
 /** @import { Listing } from './describe.js' */
 /** @import { StoredProduct } from './readProducts.js' */
 import { hash } from 'node:crypto';
@@ -27,6 +28,8 @@ export class CatalogIndex {
   collections = new Map();
   /** @type {Map<string, number>} By product id. */
   slots = new Map();
+  /** @type {Map<string, number>} By variant id: the rows whose every unit is in an unpaid order. */
+  heldRows = new Map();
 
   // By slot.
   /** @type {string[]} */ ids = [];
@@ -82,12 +85,17 @@ export class CatalogIndex {
 
   /** @param {StoredProduct} product */
   #put(product) {
-    const found = describe(product);
-    const fingerprint = hash('sha1', JSON.stringify(found), 'base64');
+    const { text, traits } = describe(product);
+    const sets = traits.map((own) => this.traits.setOf(own));
+    const fingerprint = hash(
+      'sha1',
+      [...Object.values(text), sets].map((part) => part.join('\n')).join('\0'),
+      'base64',
+    );
     let slot = this.slots.get(product.id);
     if (slot === undefined || this.#fingerprints[slot] !== fingerprint) {
       this.#retire(product.id);
-      slot = this.#append(product, found);
+      slot = this.#append(product, text, sets);
     }
     this.#fingerprints[slot] = fingerprint;
     this.listings[slot] = listingOf(product);
@@ -95,24 +103,26 @@ export class CatalogIndex {
     this.publishTimes[slot] = Date.parse(String(product.publishAt));
     this.lowestPrices[slot] = Math.min(...product.variants.map(({ priceCents }) => priceCents));
     let row = this.firstRows[slot];
-    for (const { priceCents, stock, held, colorHex } of product.variants) {
+    for (const { id, priceCents, stock, held, colorHex } of product.variants) {
       this.prices[row] = priceCents;
       this.inStock[row] = stock > held;
+      if (stock > 0 && stock === held) this.heldRows.set(id, row);
+      else this.heldRows.delete(id);
       this.shades.set(row++, colorHex);
     }
   }
 
   /**
    * @param {StoredProduct} product
-   * @param {ReturnType<typeof describe>} found
+   * @param {ProductText} text
+   * @param {number[]} sets Each variant's set of traits.
    */
-  #append(product, { text, traits }) {
+  #append(product, text, sets) {
     const slot = this.ids.push(product.id) - 1;
     this.slots.set(product.id, slot);
     this.everySlot.push(hitOn(slot));
     this.titleLengths.push(product.title.length);
     this.firstRows.push(this.traitSets.length);
-    const sets = traits.map((own) => this.traits.setOf(own));
     this.traitSets.push(...sets);
     this.plainSets.push(sets.every((set) => set === sets[0]) ? sets[0] : NO_SET);
     this.endRows.push(this.traitSets.length);
@@ -140,6 +150,7 @@ export class CatalogIndex {
     if (slot === undefined) return;
     this.slots.delete(id);
     this.endRows[slot] = this.firstRows[slot];
+    for (const variant of this.listings[slot].variants) this.heldRows.delete(variant.id);
     this.plainSets[slot] = NO_SET;
     for (const collection of this.memberships[slot]) collection.size -= 1;
     this.text.retire(slot);

@@ -19,13 +19,16 @@ export class Filter {
   #minCents;
   #maxCents;
   #mustBeInStock;
+  #ownRows;
 
   /**
    * @param {CatalogIndex} index
    * @param {ProductQuery} asked
+   * @param {string[]} ownVariantIds Those in the caller's unpaid order, which are still theirs to buy.
    */
-  constructor(index, asked) {
+  constructor(index, asked, ownVariantIds) {
     this.#index = index;
+    this.#ownRows = ownVariantIds.flatMap((id) => index.heldRows.get(id) ?? []);
     this.#minCents = asked.minPriceCents ?? 0;
     this.#maxCents = asked.maxPriceCents ?? MAX_CENTS;
     this.#mustBeInStock = asked.inStock ?? false;
@@ -46,13 +49,18 @@ export class Filter {
     return !this.#mustBeInStock && !this.shade && !this.#minCents && this.#maxCents === MAX_CENTS;
   }
 
+  /** Whether the caller can buy a unit of a variant. @param {number} row */
+  hasStock(row) {
+    return this.#index.inStock[row] || this.#ownRows.includes(row);
+  }
+
   /** Whether a variant meets the filters that are not facets. @param {number} row */
   admits(row) {
-    const { prices, inStock, shades } = this.#index;
+    const { prices, shades } = this.#index;
     return (
       prices[row] >= this.#minCents &&
       prices[row] <= this.#maxCents &&
-      (!this.#mustBeInStock || inStock[row]) &&
+      (!this.#mustBeInStock || this.hasStock(row)) &&
       (this.shade === null || shades.has(row))
     );
   }
