@@ -7,6 +7,8 @@ const options = {
   useDefaults: true,
   removeAdditional: /** @type {const} */ ('all'),
   strict: false,
+  // TypeBox makes only valid schemas, and checking them would hold up the first request.
+  validateSchema: false,
 };
 // A query holds only text, so it is converted. A body must have the right types already.
 const queryChecker = new Ajv({ ...options, coerceTypes: true });

@@ -5,7 +5,7 @@ import { isPublished } from '../../rules/catalog.js';
 import { perShop, timestamp } from '../../shop.js';
 import { followChanges, KEEP_SECONDS } from './changes.js';
 import { CatalogIndex } from './index/catalogIndex.js';
-import { productIdsAfter, readProducts } from './index/readProducts.js';
+import { oneOf, productIdsAfter, readProducts, runOf } from './index/readProducts.js';
 import { Thesaurus } from './text/thesaurus.js';
 
 /** Products read at once. Requests are served between batches. */
@@ -100,7 +100,7 @@ class LiveIndex {
       await this.#readNames();
       for (let ids = ['']; ids.length > 0; await setImmediate()) {
         ids = await productIdsAfter(this.#shop, ids[ids.length - 1], BATCH_SIZE);
-        if (ids.length > 0) await this.#read(ids, () => [next]);
+        if (ids.length > 0) await this.#read(ids, runOf, () => [next]);
       }
       [spare, this.#index, this.#readChanges] = [this.#index, next, readChanges];
     } finally {
@@ -118,7 +118,7 @@ class LiveIndex {
       const ids = [...productIds];
       for (let start = 0; start < ids.length; start += BATCH_SIZE) {
         if (start > 0) await setImmediate();
-        await this.#read(ids.slice(start, start + BATCH_SIZE), () => this.#indexes());
+        await this.#read(ids.slice(start, start + BATCH_SIZE), oneOf, () => this.#indexes());
       }
     } catch (error) {
       this.#own.add([...productIds]);
@@ -133,11 +133,12 @@ class LiveIndex {
 
   /**
    * @param {string[]} ids
+   * @param {typeof oneOf} choose
    * @param {() => CatalogIndex[]} targets
    */
-  #read(ids, targets) {
+  #read(ids, choose, targets) {
     return this.#inTurn(async () => {
-      const products = await readProducts(this.#shop, ids);
+      const products = await readProducts(this.#shop, choose(ids));
       const now = timestamp(this.#shop);
       const onShow = new Map();
       for (const product of products) {

@@ -8,7 +8,10 @@ const NO_SHADE = { l: NaN, a: NaN, b: NaN };
  * @param {string} hex With or without its "#".
  * @returns {Shade | null}
  */
-export const shadeOf = (hex) => culori.oklab(hex) ?? null;
+export function shadeOf(hex) {
+  const rgb = culori.parseHex(hex);
+  return rgb ? culori.convertRgbToOklab(rgb) : null;
+}
 
 /** Each variant's color, by row. They lie in one run of numbers, which is quick to go through. */
 export class Shades {

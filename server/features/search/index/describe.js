@@ -12,6 +12,9 @@ import { factsOf, GLITTER_CUTS } from '../../../rules/facts.js';
 const FACET_TAG = /^(?:color|finish):/;
 const COLOR_OPTION = /colou?r|shade/i;
 
+/** Most variants have just their product's tags and facts. @param {StoredVariant} variant */
+const saysNothingMore = ({ tags, facts }) => tags.length === 0 && Object.keys(facts).length === 0;
+
 /**
  * What a product is found by: its text, and each variant's traits.
  * @param {StoredProduct} product
@@ -22,7 +25,8 @@ export function describe(product) {
   const tagWords = new Set();
   const inCollections = product.collections.map(({ slug }) => `collection:${slug}`);
 
-  const traits = product.variants.map((variant) => {
+  /** @param {StoredVariant} variant */
+  function traitsOf(variant) {
     const own = [...inCollections];
     for (const tag of variantTags(product.tags, variant.tags)) {
       tagWords.add(tag.replace(FACET_TAG, ''));
@@ -37,7 +41,13 @@ export function describe(product) {
     if (cut) tagWords.add(`${cut} in inch ${GLITTER_CUTS[cut]} mm`);
     if (skinSafe) tagWords.add('skin safe');
     return /** @type {Trait[]} */ (own);
-  });
+  }
+
+  /** @type {Trait[] | undefined} */
+  let inherited;
+  const traits = product.variants.map((variant) =>
+    saysNothingMore(variant) ? (inherited ??= traitsOf(variant)) : traitsOf(variant),
+  );
 
   const text = {
     title: [product.title],

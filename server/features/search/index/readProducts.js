@@ -1,6 +1,17 @@
+/** @import { RawBuilder, SqlBool } from 'kysely' */
 /** @import { Shop } from '../../../shop.js' */
+import { sql } from 'kysely';
 
 /** @typedef {Awaited<ReturnType<typeof readProducts>>[number]} StoredProduct */
+
+/** @typedef {(idColumn: string) => RawBuilder<SqlBool>} Choice Which products to read. */
+
+/** @type {(ids: string[]) => Choice} */
+export const oneOf = (ids) => (column) => sql`${sql.ref(column)} in (${sql.join(ids)})`;
+
+/** For ids that follow one another, which are read in one sweep. @type {(ids: string[]) => Choice} */
+export const runOf = (ids) => (column) =>
+  sql`${sql.ref(column)} between ${ids[0]} and ${ids.at(-1)}`;
 
 /**
  * The next products in order of id, whatever their status.
@@ -16,21 +27,21 @@ export async function productIdsAfter({ db }, afterId, limit) {
 /**
  * Those of the products that are active, with their collections and the variants on sale.
  * @param {Shop} shop
- * @param {string[]} ids
+ * @param {Choice} isChosen
  */
-export async function readProducts({ db }, ids) {
+export async function readProducts({ db }, isChosen) {
   const [products, variants, collections] = await Promise.all([
     db
       .selectFrom('products')
       .select(['id', 'title', 'description', 'tags', 'imageUrls', 'optionNames', 'facts'])
       .select(['status', 'publishAt', 'ratingAvg', 'ratingCount'])
-      .where('id', 'in', ids)
+      .where(isChosen('id'))
       .execute(),
     db
       .selectFrom('variants')
       .select(['id', 'productId', 'label', 'options', 'sku', 'tags', 'facts', 'colorHex'])
       .select(['priceCents', 'compareAtCents', 'stock', 'held', 'imageUrl'])
-      .where('productId', 'in', ids)
+      .where(isChosen('productId'))
       .where('archived', '=', false)
       .orderBy('productId')
       .orderBy('position')
@@ -39,7 +50,7 @@ export async function readProducts({ db }, ids) {
       .selectFrom('productCollections')
       .innerJoin('collections', 'collections.id', 'collectionId')
       .select(['productId', 'slug', 'title'])
-      .where('productId', 'in', ids)
+      .where(isChosen('productId'))
       .orderBy('productId')
       .orderBy('collectionId')
       .execute(),

@@ -16,9 +16,11 @@ const FIELDS = /** @type {const} */ ([
 ]);
 const REMEMBERED_HITS = 1_000_000;
 
-const initialToken = (/** @type {string} */ word) => `~${[...word][0]}`;
+const initialToken = (/** @type {string} */ word) =>
+  `~${String.fromCodePoint(Number(word.codePointAt(0)))}`;
 
 /** @typedef {Record<(typeof FIELDS)[number], string[]>} ProductText */
+/** @typedef {{ token: string, lastSlot: number }} KnownWord */
 
 /**
  * Finds the products that hold a word. Each field of a product is one FTS5 row, whose row id is
@@ -29,8 +31,8 @@ export class TextIndex {
   #db = new Sqlite(':memory:');
   #insert;
   #select;
-  /** @type {Map<string, string>} The catalog's words as written, and their stems. */
-  #stems = new Map();
+  /** @type {Map<string, KnownWord>} The catalog's words as written. */
+  #known = new Map();
   /** @type {Set<number>} */
   #retired = new Set();
   /** Bringing rows out of SQLite costs more than all else in a search, so each word's are kept. */
@@ -61,14 +63,10 @@ export class TextIndex {
    * @param {ProductText} text
    */
   add(slot, text) {
-    /** @type {Set<string>} */
-    const seen = new Set();
     for (const [penalty, field] of FIELDS.entries()) {
       let tokens = field === 'skus' ? text.skus.map(skuToken).join(' ') : '';
       for (const word of wordsOf(text[field].join(' '))) {
-        if (seen.has(word)) continue;
-        seen.add(word);
-        tokens += ` ${field === 'skus' ? stemOf(word) : this.#learn(word)}`;
+        tokens += field === 'skus' || isNumber(word) ? ` ${stemOf(word)}` : this.#note(word, slot);
         if (field === 'title') tokens += ` ${initialToken(word)}`;
       }
       if (tokens) this.#insert.run(hitOn(slot, penalty), tokens);
@@ -111,18 +109,22 @@ export class TextIndex {
     return hits;
   }
 
-  /** @param {string} word */
-  #learn(word) {
-    if (isNumber(word)) return word;
-    let stem = this.#stems.get(word);
-    if (stem === undefined) {
+  /**
+   * The word's token, with a space before it, or nothing if this product has used it already.
+   * @type {(word: string, slot: number) => string}
+   */
+  #note(word, slot) {
+    let known = this.#known.get(word);
+    if (!known) {
       // A slice of a description would keep the whole of it in memory.
       const copy = Buffer.from(word).toString();
-      stem = stemOf(copy);
-      this.#stems.set(copy, stem);
+      known = { token: ` ${stemOf(copy)}`, lastSlot: -1 };
+      this.#known.set(copy, known);
       this.dictionary.add(copy);
     }
-    return stem;
+    if (known.lastSlot === slot) return '';
+    known.lastSlot = slot;
+    return known.token;
   }
 
   #forgetHits() {
