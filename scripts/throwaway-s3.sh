@@ -28,12 +28,22 @@ stop_throwaway_s3() {
   kill -KILL "$s3_pid"
   wait "$s3_pid" 2>/dev/null || true
   rm -rf "$s3_dir"
+  for port in "${s3_ports[@]}"; do rm -f /tmp/seaweedfs-*-grpc-"$port".sock; done
 }
 
-# Retries until the server is up.
-curl --silent --show-error --fail --noproxy '*' --retry 60 --retry-delay 1 --retry-all-errors \
-  --aws-sigv4 aws:amz:us-east-1:s3 --user "$TEST_S3_ACCESS_KEY_ID:$TEST_S3_SECRET_ACCESS_KEY" \
-  --request PUT "$TEST_S3_BUCKET_URL" >>"$s3_dir/log" 2>&1 || {
+ask_throwaway_s3() {
+  curl --silent --show-error --fail --noproxy '*' --max-time 60 \
+    --retry 60 --retry-delay 1 --retry-max-time 120 --retry-all-errors \
+    --aws-sigv4 aws:amz:us-east-1:s3 --user "$TEST_S3_ACCESS_KEY_ID:$TEST_S3_SECRET_ACCESS_KEY" \
+    --header 'x-amz-content-sha256: UNSIGNED-PAYLOAD' "$@" >>"$s3_dir/log" 2>&1
+}
+
+# SeaweedFS makes its volumes for the first file, and then holds back every other write until it
+# has warmed up, 15 seconds after its start. So it is ready only once it has taken a second file.
+ask_throwaway_s3 --request PUT "$TEST_S3_BUCKET_URL" &&
+  ask_throwaway_s3 --request PUT --data first "$TEST_S3_BUCKET_URL/ready" &&
+  ask_throwaway_s3 --request PUT --data second "$TEST_S3_BUCKET_URL/ready" &&
+  ask_throwaway_s3 --request DELETE "$TEST_S3_BUCKET_URL/ready" || {
   tail "$s3_dir/log" >&2
   stop_throwaway_s3
   false

@@ -4,15 +4,10 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import pLimit from 'p-limit';
+import { BUCKET, needsBucket } from '../testing/photos.js';
 import { openTestShop } from '../testing/testShop.js';
 import { imageStoreOf } from './imageStore.js';
 
-const BUCKET = {
-  S3_BUCKET_URL: process.env.TEST_S3_BUCKET_URL,
-  S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID,
-  S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY,
-};
-const needsBucket = { skip: !BUCKET.S3_BUCKET_URL && 'TEST_S3_BUCKET_URL is not set' };
 const filesOf = async (t, settings) => imageStoreOf((await openTestShop(t, settings)).shop);
 
 for (const [place, settings, options] of [
