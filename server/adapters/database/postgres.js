@@ -7,6 +7,12 @@ import { keptQueries } from './prepared.js';
 const CONNECT_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_MS = 10_000;
 
+/**
+ * Compiling a query takes PostgreSQL longer than running any of ours. And by default it prices
+ * reads for a spinning disk, so it would go through a whole table rather than a narrow index.
+ */
+const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
+
 /** PostgreSQL's code for "cached plan must not change result type", among others. */
 const PLAN_IS_STALE = '0A000';
 
@@ -46,8 +52,7 @@ export function postgresDialect(connectionString, log) {
     // Otherwise a query to a database that has gone silent would wait for ever.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
-    // Compiling a query takes PostgreSQL longer than running any of ours.
-    onConnect: (client) => client.query('set jit = off'),
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // Without listeners, a connection that the database drops would end the process.
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
