@@ -9,17 +9,11 @@ import { timestamp } from '../../shop.js';
  * Records who did something that the owner may ask about. Call it in the change's transaction.
  * @param {Shop} tx
  * @param {Pick<User, 'id' | 'displayName'>} staff
- * @param {{ action: Action, text: string, link?: string }} entry `link` is a path in the app.
+ * @param {{ action: Action, text: string, link?: string }[]} entries `link` is a path in the app.
  */
-export async function logStaffAction(tx, staff, entry) {
-  await tx.db
-    .insertInto('staffActions')
-    .values({
-      ...entry,
-      id: newId(),
-      staffId: staff.id,
-      staffName: staff.displayName,
-      createdAt: timestamp(tx),
-    })
-    .execute();
+export async function logStaffAction(tx, staff, ...entries) {
+  if (entries.length === 0) return;
+  const by = { staffId: staff.id, staffName: staff.displayName, createdAt: timestamp(tx) };
+  const rows = entries.map((entry) => ({ ...entry, ...by, id: newId() }));
+  await tx.db.insertInto('staffActions').values(rows).execute();
 }

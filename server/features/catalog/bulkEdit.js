@@ -1,8 +1,9 @@
-/** @import { Prices, Repricing } from '../../rules/catalog.js' */
+/** @import { Repricing } from '../../rules/catalog.js' */
 /** @import { User } from '../../rules/shapes/account.js' */
 /** @import { BulkEdit } from '../../rules/shapes/catalogEdits.js' */
 /** @import { Shop } from '../../shop.js' */
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { updateRows } from '../../adapters/database/updateRows.js';
 import { enforce, malformed, notFound } from '../../refusals.js';
 import { productRules, repricingRules, REPRICINGS, tidyTags } from '../../rules/catalog.js';
 import { formatCents } from '../../rules/money.js';
@@ -72,12 +73,13 @@ async function setStatus(tx, ids, status) {
  */
 async function retag(tx, products, added = [], removed = []) {
   const unwanted = new Set(tidyTags(removed).map((tag) => tag.toLowerCase()));
-  for (const product of products) {
+  const retagged = products.map((product) => {
     const kept = product.tags.filter((tag) => !unwanted.has(tag.toLowerCase()));
     const tags = tidyTags([...kept, ...added]);
     enforce({ tags: productRules.tags }, { tags });
-    await tx.db.updateTable('products').set({ tags }).where('id', '=', product.id).execute();
-  }
+    return { id: product.id, tags };
+  });
+  await updateRows(tx.db, 'products', retagged);
 }
 
 /**
@@ -100,31 +102,26 @@ async function reprice(tx, staff, products, { mode, value = 0 }) {
     .forNoKeyUpdate()
     .execute();
 
-  /** @type {Map<string, { prices: Prices, ids: string[] }>} */
-  const byNewPrices = new Map();
+  const repriced = [];
   /** @type {Map<string, number>} */
   const changedCounts = new Map();
   for (const { id, productId, ...before } of variants) {
     const prices = REPRICINGS[mode](before, value);
     if (prices.priceCents === before.priceCents && prices.compareAtCents === before.compareAtCents)
       continue;
-    const key = `${prices.priceCents} ${prices.compareAtCents}`;
-    if (!byNewPrices.has(key)) byNewPrices.set(key, { prices, ids: [] });
-    byNewPrices.get(key)?.ids.push(id);
+    repriced.push({ id, ...prices });
     changedCounts.set(productId, (changedCounts.get(productId) ?? 0) + 1);
   }
 
-  for (const { prices, ids } of byNewPrices.values()) {
-    for (let start = 0; start < ids.length; start += ROWS_AT_ONCE) {
-      const batch = ids.slice(start, start + ROWS_AT_ONCE);
-      await tx.db.updateTable('variants').set(prices).where('id', 'in', batch).execute();
-      await yieldToRequests();
-    }
+  for (let start = 0; start < repriced.length; start += ROWS_AT_ONCE) {
+    await updateRows(tx.db, 'variants', repriced.slice(start, start + ROWS_AT_ONCE));
+    await yieldToRequests();
   }
-  for (const { id, title } of products) {
+  const entries = products.flatMap(({ id, title }) => {
     const count = changedCounts.get(id);
-    if (!count) continue;
+    if (!count) return [];
     const text = `${LOG_WORDS[mode](value, title)} (${counted(count, 'variant')})`;
-    await logStaffAction(tx, staff, { action: 'price', text, link: `/staff/products/${id}` });
-  }
+    return { action: /** @type {const} */ ('price'), text, link: `/staff/products/${id}` };
+  });
+  await logStaffAction(tx, staff, ...entries);
 }
