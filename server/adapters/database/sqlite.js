@@ -1,4 +1,5 @@
 /** @import { CompiledQuery, DatabaseConnection, Dialect, Driver, QueryResult } from 'kysely' */
+/** @import { HandleOptions } from './sqliteHandle.js' */
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { GroupCommit } from './groupCommit.js';
 import { SqliteHandle } from './sqliteHandle.js';
@@ -62,11 +63,12 @@ class Session {
 
 /**
  * @param {string} file
+ * @param {HandleOptions} [options]
  * @returns {Driver}
  */
-function createDriver(file) {
-  const writer = new SqliteHandle(file, WRITER_CACHE_KILOBYTES);
-  const reader = file === ':memory:' ? null : new SqliteHandle(file);
+function createDriver(file, options) {
+  const writer = new SqliteHandle(file, { cacheKilobytes: WRITER_CACHE_KILOBYTES, ...options });
+  const reader = file === ':memory:' ? null : new SqliteHandle(file, options);
   // A commit empties the page cache of every other connection, so the writer reads when it is free.
   const readerNow = () => (writer.connection.inTransaction ? reader : writer);
   const writes = new GroupCommit(writer);
@@ -97,10 +99,11 @@ function createDriver(file) {
 
 /**
  * @param {string} file
+ * @param {HandleOptions} [options]
  * @returns {Dialect}
  */
-export const sqliteDialect = (file) => ({
-  createDriver: () => createDriver(file),
+export const sqliteDialect = (file, options) => ({
+  createDriver: () => createDriver(file, options),
   createAdapter: () => new Adapter(),
   createQueryCompiler: () => new QueryCompiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),

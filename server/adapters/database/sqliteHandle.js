@@ -7,6 +7,13 @@ import { encodeJson } from './parameters.js';
 /** @typedef {{ statement: Sqlite.Statement, toRow: ((values: unknown[]) => unknown) | null }} Prepared */
 
 /**
+ * @typedef {object} HandleOptions
+ * @property {number} [cacheKilobytes]
+ * @property {boolean} [isScratch] What it writes is soon deleted, and so is never synced to disk.
+ *   Syncing a large file makes every other sync on that disk wait, a sale's too.
+ */
+
+/**
  * SQLite has neither type, so values are decoded by their column's declared one.
  * @type {Map<string, (stored: string) => unknown>}
  */
@@ -53,13 +60,13 @@ export class SqliteHandle {
 
   /**
    * @param {string} file
-   * @param {number} [cacheKilobytes]
+   * @param {HandleOptions} [options]
    */
-  constructor(file, cacheKilobytes = 1000) {
+  constructor(file, { cacheKilobytes = 1000, isScratch = false } = {}) {
     this.connection = new Sqlite(file);
-    this.connection.pragma('journal_mode = WAL');
     // The default in WAL mode can lose acknowledged commits in a power cut.
-    this.connection.pragma('synchronous = FULL');
+    this.connection.pragma(`synchronous = ${isScratch ? 'OFF' : 'FULL'}`);
+    this.connection.pragma('journal_mode = WAL');
     this.connection.pragma('foreign_keys = ON');
     // Every transaction is a savepoint, whose undo log would otherwise go to a file.
     this.connection.pragma('temp_store = MEMORY');

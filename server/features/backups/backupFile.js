@@ -22,6 +22,8 @@ import { copyTables, postgresRows, resumeNumbering, sqliteRows, tablesOf } from 
 
 const IMAGES = 'backup_images';
 const IMAGES_AT_ONCE = 16;
+/** A backup is synced to disk in pieces of this size, so that a sale's sync waits for one at most. */
+const PIECE_BYTES = 2 ** 22;
 const SIGNS_OF_USE = /** @type {const} */ (['users', 'products', 'collections', 'orders']);
 
 const untyped = (/** @type {Shop['db']} */ db) =>
@@ -44,7 +46,7 @@ async function inScratchFolder(parent, work) {
  */
 function withSqlite(file, work) {
   /** @type {Shop['db']} */
-  const db = new Kysely({ dialect: sqliteDialect(file) });
+  const db = new Kysely({ dialect: sqliteDialect(file, { isScratch: true }) });
   return work(db).finally(() => db.destroy());
 }
 
@@ -54,7 +56,8 @@ function withSqlite(file, work) {
  */
 async function snapshotRecords({ settings, db }, file) {
   if (!usesPostgres(settings)) {
-    const store = new SqliteHandle(sqliteFile(settings));
+    // It writes only the copy: `db` stays open, so closing this does not checkpoint the store.
+    const store = new SqliteHandle(sqliteFile(settings), { isScratch: true });
     store.execute({ sql: 'vacuum into ?', parameters: [file] });
     return store.close();
   }
@@ -102,9 +105,9 @@ export async function writeBackup(shop, file) {
     const images = await withSqlite(snapshot, (copy) => addImages(shop, untyped(copy)));
     const packed = join(scratch, 'packed');
     await pipeline(
-      createReadStream(snapshot),
-      createGzip({ level: 1 }),
-      createWriteStream(packed, { mode: 0o600, flush: true }),
+      createReadStream(snapshot, { highWaterMark: PIECE_BYTES }),
+      createGzip({ level: 1, chunkSize: PIECE_BYTES }),
+      createWriteStream(packed, { mode: 0o600, flags: 'as', flush: true }),
     );
     await rename(packed, file);
     return { images };
