@@ -5,6 +5,11 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <title>Craft Supply</title>
+    <!-- What screens/Opening.js waits for. The replies then arrive while the app is starting. -->
+    <link rel="preload" as="fetch" crossorigin href="/api/store" />
+    <link rel="preload" as="fetch" crossorigin href="/api/products?sort=newest&limit=12" />
+    <link rel="preload" as="fetch" crossorigin href="/api/collections" />
+    <link rel="preload" as="fetch" crossorigin href="/api/promotions/banner" />
     <style>
       html,
       body,

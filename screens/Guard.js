@@ -1,8 +1,12 @@
 import { CrashBoundary } from '../src/components/CrashBoundary';
 import { EmptyState } from '../src/components/EmptyState';
-import { SignInForm } from '../src/pages/account/SignInForm';
+import { lazyComponent } from '../src/pages/lazyComponent';
 import { reportCrash } from '../src/platform/crashReports';
 import { useUser } from '../src/state/session';
+
+export const SignInForm = lazyComponent(
+  async () => (await import('../src/pages/account/SignInForm')).SignInForm,
+);
 
 /**
  * Shows sign-in in place of a page that needs it, so the shopper is where they were afterwards.
@@ -10,8 +14,7 @@ import { useUser } from '../src/state/session';
  */
 export function Guard({ access, children }) {
   const user = useUser();
-  if (access && !user) return <SignInForm />;
-  if (access === 'staff' && !user?.isStaff) {
+  if (access === 'staff' && user && !user.isStaff) {
     return (
       <EmptyState
         icon="lock-closed-outline"
@@ -20,5 +23,10 @@ export function Guard({ access, children }) {
       />
     );
   }
-  return <CrashBoundary onCrash={reportCrash}>{children}</CrashBoundary>;
+  const isLockedOut = Boolean(access) && !user;
+  return (
+    <CrashBoundary key={String(isLockedOut)} onCrash={reportCrash}>
+      {isLockedOut ? <SignInForm /> : children}
+    </CrashBoundary>
+  );
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useUser } from '../src/state/session';
+import { SignInForm } from './Guard';
 import { SCREENS } from './screens';
 
 /** Lets the first page draw and ask for its photos first. */
@@ -10,7 +11,7 @@ export function usePreloadedPages() {
   const isStaff = useUser()?.isStaff;
   useEffect(() => {
     const screens = SCREENS.filter(({ isForStaff }) => isStaff || !isForStaff);
-    const pages = screens.flatMap((screen) => Object.values(screen.pages));
+    const pages = [...screens.flatMap((screen) => Object.values(screen.pages)), SignInForm];
     // A page that fails here tries again when it is opened.
     const preloadAll = () => pages.forEach(({ preload }) => preload?.().catch(() => {}));
     const timer = setTimeout(preloadAll, PRELOAD_DELAY_MS);

@@ -13,6 +13,7 @@ const SOURCES = [
   'index.js',
   'app.config.js',
   'babel.config.cjs',
+  'metro.config.cjs',
   'package-lock.json',
   'assets',
   'public',

@@ -5,7 +5,8 @@ export const ENTRY_BUDGET_KB = 450;
 
 /** The files that the page itself names, and so loads at every start. @param {string} website */
 export const loadedAtStart = (website) =>
-  readFileSync(join(website, 'index.html'), 'utf8').match(/(?<=(src|href)="\/)[^"]+/g) ?? [];
+  readFileSync(join(website, 'index.html'), 'utf8').match(/(?<=(src|href)="\/)(?!api\/)[^"]+/g) ??
+  [];
 
 /** @param {string} website */
 export const entryScripts = (website) =>

@@ -5,9 +5,10 @@ import { loadedAtStart } from './entry.js';
 
 /** Metro names a lazy script after its file. Staff pages, in a folder below, are kept once used. */
 const shoppersScripts = () =>
-  ['__common.js', ...readdirSync('src/pages').filter((file) => file.endsWith('Page.js'))].map(
-    (file) => file.replace('.js', ''),
-  );
+  readdirSync('src/pages')
+    .filter((file) => file.endsWith('Page.js'))
+    .map((file) => file.replace('.js', ''))
+    .concat('__common', 'NewestReviews', 'SignInForm');
 
 /**
  * Writes the service worker. It keeps the app's own files and catalog photos, and never an API

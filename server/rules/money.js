@@ -1,7 +1,10 @@
-const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+import { withCommas } from './wording.js';
 
-/** 129900 is "$1,299.00". */
-export const formatCents = (/** @type {number} */ cents) => dollars.format(cents / 100);
+/** 129900 is "$1,299.00". @param {number} cents */
+export function formatCents(cents) {
+  const [dollars, fraction] = plainDollars(Math.abs(cents)).split('.');
+  return `${cents < 0 ? '-' : ''}$${withCommas(Number(dollars))}.${fraction}`;
+}
 
 /** 129900 is "1299.00", as in a form field or a spreadsheet. */
 export const plainDollars = (/** @type {number} */ cents) => (cents / 100).toFixed(2);

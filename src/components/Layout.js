@@ -1,5 +1,5 @@
 /** @import { ViewProps, ViewStyle } from 'react-native' */
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 
@@ -10,23 +10,39 @@ import { radius, space, themedStyles } from './theme';
  * }} FlexProps
  */
 
+/** A browser styles shared classes much faster than inline styles, and these are on every page. */
+const flex = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1, minWidth: 0 },
+});
+const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries({ none: 0, ...space }).map(([name, gap]) => [name, { gap }])),
+);
+const ALIGNS = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+
 /** @param {FlexProps} props */
 export function Column({ gap = 'm', align, justify, wrap, fill, style, ...rest }) {
-  /** @type {ViewStyle} */
-  const flex = {
-    gap: gap === 'none' ? 0 : space[gap],
-    alignItems: align,
-    justifyContent: justify,
-    ...(wrap && { flexWrap: 'wrap' }),
-    ...(fill && { flex: 1, minWidth: 0 }),
-  };
-  return <View style={[flex, style]} {...rest} />;
+  const layout = [
+    GAPS[gap],
+    align && ALIGNS[align],
+    justify && { justifyContent: justify },
+    wrap && flex.wrap,
+    fill && flex.fill,
+  ];
+  return <View style={[layout, style]} {...rest} />;
 }
 
 /** @param {FlexProps} props */
-export function Row({ gap = 's', align = 'center', style, ...rest }) {
-  return <Column gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} {...rest} />;
-}
+export const Row = ({ gap = 's', align = 'center', style, ...rest }) => (
+  <Column gap={gap} align={align} style={[flex.row, style]} {...rest} />
+);
 
 /** A dashed rule. iOS dashes only whole borders, so this shows the top edge of a clipped box. */
 export function Stitch() {

@@ -1,5 +1,5 @@
-import { Text as NativeText } from 'react-native';
-import { typeScale, useTheme } from './theme';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { themedStyles, typeScale } from './theme';
 
 /** @type {Partial<Record<keyof typeof typeScale, number>>} */
 const HEADING_LEVELS = { hero: 1, title: 1, heading: 2 };
@@ -14,14 +14,23 @@ const MAX_HEADING_SCALE = 1.6;
  * }} props
  */
 export function Text({ variant = 'body', color = 'text', align, style, ...rest }) {
-  const { colors } = useTheme();
+  const inks = useInks();
   const level = rest.role ? undefined : HEADING_LEVELS[variant];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={variant in HEADING_LEVELS ? MAX_HEADING_SCALE : undefined}
-      style={[typeScale[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typeScale[variant], inks[color], align && ALIGNMENTS[align], style]}
       {...rest}
     />
   );
 }
+
+const ALIGNMENTS = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useInks = themedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -5,14 +5,17 @@ import { useWindowDimensions } from 'react-native';
 import { openingVariant } from '../../server/rules/variantChoice.js';
 import { BelowTheFold } from '../components/BelowTheFold';
 import { Button } from '../components/Button';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { EmptyState } from '../components/EmptyState';
 import { Column, Row } from '../components/Layout';
 import { Loadable } from '../components/Loadable';
 import { Page } from '../components/Page';
 import { Skeleton } from '../components/Skeleton';
 import { pageWidths, space } from '../components/theme';
+import { reportCrash } from '../platform/crashReports';
 import { useProductQuery } from '../state/catalog';
 import { ColorMatches } from './browse/ColorMatches';
+import { lazyComponent } from './lazyComponent';
 import { usePageNavigation, usePageTitle } from './navigation';
 import { BuyBar } from './product/BuyBar';
 import { CraftFacts } from './product/CraftFacts';
@@ -22,8 +25,11 @@ import { ProductHeading } from './product/ProductHeading';
 import { BuyingNotes, StockNote } from './product/BuyingNotes';
 import { ShareButton } from './product/ShareButton';
 import { VariantPicker } from './product/VariantPicker';
-import { NewestReviews } from './reviews/NewestReviews';
 import { HeartButton } from './wishlist/HeartButton';
+
+const NewestReviews = lazyComponent(
+  async () => (await import('./reviews/NewestReviews')).NewestReviews,
+);
 
 const MAX_PHOTO_WIDTH = 560;
 const SPLIT_FROM_WIDTH = 700;
@@ -118,7 +124,9 @@ function ProductDetails({ product, variant, onRefresh }) {
       </Columns>
       <BelowTheFold>
         <ColorMatches product={product} variant={variant} />
-        <NewestReviews productId={product.id} />
+        <CrashBoundary onCrash={reportCrash}>
+          <NewestReviews productId={product.id} />
+        </CrashBoundary>
       </BelowTheFold>
     </Page>
   );

@@ -1,7 +1,7 @@
-import moment from 'moment';
 import { View } from 'react-native';
 import { describeOffer } from '../../../server/rules/promotions.js';
 import { Column, Row } from '../../components/Layout';
+import { MONTHS } from '../../components/months';
 import { Text } from '../../components/Text';
 import { radius, space, themedStyles } from '../../components/theme';
 
@@ -11,7 +11,8 @@ export function PromotionBanner({ promotion }) {
   const { code, headline, endsAt } = promotion;
   const offer = code ? describeOffer(promotion) : '';
   // The end is exclusive, so the last day is the one just before it.
-  const lastDay = moment(endsAt).subtract(1, 'second').format('MMMM D');
+  const end = new Date(Date.parse(endsAt) - 1);
+  const lastDay = `${MONTHS[end.getMonth()]} ${end.getDate()}`;
   const terms = [headline && offer, code && `Through ${lastDay}`].filter(Boolean).join(' · ');
   return (
     <View role="region" aria-label="Promotion" style={styles.patch}>

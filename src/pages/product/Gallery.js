@@ -1,6 +1,6 @@
 /** @import { Product, Variant } from '../../../server/rules/shapes/catalog.js' */
 import { useEffect, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DiscButton } from '../../components/DiscButton';
 import { Column, Row } from '../../components/Layout';
 import { Photo } from '../../components/Photo';
@@ -9,6 +9,7 @@ import { radius, space, themedStyles, useIsWide } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 
 const THUMBNAIL_WIDTH = 72;
+const THUMBNAIL_FRAME = 4;
 /** Lets the page draw and its photo arrive before the gesture libraries compete with them. */
 const GESTURES_DELAY_MS = 400;
 
@@ -91,7 +92,7 @@ export function Gallery({ product, variant, width, children }) {
           />
         )}
       </View>
-      {isWide && urls.length > 1 && <Thumbnails urls={urls} index={index} onTurn={turnTo} />}
+      {isWide && urls.length > 1 && <Thumbnails {...photos} width={width} />}
       {isZoomOpen && gestures && (
         <gestures.PhotoViewer {...photos} onClose={() => setIsZoomOpen(false)} />
       )}
@@ -99,26 +100,27 @@ export function Gallery({ product, variant, width, children }) {
   );
 }
 
-/** @param {{ urls: string[], index: number, onTurn: (index: number) => void }} props */
-function Thumbnails({ urls, index, onTurn }) {
+/**
+ * As many as fit, around the current one, which brings the others into view as it moves.
+ * @param {{ urls: string[], index: number, width: number, onTurn: (index: number) => void }} props
+ */
+function Thumbnails({ urls, index, width, onTurn }) {
   const styles = useStyles();
+  const count = Math.floor(width / (THUMBNAIL_WIDTH + 2 * THUMBNAIL_FRAME));
+  const first = Math.max(0, Math.min(index - Math.floor(count / 2), urls.length - count));
   return (
-    <FlatList
-      horizontal
-      data={urls}
-      extraData={index}
-      keyExtractor={(url) => url}
-      contentContainerStyle={styles.thumbnails}
-      renderItem={({ item, index: position }) => (
+    <Row gap="none">
+      {urls.slice(first, first + count).map((url, offset) => (
         <Touchable
-          aria-label={`Photo ${position + 1}`}
-          onPress={() => onTurn(position)}
-          style={[styles.thumbnail, position === index && styles.current]}
+          key={url}
+          aria-label={`Photo ${first + offset + 1}`}
+          onPress={() => onTurn(first + offset)}
+          style={[styles.thumbnail, first + offset === index && styles.current]}
         >
-          <Photo url={item} width={THUMBNAIL_WIDTH} />
+          <Photo url={url} width={THUMBNAIL_WIDTH} />
         </Touchable>
-      )}
-    />
+      ))}
+    </Row>
   );
 }
 
@@ -137,7 +139,11 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.surface,
   },
-  thumbnails: { gap: space.xs },
-  thumbnail: { padding: 2, borderWidth: 2, borderRadius: space.m, borderColor: 'transparent' },
+  thumbnail: {
+    padding: THUMBNAIL_FRAME - 2,
+    borderWidth: 2,
+    borderRadius: space.m,
+    borderColor: 'transparent',
+  },
   current: { borderColor: colors.accent },
 }));

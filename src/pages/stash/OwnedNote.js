@@ -1,12 +1,17 @@
-import moment from 'moment';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
+import { MONTHS } from '../../components/months';
 import { Text } from '../../components/Text';
 import { useOwned } from '../../state/stash';
 
+const ELEVEN_MONTHS_MS = 334 * 24 * 3_600_000;
+
 /** "March", with the year once the month alone could mislead. @param {string} time */
-export const monthOf = (time) =>
-  moment(time).format(moment().diff(time, 'months') < 11 ? 'MMMM' : 'MMMM YYYY');
+export function monthOf(time) {
+  const date = new Date(time);
+  const month = MONTHS[date.getMonth()];
+  return Date.now() - date.getTime() < ELEVEN_MONTHS_MS ? month : `${month} ${date.getFullYear()}`;
+}
 
 /**
  * Draws nothing for what the shopper does not own.
