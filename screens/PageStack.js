@@ -2,6 +2,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Header } from '../src/components/Header';
 import { backAcrossTabs } from './backAcrossTabs';
+import { FreshMarks } from './FreshMarks';
 import { Guard } from './Guard';
 
 /** @typedef {React.ComponentType<PageProps>} PageComponent */
@@ -71,6 +72,7 @@ export function PageStack({ screen }) {
         >
           {({ navigation, route }) => (
             <Guard access={access}>
+              {!screen.isForStaff && <FreshMarks />}
               <Page navigation={navigation} route={/** @type {PageProps['route']} */ (route)} />
             </Guard>
           )}

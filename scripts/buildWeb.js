@@ -2,7 +2,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { run } from './run.js';
+import { runQuietly } from './run.js';
 import { filesUnder, stamp } from './stamp.js';
 import { addFonts } from './web/fonts.js';
 import { writeServiceWorker } from './web/serviceWorker.js';
@@ -35,8 +35,8 @@ async function compress(file) {
 const inputs = SOURCES.flatMap(filesUnder).filter((file) => !file.endsWith('.test.js'));
 const built = stamp(`${OUTPUT}/.built`, inputs);
 if (!built.isFresh || !process.argv.includes('--if-stale')) {
-  console.log('Building the website.');
-  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT]);
+  console.log('Building the website. The first time takes a few minutes.');
+  runQuietly('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT]);
   deferSharedCode(OUTPUT);
   compileEntryEarly(OUTPUT);
   await addFonts(OUTPUT, inputs);

@@ -7,14 +7,20 @@ export const QUIET_TOOLS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
  * @param {string} program
  * @param {string[]} args
  * @param {Record<string, string>} [env]
+ * @param {'inherit' | 'pipe'} [output]
  */
-export function run(program, args, env) {
-  const { status, error } = spawnSync(program, args, {
-    stdio: 'inherit',
+export function run(program, args, env, output = 'inherit') {
+  const { status, error, stdout } = spawnSync(program, args, {
+    stdio: ['inherit', output, 'inherit'],
     env: { ...process.env, ...QUIET_TOOLS, ...env },
     // On Windows these two are batch files.
     shell: process.platform === 'win32' && /^np[mx]$/.test(program),
   });
   if (error) console.error(`Could not run ${program}: ${error.message}`);
-  if (status !== 0) process.exit(status ?? 1);
+  if (status === 0) return;
+  if (stdout) console.error(String(stdout));
+  process.exit(status ?? 1);
 }
+
+/** As `run`, but its output is shown only if it fails. @type {(program: string, args: string[]) => void} */
+export const runQuietly = (program, args) => run(program, args, {}, 'pipe');

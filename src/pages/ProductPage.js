@@ -1,6 +1,7 @@
 /** @import { Product, Variant } from '../../server/rules/shapes/catalog.js' */
 /** @import { Block } from '../components/Skeleton' */
 /** @import { ApiError } from '../state/http' */
+import { Fragment } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { openingVariant } from '../../server/rules/variantChoice.js';
 import { BelowTheFold } from '../components/BelowTheFold';
@@ -91,6 +92,7 @@ function ProductDetails({ product, variant, onRefresh }) {
   const isSplit = useIsSplit();
   const photoWidth = usePhotoWidth();
   const Columns = isSplit ? Row : Column;
+  const Lower = isSplit ? Fragment : BelowTheFold;
   const buyBar = <BuyBar key={variant.id} product={product} variant={variant} />;
 
   return (
@@ -118,8 +120,10 @@ function ProductDetails({ product, variant, onRefresh }) {
             {isSplit && buyBar}
             <BuyingNotes product={product} variant={variant} />
           </Column>
-          <Description text={product.description} />
-          <CraftFacts product={product} variant={variant} />
+          <Lower>
+            <Description text={product.description} />
+            <CraftFacts product={product} variant={variant} />
+          </Lower>
         </Column>
       </Columns>
       <BelowTheFold>

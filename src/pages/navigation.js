@@ -1,5 +1,5 @@
 import { useLinkTo, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { startTransition, useLayoutEffect } from 'react';
 import { useConfirm } from '../components/Confirm';
 
 /**
@@ -24,7 +24,10 @@ export const useOpenPath = useLinkTo;
 export function usePageTitle(title, { inHeader = true } = {}) {
   const navigation = usePageNavigation();
   useLayoutEffect(() => {
-    if (title) navigation.setOptions({ title, headerTitle: inHeader ? title : '' });
+    if (!title) return;
+    if (inHeader) navigation.setOptions({ title, headerTitle: title });
+    // The page need not wait for a title that only the browser's tab shows.
+    else startTransition(() => navigation.setOptions({ title, headerTitle: '' }));
   }, [navigation, title, inHeader]);
 }
 

@@ -4,21 +4,23 @@ import { useUser } from './session';
 
 const KEY = 'recentSearches';
 const KEPT = 8;
+/** @type {string[]} */
+const NONE = [];
 
 /** @param {string} owner */
 async function readSaved(owner) {
   const saved = JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null');
   if (saved?.owner === owner) return /** @type {string[]} */ (saved.queries.map(String));
   await AsyncStorage.removeItem(KEY);
-  return [];
+  return NONE;
 }
 
 /** They stay on the device, and go when someone else uses it. Failing to keep them is harmless. */
 export function useRecentSearches() {
   const owner = useUser()?.id ?? 'guest';
-  const [queries, setQueries] = useState(/** @type {string[]} */ ([]));
+  const [queries, setQueries] = useState(NONE);
   useEffect(() => {
-    readSaved(owner).then(setQueries, () => setQueries([]));
+    readSaved(owner).then(setQueries, () => setQueries(NONE));
   }, [owner]);
 
   const save = useCallback(

@@ -1,8 +1,9 @@
 /** @import { List } from '../../server/rules/shapes/common.js' */
 /** @import { Owned, StashItem } from '../../server/rules/shapes/lists.js' */
 /** @import { Mutation, Pages, Query } from './api' */
+/** @import { State } from './store' */
+import { useSelector } from 'react-redux';
 import { api, BY_CURSOR, put, remove } from './api';
-import { useUser } from './session';
 
 const stashApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -36,8 +37,14 @@ const stashApi = api.injectEndpoints({
   }),
 });
 
-export const { useStashInfiniteQuery, useSaveToStashMutation, useRemoveFromStashMutation } =
-  stashApi;
+export const {
+  useStashInfiniteQuery,
+  useOwnedQuery,
+  useSaveToStashMutation,
+  useRemoveFromStashMutation,
+} = stashApi;
+
+const selectOwned = stashApi.endpoints.owned.select();
 
 /**
  * The shopper's stash entry for a variant, or else their newest for its product.
@@ -45,13 +52,8 @@ export const { useStashInfiniteQuery, useSaveToStashMutation, useRemoveFromStash
  * @param {string} [variantId]
  * @returns {Owned | null}
  */
-export function useOwned(productId, variantId) {
-  return stashApi.useOwnedQuery(undefined, {
-    skip: !useUser(),
-    selectFromResult({ currentData }) {
-      const ofProduct = currentData?.items.filter((item) => item.productId === productId) ?? [];
-      const exact = ofProduct.find((item) => item.variantId === variantId);
-      return { owned: exact ?? ofProduct.at(0) ?? null };
-    },
-  }).owned;
-}
+export const useOwned = (productId, variantId) =>
+  useSelector((/** @type {State} */ state) => {
+    const ofProduct = selectOwned(state).data?.items.filter((item) => item.productId === productId);
+    return ofProduct?.find((item) => item.variantId === variantId) ?? ofProduct?.at(0) ?? null;
+  });

@@ -1,11 +1,10 @@
 /** @import { List } from '../../server/rules/shapes/common.js' */
 /** @import { WishlistItem } from '../../server/rules/shapes/lists.js' */
 /** @import { Mutation, Pages, Query } from './api' */
-/** @import { Dispatch } from './store' */
-import { useDispatch } from 'react-redux';
+/** @import { Dispatch, State } from './store' */
+import { useDispatch, useSelector } from 'react-redux';
 import { inTurn } from '../platform/inTurn';
 import { api, BY_CURSOR, put, remove } from './api';
-import { useUser } from './session';
 import { useAttempt } from './toast';
 
 /** @typedef {{ productId: string, variantId?: string | null, isWished: boolean }} Wish */
@@ -66,17 +65,16 @@ const writes = api.injectEndpoints({
   }),
 });
 
-export const { useWishlistInfiniteQuery } = reads;
+export const { useWishlistInfiniteQuery, useWishedIdsQuery } = reads;
+
+const selectWishedIds = reads.endpoints.wishedIds.select();
 
 /** Changes only with this product's heart. @param {string} productId */
-export function useIsWished(productId) {
-  return reads.useWishedIdsQuery(undefined, {
-    skip: !useUser(),
-    selectFromResult: ({ currentData }) => ({
-      isWished: currentData?.productIds.includes(productId) ?? false,
-    }),
-  }).isWished;
-}
+export const useIsWished = (productId) =>
+  useSelector(
+    (/** @type {State} */ state) =>
+      selectWishedIds(state).data?.productIds.includes(productId) ?? false,
+  );
 
 /** Fills or empties a heart at once, and takes that back with a message if the store refuses. */
 export function useSetWish() {

@@ -41,11 +41,15 @@ export function ProductBrowser({ fixed = {}, header, empty, onOpen }) {
   const askedKey = JSON.stringify(asked);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [askedKey]);
 
+  // A new `onOpen` must not draw every card again.
+  const latestOnOpen = useRef(onOpen);
+  useEffect(() => void (latestOnOpen.current = onOpen));
+  const noteOpening = useCallback(() => latestOnOpen.current?.(), []);
   const renderItem = useCallback(
     (/** @type {Card} */ card, /** @type {number} */ width) => (
-      <ProductTile card={card} width={width} onOpen={onOpen} />
+      <ProductTile card={card} width={width} onOpen={noteOpening} />
     ),
-    [onOpen],
+    [noteOpening],
   );
 
   function inPlaceOfCards() {
