@@ -2,6 +2,7 @@ import { staffRoute } from '../../http/route.js';
 import { MAX_IMAGE_BYTES } from '../../rules/limits.js';
 import { StoredImage } from '../../rules/shapes/catalog.js';
 import { readPublicImage, storeImage } from './storeImage.js';
+import { queueSweep, sweepJob } from './unusedPhotos.js';
 
 /** @type {import('../feature.js').Feature} */
 export const images = {
@@ -12,6 +13,8 @@ export const images = {
       ({ shop, bytes }) => storeImage(shop, bytes),
     ),
   ],
+  jobs: [sweepJob],
+  chores: [{ everySeconds: 24 * 3600, run: queueSweep }],
   setUp(app, shop) {
     const options = { config: { access: 'public' } };
     app.get('/images/:name', options, async (request, reply) => {

@@ -1,5 +1,5 @@
 /** @import { Shop } from '../../shop.js' */
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { imageStoreOf } from '../../adapters/imageStore.js';
 import { notFound } from '../../refusals.js';
 import { IMAGE_WIDTHS, storedImageUrl } from '../../rules/images.js';
@@ -8,6 +8,10 @@ const PRIVATE_WIDTH = 1200;
 /** A private image's name can never match this. */
 const PUBLIC_NAME = /^[0-9a-f]{32}-\d{3,4}\.webp$/;
 
+const PUBLIC_KEYS = /(?<=\/images\/)[0-9a-f]{32}/g;
+
+/** @type {(key: string, width: number) => string} */
+const publicName = (key, width) => `${key}-${width}.webp`;
 const privateName = (/** @type {string} */ key) => `private-${key}.webp`;
 
 /** @type {typeof import('./render.js').renderPhoto} */
@@ -21,14 +25,32 @@ const render = async (bytes, widths) => (await import('./render.js')).renderPhot
  */
 export async function storeImage(shop, bytes) {
   const { copies, colorHex } = await render(bytes, IMAGE_WIDTHS);
-  const key = createHash('sha256')
-    .update(copies[copies.length - 1])
-    .digest('hex')
-    .slice(0, 32);
+  const key = await recordKey(shop, hash('sha256', copies[copies.length - 1]).slice(0, 32));
   const files = imageStoreOf(shop);
-  await Promise.all(IMAGE_WIDTHS.map((width, at) => files.put(`${key}-${width}.webp`, copies[at])));
+  await Promise.all(IMAGE_WIDTHS.map((width, at) => files.put(publicName(key, width), copies[at])));
   return { url: storedImageUrl(key, colorHex), colorHex };
 }
+
+/**
+ * A photo that has fallen out of use may be removed at any moment, so its twin gets another key.
+ * @type {(shop: Shop, key: string) => Promise<string>}
+ */
+async function recordKey(shop, key) {
+  const { unusedSince } = await shop.db
+    .insertInto('publicPhotos')
+    .values({ key })
+    .onConflict((clash) => clash.column('key').doUpdateSet({ key }))
+    .returning('unusedSince')
+    .executeTakeFirstOrThrow();
+  return unusedSince ? recordKey(shop, randomBytes(16).toString('hex')) : key;
+}
+
+/** Also finds those in full links to the store, at any width. @type {(urls: string) => string[]} */
+export const publicKeysIn = (urls) => urls.match(PUBLIC_KEYS) ?? [];
+
+/** @type {(shop: Shop, key: string) => Promise<unknown>} */
+export const removePublicImage = (shop, key) =>
+  Promise.all(IMAGE_WIDTHS.map((width) => imageStoreOf(shop).remove(publicName(key, width))));
 
 /** @type {(shop: Shop, name: string) => Promise<Buffer>} */
 export async function readPublicImage(shop, name) {

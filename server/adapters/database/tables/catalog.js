@@ -57,6 +57,7 @@
  * @property {ProductRow} products
  * @property {{ productId: string, collectionId: string }} productCollections
  * @property {VariantRow} variants
+ * @property {{ key: string, unusedSince: string | null }} publicPhotos
  * @property {StockMoveRow} stockMoves
  * @property {{ id: string, createdAt: string }} stockDeliveries Kept so that a retry adds nothing.
  */
