@@ -1,5 +1,6 @@
 import { Type } from '@sinclair/typebox';
 import { bearerToken } from '../../http/access.js';
+import { networkOf } from '../../http/rateLimits.js';
 import { publicRoute, shopperRoute, staffRoute } from '../../http/route.js';
 import { Account, ProfileChanges, Session, Team } from '../../rules/shapes/account.js';
 import { Nothing } from '../../rules/shapes/common.js';
@@ -42,7 +43,7 @@ const signInRoutes = [
       reply: Session,
       rateLimit: { max: 30, seconds: 600 },
     },
-    ({ shop, body }) => signIn(shop, body),
+    ({ shop, body, request }) => signIn(shop, body, networkOf(request)),
   ),
   shopperRoute(
     'POST /auth/signout',

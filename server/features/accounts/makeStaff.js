@@ -4,7 +4,6 @@ import { newId } from '../../adapters/database/database.js';
 import { enforce } from '../../refusals.js';
 import { emailRule, foldEmail, newPasswordRule } from '../../rules/account.js';
 import { timestamp, transact } from '../../shop.js';
-import { forgiveWrongPasswords } from './passwords.js';
 import { endOtherAccess } from './sessions.js';
 
 /**
@@ -33,6 +32,5 @@ export async function grantStaff(tx, email, holder) {
     .returning(['id', 'email', 'displayName'])
     .executeTakeFirstOrThrow();
   await endOtherAccess(tx, user.id);
-  await forgiveWrongPasswords(tx, email);
   return user;
 }

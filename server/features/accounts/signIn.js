@@ -5,7 +5,7 @@ import { brokenRule, enforce } from '../../refusals.js';
 import { emailRule, foldEmail, resetRules, signInRules, signUpRules } from '../../rules/account.js';
 import { timestamp, transact } from '../../shop.js';
 import { redeemCode, sendCode } from './emailCodes.js';
-import { checkPassword, forgiveWrongPasswords } from './passwords.js';
+import { checkPassword } from './passwords.js';
 import { endOtherAccess, startSession } from './sessions.js';
 
 export const emailTaken = () =>
@@ -38,12 +38,13 @@ export async function signUp(shop, form) {
 /**
  * @param {Shop} shop
  * @param {{ email: string, password: string }} form
+ * @param {string} network
  */
-export async function signIn(shop, form) {
+export async function signIn(shop, form, network) {
   enforce(signInRules, form);
   const account = await checkPassword(
     shop,
-    { email: foldEmail(form.email), password: form.password },
+    { email: foldEmail(form.email), password: form.password, network },
     { message: "That email and password don't match." },
   );
   return transact(shop, async (tx) => {
@@ -75,7 +76,6 @@ export async function resetPassword(shop, form) {
   return redeemCode(shop, { purpose: 'reset', email, code: form.code }, async (tx, userId) => {
     await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
     await endOtherAccess(tx, userId);
-    await forgiveWrongPasswords(tx, email);
     return startSession(tx, userId);
   });
 }

@@ -59,24 +59,49 @@ test('signing out ends that session alone, and the rest expire and are pruned', 
   assert.deepEqual(await store.shop.db.selectFrom('sessions').selectAll().execute(), []);
 });
 
-test('wrong passwords lock one account for a while, from any address', async (t) => {
-  const store = await openTestShop(t, {
-    RATE_LIMITS: 'on',
-    TRUST_PROXY: '127.0.0.1',
-    SANDBOX: '1',
-  });
-  const [{ user }, other] = [await store.signUp(), await store.signUp()];
-  const tryFrom = async (host, email, password) => {
+async function openToGuessers(t) {
+  const settings = { RATE_LIMITS: 'on', TRUST_PROXY: '127.0.0.1', SANDBOX: '1' };
+  const opened = await openWithMail(t, settings);
+  async function tryFrom(host, password, email = opened.email) {
     const headers = { 'x-forwarded-for': `192.0.2.${host}` };
-    return (await store.guest.call('POST', '/auth/signin', { email, password }, headers)).status;
-  };
-  for (let host = 1; host <= 12; host++)
-    assert.equal(await tryFrom(host, user.email, PASSWORD), 200);
-  for (let host = 1; host <= 10; host++) assert.equal(await tryFrom(host, user.email, 'no'), 422);
-  assert.equal(await tryFrom(99, user.email, PASSWORD), 429);
-  assert.equal(await tryFrom(99, other.user.email, PASSWORD), 200);
+    const form = { email, password };
+    return (await opened.store.guest.call('POST', '/auth/signin', form, headers)).status;
+  }
+  async function useUpGuesses(...hosts) {
+    for (const host of hosts) {
+      for (let guess = 0; guess < 10; guess++) assert.equal(await tryFrom(host, 'no'), 422);
+    }
+  }
+  return { ...opened, tryFrom, useUpGuesses };
+}
+
+test("a stranger's wrong passwords lock out the stranger, and not the owner", async (t) => {
+  const { store, tryFrom, useUpGuesses } = await openToGuessers(t);
+  await useUpGuesses(1, 2);
+  for (let more = 0; more < 15; more++) assert.equal(await tryFrom(1, PASSWORD), 429);
+  for (let again = 0; again < 12; again++) assert.equal(await tryFrom(99, PASSWORD), 200);
+  assert.equal(await tryFrom(1, PASSWORD), 429);
   store.advance(901);
-  assert.equal(await tryFrom(99, user.email, PASSWORD), 200);
+  assert.equal(await tryFrom(1, PASSWORD), 200);
+});
+
+test('guesses from many networks are limited together, and the owner has ways past', async (t) => {
+  const { store, shopper, tryFrom, useUpGuesses, getCode, reset } = await openToGuessers(t);
+  await useUpGuesses(1, 2, 3);
+  assert.equal(await tryFrom(4, PASSWORD), 429);
+  assert.equal(await tryFrom(4, PASSWORD, (await store.signUp()).user.email), 200);
+
+  await shopper.post('/me/email/code', { email: 'new@example.com', password: PASSWORD });
+  await store.runJobs();
+  assert.equal((await reset(await getCode())).status, 200);
+  assert.equal(await tryFrom(1, NEW_PASSWORD), 200);
+});
+
+test('a stolen session cannot guess the password without limit', async (t) => {
+  const { shopper } = await openToGuessers(t);
+  const guess = async (password) => (await shopper.call('DELETE', '/me', { password })).status;
+  for (let count = 0; count < 10; count++) assert.equal(await guess('no'), 422);
+  assert.equal(await guess(PASSWORD), 429);
 });
 
 test('one address cannot try account after account', async (t) => {
