@@ -13,9 +13,14 @@ export const isAccepted = ({ status }) => status === 'pending' || status === 'su
 /** @type {(status: string | null) => boolean} */
 export const isDisputed = (status) => status !== null && !SETTLED_DISPUTES.includes(status);
 
-/** @type {(order: Pick<Order, 'paidAt' | 'voided' | 'totalCents' | 'refundedCents'>) => number} */
+/** The bank has taken the payment back. @param {Pick<Order, 'disputeStatus'>} order */
+export const isChargedBack = ({ disputeStatus }) => disputeStatus === 'lost';
+
+/** @type {(order: Pick<Order, 'paidAt' | 'voided' | 'disputeStatus' | 'totalCents' | 'refundedCents'>) => number} */
 export const refundableCents = (order) =>
-  order.paidAt && !order.voided ? order.totalCents - order.refundedCents : 0;
+  order.paidAt && !order.voided && !isChargedBack(order)
+    ? order.totalCents - order.refundedCents
+    : 0;
 
 /**
  * The part of a line's `cents` that its next `qty` units carry. Rounding the running total makes

@@ -6,7 +6,13 @@
  */
 import { brokenRule, conflict, malformed } from '../../refusals.js';
 import { formatCents } from '../../rules/money.js';
-import { isAccepted, refundForLines, sumOf, taxInRefund } from '../../rules/refunds.js';
+import {
+  isAccepted,
+  isChargedBack,
+  refundForLines,
+  sumOf,
+  taxInRefund,
+} from '../../rules/refunds.js';
 import { leftAfter } from './balance.js';
 
 /** @typedef {Pick<RefundRow, 'amountCents' | 'taxCents' | 'lines' | 'restock'>} Plan */
@@ -19,7 +25,10 @@ export function planWholeRefund(order, refunds) {
     const message = 'Another refund of this order is being confirmed. Try again in a minute.';
     throw conflict('refund_under_way', message);
   }
-  return { ...leftAfter(order, refunds.filter(isAccepted)), lines: [], restock: false };
+  const left = isChargedBack(order)
+    ? { amountCents: 0, taxCents: 0 }
+    : leftAfter(order, refunds.filter(isAccepted));
+  return { ...left, lines: [], restock: false };
 }
 
 /**

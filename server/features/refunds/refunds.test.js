@@ -228,3 +228,20 @@ test('a dispute shows on the order, alerts staff, and stops packing until it is 
   assert.match(opened, /disputes the payment/);
   assert.match(closed, /dispute is closed/);
 });
+
+test('an order whose dispute is lost can be cancelled, which restocks and pays nothing', async (t) => {
+  const s = await openSellingShop(t);
+  const order = await buy(s.shopper, s.variantId, { card: ODD_CARDS.disputed });
+  const [dispute] = (await s.stripe().disputes.list({ payment_intent: order.paymentRef })).data;
+  await s
+    .stripe()
+    .disputes.update(dispute.id, { evidence: { uncategorized_text: 'losing_evidence' } });
+  await s.wait(0);
+
+  assert.equal((await cancel(s, order)).status, 200);
+  assert.deepEqual(await standing(s, order), ['refunded', 'disputed', 0]);
+  assert.equal((await s.ledger()).refundedCents, 0);
+  assert.equal((await s.stock()).stock, 10);
+  assert.equal((await s.staff.get('/staff/dashboard')).onHold, 0);
+  await s.assertSound();
+});
