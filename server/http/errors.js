@@ -5,10 +5,10 @@ const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 /** A write that refers to a row which another request has just deleted, such as its account. */
 const REFERENCE_GONE = /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/;
 const NETWORK_DOWN = /^E(CONN(REFUSED|RESET)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)$/;
-const DATABASE_AWAY = /^(SQLITE_(BUSY|IOERR).*|08...|57P0.|40P01|53300)$/;
+const DATABASE_AWAY = /^(SQLITE_(BUSY|IOERR).*|08...|25P03|57P0.|40P01|53300)$/;
 // The pg client gives these no code.
 const CONNECTION_LOST =
-  /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered|Query read timeout)/;
 
 /** @param {Error & { code?: string }} error */
 export const isDatabaseAway = ({ code = '', message }) =>

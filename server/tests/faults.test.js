@@ -101,6 +101,37 @@ test(
   },
 );
 
+test(
+  'a database that goes silent gives 503 too, and the store carries on by itself',
+  { ...onPostgres, timeout: 120_000 },
+  async (t) => {
+    const { env, start } = await storeForServers(t);
+    const relay = await startRelay(t, env.DATABASE_URL);
+    const server = await start({ DATABASE_URL: relay.url });
+    const [staff, shopper] = [await server.signUpStaff(), await server.signUp()];
+    const { variants } = await addProduct(staff);
+    const readCarts = () =>
+      Promise.all(Array.from({ length: 20 }, () => shopper.call('GET', '/cart')));
+    await readCarts();
+
+    relay.silence();
+    const [command, replies] = await Promise.all([runCommand(['check'], server.env), readCarts()]);
+    for (const reply of replies) assertRefused(reply, 503, 'unavailable');
+    assert.match(command.stderr, /^Can't reach the database/);
+
+    await relay.mend();
+    await eventually(async () => (await readCarts()).every(({ status }) => status === 200));
+    assert.equal((await buy(shopper, variants[0].id)).status, 'paid');
+    assert.equal(await server.stop(), 0);
+  },
+);
+
+test('a slow query is not taken for silence', onPostgres, async (t) => {
+  const { shop } = await openTestShop(t);
+  const { rows } = await sql`select 'done' as state from pg_sleep(5)`.execute(shop.db);
+  assert.deepEqual(rows, [{ state: 'done' }]);
+});
+
 test('the loser of a deadlock runs again, and takes effect once', onPostgres, async (t) => {
   const store = await openTestShop(t);
   const ids = [(await store.signUp('A')).user.id, (await store.signUp('B')).user.id];

@@ -3,6 +3,7 @@ import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { encodeJson } from './parameters.js';
 import { keptQueries } from './prepared.js';
+import { hangUpOnSilence } from './silence.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_MS = 10_000;
@@ -12,6 +13,11 @@ const KEEP_ALIVE_MS = 10_000;
  * reads for a spinning disk, so it would go through a whole table rather than a narrow index.
  */
 const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
+
+/** A process that is cut off in a transaction would keep its locks from the others for hours. */
+const LOCK_SETTINGS = "set idle_in_transaction_session_timeout = '60s'";
+
+const SET_UP = { text: `${PLANNER_SETTINGS}; ${LOCK_SETTINGS}`, query_timeout: CONNECT_TIMEOUT_MS };
 
 /** PostgreSQL's code for "cached plan must not change result type", among others. */
 const PLAN_IS_STALE = '0A000';
@@ -49,14 +55,15 @@ export function postgresDialect(connectionString, log) {
     connectionString,
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // Otherwise a query to a database that has gone silent would wait for ever.
+    // Otherwise a query whose connection the network has dropped would wait for ever.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
-    onConnect: (client) => client.query(PLANNER_SETTINGS),
+    onConnect: (client) => client.query(SET_UP),
   });
   // Without listeners, a connection that the database drops would end the process.
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
+  hangUpOnSilence(pool);
   return new PostgresDialect({ pool: forKysely(pool) });
 }
 
