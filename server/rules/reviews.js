@@ -21,6 +21,12 @@ export const HIDE_REASONS = {
 
 /** @typedef {keyof typeof HIDE_REASONS} HideReason */
 
+/**
+ * The word filter stopped it, and staff have yet to decide.
+ * @param {{ hidden: boolean, hiddenReason: HideReason | null }} review
+ */
+export const isHeld = ({ hidden, hiddenReason }) => hidden && hiddenReason === null;
+
 export const reviewRules = {
   rating: check(
     (/** @type {number} */ rating) => !RATING_VALUES.includes(rating) && 'Choose 1 to 5 stars.',

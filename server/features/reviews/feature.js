@@ -126,7 +126,7 @@ const staffRoutes = [
   staffRoute(
     'GET /staff/reviews',
     {
-      summary: 'Reported, shown or hidden reviews, newest first',
+      summary: 'Reported, held, shown or hidden reviews, newest first',
       query: Type.Object({ ...paging, queue: Type.Optional(ModerationQueue) }),
       reply: listOf(ModeratedReview),
     },
@@ -139,7 +139,7 @@ const staffRoutes = [
   ),
   staffRoute(
     'POST /staff/reviews/:id/show',
-    { summary: 'Unhide a review, or keep a reported one', reply: Review },
+    { summary: 'Show a hidden or held review, or keep a reported one', reply: Review },
     ({ shop, user, params }) => showReview(shop, user, params.id),
   ),
 ];

@@ -4,16 +4,19 @@
 /** @import { Shop } from '../../shop.js' */
 import { pageOf } from '../../adapters/database/paging.js';
 import { enforce } from '../../refusals.js';
-import { HIDE_REASONS, reasonRules } from '../../rules/reviews.js';
+import { HIDE_REASONS, isHeld, reasonRules } from '../../rules/reviews.js';
 import { logStaffAction } from '../audit/staffActions.js';
 import { changeReviews } from './ratings.js';
 import { presentReviews, readReview, selectReviews } from './readReviews.js';
 
-/** @type {Record<ModerationQueue, ['isReported' | 'hidden', boolean]>} */
+/** @typedef {ReturnType<typeof selectReviews>} Reviews */
+
+/** @type {Record<ModerationQueue, (reviews: Reviews) => Reviews>} */
 const QUEUES = {
-  reported: ['isReported', true],
-  shown: ['hidden', false],
-  hidden: ['hidden', true],
+  reported: (reviews) => reviews.where('isReported', '=', true),
+  held: (reviews) => reviews.where('hidden', '=', true).where('hiddenReason', 'is', null),
+  shown: (reviews) => reviews.where('hidden', '=', false),
+  hidden: (reviews) => reviews.where('hidden', '=', true).where('hiddenReason', 'is not', null),
 };
 
 /**
@@ -21,16 +24,13 @@ const QUEUES = {
  * @param {{ queue?: ModerationQueue, limit?: number, cursor?: string }} query
  */
 export async function listForStaff(shop, { queue = 'shown', ...page }) {
-  const [column, value] = QUEUES[queue];
-  const inQueue = selectReviews(shop)
-    .select(({ selectFrom }) =>
-      selectFrom('products')
-        .select('products.title')
-        .whereRef('products.id', '=', 'reviews.productId')
-        .$asScalar()
-        .as('productTitle'),
-    )
-    .where(column, '=', value);
+  const inQueue = QUEUES[queue](selectReviews(shop)).select(({ selectFrom }) =>
+    selectFrom('products')
+      .select('products.title')
+      .whereRef('products.id', '=', 'reviews.productId')
+      .$asScalar()
+      .as('productTitle'),
+  );
   const list = await pageOf(inQueue, page);
   if (list.items.length === 0) return { ...list, items: [] };
 
@@ -62,7 +62,7 @@ export function hideReview(shop, staff, id, reason) {
 }
 
 /**
- * Shows a hidden review again, or keeps a reported one as it is.
+ * Shows a hidden or held review, or keeps a reported one as it is.
  * @type {(shop: Shop, staff: User, id: string) => ReturnType<typeof decide>}
  */
 export const showReview = (shop, staff, id) => decide(shop, staff, id, null);
@@ -80,7 +80,7 @@ async function decide(shop, staff, id, hiddenReason) {
     const before = await readReview(tx, id);
     const decision = { hidden: hiddenReason !== null, hiddenReason, isReported: false };
     await tx.db.updateTable('reviews').set(decision).where('id', '=', id).execute();
-    if (before.hiddenReason !== hiddenReason) {
+    if (before.hiddenReason !== hiddenReason || isHeld(before)) {
       const { title } = await tx.db
         .selectFrom('products')
         .select('title')

@@ -7,10 +7,12 @@ import { conflict, enforce, notFound } from '../../refusals.js';
 import { onlyFor } from '../../rules/fields.js';
 import { reviewRules } from '../../rules/reviews.js';
 import { timestamp } from '../../shop.js';
+import { alertStaff } from '../notices/alerts.js';
 import { setPhotos } from '../photos/shopperPhotos.js';
 import { canReview, deliveredLines, requireEligible } from './eligibility.js';
 import { changeReviews } from './ratings.js';
 import { presentReviews, publishedProductId, readReview, selectReviews } from './readReviews.js';
+import { seemsObjectionable } from './wordFilter.js';
 
 /**
  * Whether the shopper may review a product, and the review that they have written, even if hidden.
@@ -67,8 +69,26 @@ export async function postReview(shop, user, draft) {
       throw conflict('already_reviewed', "You've reviewed this already. You can edit that review.");
     }
     if (draft.photoIds) await setPhotos(tx, posted, draft.photoIds);
-    return readReview(tx, posted.id);
+    return screen(tx, await readReview(tx, posted.id));
   });
+}
+
+/** @typedef {Awaited<ReturnType<typeof readReview>>} StoredReview */
+
+/**
+ * Holds a review for staff, or lets a held one go, by its new words. One that staff hid stays so.
+ * @type {(tx: Shop, review: StoredReview) => Promise<StoredReview>}
+ */
+async function screen(tx, review) {
+  if (review.hiddenReason) return review;
+  const hidden = await seemsObjectionable(review);
+  if (hidden === review.hidden) return review;
+  await tx.db.updateTable('reviews').set({ hidden }).where('id', '=', review.id).execute();
+  if (hidden) {
+    const text = 'The word filter held a review. Show it or hide it.';
+    await alertStaff(tx, { key: 'reviewHeld', text, link: '/staff/reviews?queue=held' });
+  }
+  return { ...review, hidden };
 }
 
 /** @type {(shop: Shop, user: User, id: string) => Promise<Pick<ReviewRow, 'id' | 'userId' | 'productId'>>} */
@@ -91,13 +111,16 @@ export async function editReview(shop, user, id, changes) {
   const { rating, title, body, photoIds } = changes;
 
   return changeReviews(shop, review.productId, async (tx) => {
+    const before = await readReview(tx, id);
     await tx.db
       .updateTable('reviews')
       .set({ rating, title: title?.trim(), body: body?.trim(), updatedAt: timestamp(tx) })
       .where('id', '=', id)
       .execute();
     if (photoIds) await setPhotos(tx, review, photoIds);
-    return readReview(tx, id);
+    const after = await readReview(tx, id);
+    // Words that staff have let through are not held again.
+    return after.title === before.title && after.body === before.body ? after : screen(tx, after);
   });
 }
 

@@ -52,7 +52,7 @@ export const ModeratedReview = Type.Object({
 });
 
 /** @typedef {typeof ModerationQueue.static} ModerationQueue */
-export const ModerationQueue = oneOf(['reported', 'shown', 'hidden']);
+export const ModerationQueue = oneOf(['reported', 'held', 'shown', 'hidden']);
 
 /** @typedef {typeof BlockedAuthor.static} BlockedAuthor */
 export const BlockedAuthor = Type.Object({ id: Id, authorName: Text });

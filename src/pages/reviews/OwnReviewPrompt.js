@@ -1,5 +1,5 @@
 /** @import { Review } from '../../../server/rules/shapes/reviews.js' */
-import { HIDE_REASONS } from '../../../server/rules/reviews.js';
+import { HIDE_REASONS, isHeld } from '../../../server/rules/reviews.js';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { useIsOffline } from '../../state/connection';
@@ -29,6 +29,14 @@ export function OwnReviewPrompt({ productId }) {
 
 /** @param {{ review: Review | null }} props */
 export function HiddenNote({ review }) {
+  if (review && isHeld(review)) {
+    return (
+      <Callout
+        icon="time-outline"
+        text="A word in your review may be offensive, so it shows once we've read it. You can also reword it."
+      />
+    );
+  }
   if (!review?.hiddenReason) return null;
   const reason = HIDE_REASONS[review.hiddenReason].toLowerCase();
   return (

@@ -1,7 +1,7 @@
 /** @import { ModeratedReview, ModerationQueue } from '../../../server/rules/shapes/reviews.js' */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { HIDE_REASONS } from '../../../server/rules/reviews.js';
+import { HIDE_REASONS, isHeld } from '../../../server/rules/reviews.js';
 import { counted } from '../../../server/rules/wording.js';
 import { Button } from '../../components/Button';
 import { ChipTabs } from '../../components/ChipTabs';
@@ -35,6 +35,12 @@ const QUEUES = [
     text: 'Reviews that shoppers report wait here for you to hide or keep.',
   },
   {
+    name: 'held',
+    label: 'Held',
+    title: 'Nothing is held',
+    text: 'A review with an obscene word or a slur waits here for you to show or hide.',
+  },
+  {
     name: 'hidden',
     label: 'Hidden',
     title: 'Nothing is hidden',
@@ -46,7 +52,11 @@ const QUEUES = [
 export function ModerationPage({ navigation, route: { params } }) {
   const queue = QUEUES.find(({ name }) => name === params?.queue) ?? QUEUES[0];
   const query = useModerationInfiniteQuery(queue.name);
-  const reportCount = useModerationInfiniteQuery('reported').data?.pages[0].total ?? 0;
+  /** @type {Partial<Record<ModerationQueue, number>>} */
+  const waiting = {
+    reported: useModerationInfiniteQuery('reported').data?.pages[0].total,
+    held: useModerationInfiniteQuery('held').data?.pages[0].total,
+  };
   const [hideReview] = useHideReviewMutation();
   const [hiding, setHiding] = useState({ id: '', isOpen: false });
 
@@ -55,7 +65,7 @@ export function ModerationPage({ navigation, route: { params } }) {
       label="Which reviews"
       options={QUEUES.map(({ name, label }) => ({
         value: name,
-        label: name === 'reported' && reportCount > 0 ? `${label} (${reportCount})` : label,
+        label: waiting[name] ? `${label} (${waiting[name]})` : label,
       }))}
       value={queue.name}
       onChange={(name) => navigation.setParams({ queue: name })}
@@ -98,6 +108,7 @@ function ReviewRow({ review, onHide }) {
       <Column gap="s" align="flex-start" style={[styles.side, isWide && styles.product]}>
         <Text variant="label">{review.productTitle}</Text>
         {hiddenReason && <Tag tone="bad" label={`Hidden: ${HIDE_REASONS[hiddenReason]}`} />}
+        {isHeld(review) && <Tag tone="warn" label="Held by the word filter" />}
         {review.reports.map(({ reason, count }) => (
           <Tag
             key={reason}
@@ -114,12 +125,17 @@ function ReviewRow({ review, onHide }) {
           <Button
             small
             kind="secondary"
-            label={hidden ? 'Unhide' : 'Keep'}
+            label={hiddenReason ? 'Unhide' : hidden ? 'Show' : 'Keep'}
             busy={isLoading}
-            onPress={() => attempt(showReview(id), hidden ? 'Review shown again' : 'Review kept')}
+            onPress={() =>
+              attempt(
+                showReview(id),
+                hiddenReason ? 'Review shown again' : hidden ? 'Review shown' : 'Review kept',
+              )
+            }
           />
         )}
-        {!hidden && (
+        {!hiddenReason && (
           <Button small kind={isReported ? 'danger' : 'quiet'} label="Hide" onPress={onHide} />
         )}
       </Row>
