@@ -16,6 +16,10 @@ export async function alertStaff(shop, alert) {
     .execute();
 }
 
+/** For a problem that has gone away. @type {(shop: Shop, key: string) => Promise<unknown>} */
+export const withdrawAlert = (shop, key) =>
+  shop.db.deleteFrom('alerts').where('key', '=', key).execute();
+
 /**
  * Newest first. Older ones come into view as these are dismissed.
  * @param {Shop} shop

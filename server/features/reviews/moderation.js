@@ -7,17 +7,7 @@ import { enforce } from '../../refusals.js';
 import { HIDE_REASONS, isHeld, reasonRules } from '../../rules/reviews.js';
 import { logStaffAction } from '../audit/staffActions.js';
 import { changeReviews } from './ratings.js';
-import { presentReviews, readReview, selectReviews } from './readReviews.js';
-
-/** @typedef {ReturnType<typeof selectReviews>} Reviews */
-
-/** @type {Record<ModerationQueue, (reviews: Reviews) => Reviews>} */
-const QUEUES = {
-  reported: (reviews) => reviews.where('isReported', '=', true),
-  held: (reviews) => reviews.where('hidden', '=', true).where('hiddenReason', 'is', null),
-  shown: (reviews) => reviews.where('hidden', '=', false),
-  hidden: (reviews) => reviews.where('hidden', '=', true).where('hiddenReason', 'is not', null),
-};
+import { presentReviews, QUEUES, readReview, selectReviews } from './readReviews.js';
 
 /**
  * @param {Shop} shop

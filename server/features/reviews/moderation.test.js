@@ -72,6 +72,7 @@ test('a review with obscene words is held for staff, whatever its rating', async
   );
   assert.equal((await staff.get('/staff/alerts')).items[0].link, '/staff/reviews?queue=held');
   assert.equal((await edit({ body: 'This glitter is dull.' })).hidden, false);
+  assert.equal((await staff.get('/staff/alerts')).total, 0);
 
   const fan = await signUpBuyer(store, staff, product);
   const held = await postReview(fan, product, { rating: 5, title: 'Fucking gorgeous' });
@@ -103,6 +104,18 @@ test('a report reaches staff, and hides the review from its reporter alone', asy
   await staff.post(`/staff/reviews/${review.id}/show`);
   await reporter.post(path, { reason: 'abusive' });
   assert.deepEqual(await reported(), []);
+});
+
+test('the alert of reported reviews goes when the last is answered', async (t) => {
+  const { store, staff, product, review, hide } = await setUp(t);
+  const other = await postReview(await signUpBuyer(store, staff, product), product);
+  const reporter = await store.signUp();
+  for (const { id } of [review, other])
+    await reporter.post(`/reviews/${id}/report`, { reason: 'fake' });
+  await hide();
+  assert.equal((await staff.get('/staff/alerts')).total, 1);
+  await staff.post(`/staff/reviews/${other.id}/show`);
+  assert.equal((await staff.get('/staff/alerts')).total, 0);
 });
 
 test('a blocked author is hidden from the blocker until unblocked', async (t) => {

@@ -6,7 +6,7 @@ import { pageOf } from '../../adapters/database/paging.js';
 import { brokenRule, enforce, notFound } from '../../refusals.js';
 import { authorNameOf, reasonRules } from '../../rules/reviews.js';
 import { transact } from '../../shop.js';
-import { alertStaff } from '../notices/alerts.js';
+import { alertOfQueue } from './alerts.js';
 
 /** Locks a shown review that someone else wrote. @type {(tx: Shop, userId: string, id: string) => Promise<string>} */
 async function authorOfOthers(tx, userId, id) {
@@ -47,11 +47,7 @@ export function reportReview(shop, userId, reviewId, reason) {
       .set({ isReported: true })
       .where('id', '=', reviewId)
       .execute();
-    await alertStaff(tx, {
-      key: 'reviewReported',
-      text: 'A shopper reported a review.',
-      link: '/staff/reviews?queue=reported',
-    });
+    await alertOfQueue(tx, 'reported');
   });
 }
 

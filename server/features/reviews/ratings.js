@@ -2,6 +2,7 @@
 import { RATING_VALUES, summarizeRatings } from '../../rules/reviews.js';
 import { transact } from '../../shop.js';
 import { noteCatalogChange } from '../search/changes.js';
+import { withdrawAlertsOfEmptyQueues } from './alerts.js';
 
 /**
  * How many shown reviews gave each rating. It reads an index alone.
@@ -39,5 +40,6 @@ export const changeReviews = (shop, productId, change) =>
     const rating = summarizeRatings(await histogramOf(tx, productId));
     await tx.db.updateTable('products').set(rating).where('id', '=', productId).execute();
     await noteCatalogChange(tx, [productId]);
+    await withdrawAlertsOfEmptyQueues(tx);
     return result;
   });

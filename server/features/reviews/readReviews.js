@@ -1,4 +1,5 @@
 /** @import { User } from '../../rules/shapes/account.js' */
+/** @import { ModerationQueue } from '../../rules/shapes/reviews.js' */
 /** @import { Shop } from '../../shop.js' */
 import { pageOf } from '../../adapters/database/paging.js';
 import { notFound } from '../../refusals.js';
@@ -19,6 +20,16 @@ export const selectReviews = (shop) =>
         .$asScalar()
         .as('displayName'),
     );
+
+/** @typedef {ReturnType<typeof selectReviews>} Reviews */
+
+/** @type {Record<ModerationQueue, (reviews: Reviews) => Reviews>} */
+export const QUEUES = {
+  reported: (reviews) => reviews.where('isReported', '=', true),
+  held: (reviews) => reviews.where('hidden', '=', true).where('hiddenReason', 'is', null),
+  shown: (reviews) => reviews.where('hidden', '=', false),
+  hidden: (reviews) => reviews.where('hidden', '=', true).where('hiddenReason', 'is not', null),
+};
 
 /**
  * Gives rows from `selectReviews` their photos and their author's public name.

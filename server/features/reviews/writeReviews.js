@@ -7,8 +7,8 @@ import { conflict, enforce, notFound } from '../../refusals.js';
 import { onlyFor } from '../../rules/fields.js';
 import { reviewRules } from '../../rules/reviews.js';
 import { timestamp } from '../../shop.js';
-import { alertStaff } from '../notices/alerts.js';
 import { setPhotos } from '../photos/shopperPhotos.js';
+import { alertOfQueue } from './alerts.js';
 import { canReview, deliveredLines, requireEligible } from './eligibility.js';
 import { changeReviews } from './ratings.js';
 import { presentReviews, publishedProductId, readReview, selectReviews } from './readReviews.js';
@@ -84,10 +84,7 @@ async function screen(tx, review) {
   const hidden = await seemsObjectionable(review);
   if (hidden === review.hidden) return review;
   await tx.db.updateTable('reviews').set({ hidden }).where('id', '=', review.id).execute();
-  if (hidden) {
-    const text = 'The word filter held a review. Show it or hide it.';
-    await alertStaff(tx, { key: 'reviewHeld', text, link: '/staff/reviews?queue=held' });
-  }
+  if (hidden) await alertOfQueue(tx, 'held');
   return { ...review, hidden };
 }
 
