@@ -22,6 +22,9 @@ test('a promotion must be made public or private, shows on Home, and is sent onc
   await expect(seen(page, 'Choose public or private.')).toBeVisible();
 
   await page.getByRole('radio', { name: /^Public/ }).click();
+  await expect(page.getByRole('region', { name: 'Promotion' })).toHaveText(
+    /10% off.*Through January 31.*SPARKLE10/,
+  );
   await button(page, 'Save promotion').click();
   await button(page, 'Send notification').click();
   await button(page, 'Send now').click();
@@ -49,3 +52,21 @@ test('an announcement needs a headline and no code', async ({ page, staff, store
   const { promotion } = await store.guest.get('/promotions/banner');
   expect(promotion).toMatchObject({ code: null, headline: 'Aurora Flakes drop Friday' });
 });
+
+for (const [phase, startsAt] of Object.entries({ running: LONG_AGO, scheduled: '2098-01-01' })) {
+  test(`a ${phase} promotion is ended at once`, async ({ page, staff, store }) => {
+    const { id } = await staff.post('/staff/promotions', {
+      code: 'LEAKED',
+      value: 50,
+      showInBanner: true,
+      startsAt,
+      endsAt: '2099-01-01',
+    });
+    await openAs(page, staff, `/staff/promotions/${id}`);
+    await button(page, 'End now').click();
+    await button(page, 'End it').click();
+    await expect(seen(page, 'Ended', { exact: true })).toBeVisible();
+    await expect(field(page, 'Last day')).not.toHaveValue('2099-01-01');
+    expect((await store.guest.get('/promotions/banner')).promotion).toBeNull();
+  });
+}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { DateField } from '../../components/DateField';
 import { FieldNote } from '../../components/Field';
-import { Row, Section } from '../../components/Layout';
+import { Column, Row, Section } from '../../components/Layout';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
 import { RadioList } from '../../components/Select';
@@ -19,9 +19,11 @@ import { toastShown } from '../../state/toast';
 import { useDiscardQuestion, usePageNavigation, usePageTitle } from '../navigation';
 import { useForm } from '../useForm';
 import { changedFields } from './changedFields';
+import { BannerPreview } from './promotions/BannerPreview';
 import { Notification } from './promotions/Notification';
 import { OfferSection } from './promotions/OfferSection';
 import { faultsOf, toDraft, toFields } from './promotions/promotionDraft';
+import { Standing } from './promotions/Standing';
 import { SaveBar } from './SaveBar';
 
 const AUDIENCES = [
@@ -72,18 +74,28 @@ function PromotionForm({ saved, timeZone }) {
   });
   useDiscardQuestion(form.hasUnsavedChanges);
   const isDiscount = form.values.offer !== 'none';
-  const notification = saved && (
-    <Notification promotion={saved} hasUnsavedChanges={form.hasUnsavedChanges} />
+
+  function showEnded(/** @type {Promotion} */ ended) {
+    const draft = toDraft(ended, timeZone);
+    setBefore(draft);
+    form.reset(draft);
+  }
+
+  const standing = saved && (
+    <Column gap="s">
+      <Standing promotion={saved} onEnded={showEnded} />
+      <Notification promotion={saved} hasUnsavedChanges={form.hasUnsavedChanges} />
+    </Column>
   );
 
   return (
     <Page width="wide" footer={<SaveBar label="Save promotion" form={form} />}>
-      {!isWide && notification}
+      {!isWide && standing}
       <SideBySide
         main={<OfferSection form={form} />}
         aside={
           <>
-            {isWide && notification}
+            {isWide && standing}
             <Section title="Dates">
               <Row gap="m" align="flex-start">
                 <DateField fill label="First day" {...form.field('startsAt')} />
@@ -101,6 +113,7 @@ function PromotionForm({ saved, timeZone }) {
                 <FieldNote error={form.errors.showInBanner} />
               </Section>
             )}
+            <BannerPreview draft={form.values} />
           </>
         }
       />

@@ -16,8 +16,7 @@ export function Notification({ promotion, hasUnsavedChanges }) {
   const { id, notifiedAt, showInBanner } = promotion;
   if (notifiedAt)
     return <Callout tone="good" text={`Its notification was sent on ${formatTime(notifiedAt)}.`} />;
-  if (phaseOf(promotion, new Date().toISOString()) === 'ended')
-    return <Callout text="This promotion has ended." />;
+  if (phaseOf(promotion, new Date().toISOString()) === 'ended') return null;
 
   async function send() {
     const warning = showInBanner
