@@ -77,8 +77,8 @@ test('on a phone, orders are packed, scanned and found again', async ({ page, st
   await expect(page.getByRole('radio', { name: 'Packing (3)' })).toBeChecked();
 
   await button(page, 'Enter tracking').click();
-  await page.getByRole('textbox', { name: 'Ada Birch' }).fill('1Z5R89390357567127');
-  await page.keyboard.press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Ada Birch' })).toBeFocused();
+  await page.keyboard.type('1Z5R89390357567127\n');
   await page.keyboard.type('986578788855');
   await button(page, 'Ship 2 orders').click();
   await expect(page.getByRole('radio', { name: 'Packing (1)' })).toBeVisible();

@@ -1,4 +1,4 @@
-import { addProduct, ADDRESS, buy } from '../server/testing/shopping.js';
+import { addProduct, ADDRESS, buy, ship } from '../server/testing/shopping.js';
 import { button } from './support/cart.js';
 import { expect, openAs, seen, test } from './support/test.js';
 
@@ -75,4 +75,30 @@ test('an address is corrected, but not into another state', async ({ page, staff
   await page.getByRole('textbox', { name: 'State' }).fill('OR');
   await button(page, 'Save').click();
   await expect(seen(page, /22 Elm St/)).toBeVisible();
+});
+
+test("a return is refunded whole, and leads to the shopper's other orders", async ({
+  page,
+  store,
+  staff,
+  shopper,
+}) => {
+  const [{ id: variantId }] = (await addProduct(staff)).variants;
+  await buy(await store.signUp(), variantId);
+  await buy(shopper, variantId);
+  const order = await ship(staff, await buy(shopper, variantId, { qty: 3 }));
+  await openAs(page, staff, `/staff/orders/${order.id}`);
+  await button(page, 'Refund').click();
+  await button(page, 'All items').click();
+  await button(page, 'Refund $30.00').click();
+  await expect(seen(page, 'Refund of $30.00')).toBeVisible();
+
+  await button(page, 'Refund').click();
+  await page.getByRole('radio', { name: 'By amount' }).click();
+  await button(page, 'All that is left').click();
+  await button(page, 'Refund $6.95').click();
+  await expect(seen(page, 'Refund of $6.95')).toBeVisible();
+
+  await button(page, 'Their orders').click();
+  await expect(page.getByRole('link', { name: /Test Shopper/ })).toHaveCount(2);
 });

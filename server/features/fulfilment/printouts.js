@@ -3,6 +3,7 @@
 /** @import { StoreSettings } from '../../rules/shapes/store.js' */
 import escapeHtml from 'escape-html';
 import { addressLines } from '../../rules/address.js';
+import { isPlaceholderLabel } from '../../rules/variantChoice.js';
 import { counted } from '../../rules/wording.js';
 
 /** @typedef {{ markup: string }} Html */
@@ -55,7 +56,7 @@ const linesTable = (lines) => escaped`
       <tr>
         <td>☐</td>
         <td>${qty}</td>
-        <td>${title} ${groundOnly && escaped`<b class="ground">GROUND ONLY</b>`}<br>${label}</td>
+        <td>${title} ${groundOnly && escaped`<b class="ground">GROUND ONLY</b>`}<br>${!isPlaceholderLabel(label) && label}</td>
         <td>${sku}</td>
       </tr>`,
     )}</tbody>

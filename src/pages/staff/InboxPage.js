@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { useInboxInfiniteQuery } from '../../state/threads';
 import { STATUS_TAGS } from '../messages/ThreadRow';
+import { useKeptFresh } from './useKeptFresh';
 
 const TABS = Object.entries(STATUS_TAGS).map(([value, { label }]) => ({
   value: /** @type {ThreadStatus} */ (value),
@@ -46,7 +47,7 @@ const COLUMNS = [
 /** @param {import('../navigation').PageProps} props */
 export function InboxPage({ navigation, route }) {
   const status = TABS.find(({ value }) => value === route.params?.status)?.value ?? 'open';
-  const query = useInboxInfiniteQuery(status, { refetchOnMountOrArgChange: true });
+  const query = useKeptFresh(useInboxInfiniteQuery(status, { refetchOnMountOrArgChange: true }));
   const hasAny = Boolean(useItems(query)?.length);
   return (
     <PagedList

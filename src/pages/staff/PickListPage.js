@@ -19,6 +19,7 @@ import { usePickListQuery } from '../../state/fulfilment';
 import { useAttempt } from '../../state/toast';
 import { TABS } from './orders/boardTabs';
 import { useListAction } from './useListAction';
+import { variantDetail } from './variantDetail';
 
 const SCOPES = /** @type {const} */ ([
   { value: undefined, label: 'All unshipped' },
@@ -122,9 +123,7 @@ function Item({ item, isPicked, onPress }) {
             {item.title}
           </Text>
           <Text variant="small" color="muted">
-            {[!isWide && item.sku, item.label, counted(item.orders, 'order')]
-              .filter(Boolean)
-              .join(' · ')}
+            {variantDetail(item.label, !isWide && item.sku, counted(item.orders, 'order'))}
           </Text>
           {!isWide && groundOnly}
         </Column>

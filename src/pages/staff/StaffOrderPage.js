@@ -17,6 +17,7 @@ import { canMoveOn, NextStep } from './orders/NextStep';
 import { OrderTags } from './orders/OrderTags';
 import { Payment } from './orders/Payment';
 import { Shipping } from './orders/Shipping';
+import { variantDetail } from './variantDetail';
 
 /** @type {Partial<Record<StaffOrder['paymentStatus'], string>>} */
 const HOLD_REASONS = {
@@ -87,12 +88,12 @@ function Items({ order }) {
       <OrderLines
         lines={order.lines.map((line) => ({
           ...line,
-          label: [line.sku, line.label].filter(Boolean).join(' · '),
+          label: variantDetail(line.label, line.sku),
         }))}
         onOpen={({ productId }) => navigation.navigate('ProductEditor', { id: productId })}
         renderExtra={({ groundOnly }) =>
           groundOnly && (
-            <Row style={{ marginLeft: UNDER_LINE_TITLE.marginLeft }}>
+            <Row style={UNDER_LINE_TITLE}>
               <Tag tone="warn" label="Ground only" />
             </Row>
           )

@@ -5,10 +5,15 @@ import { useAttempt } from '../../state/toast';
 import { Conversation } from '../messages/Conversation';
 
 /** @param {import('../navigation').PageProps} props */
-export function StaffThreadPage({ route: { params } }) {
+export function StaffThreadPage({ navigation, route: { params } }) {
   const query = useStaffThreadQuery(params?.id ?? '', { refetchOnMountOrArgChange: true });
   const [close, { isLoading }] = useCloseThreadMutation();
   const attempt = useAttempt();
+
+  async function file(/** @type {string} */ id) {
+    if (await attempt(close(id), 'Thread closed')) navigation.popTo('Inbox');
+  }
+
   return (
     <Loadable query={query}>
       {(thread) => (
@@ -23,7 +28,7 @@ export function StaffThreadPage({ route: { params } }) {
                 small
                 label="Close thread"
                 busy={isLoading}
-                onPress={() => attempt(close(thread.id))}
+                onPress={() => file(thread.id)}
               />
             )
           }

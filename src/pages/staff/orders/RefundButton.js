@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { v4 as newUuid } from 'uuid';
 import { check } from '../../../../server/rules/fields.js';
-import { formatCents, parseDollars } from '../../../../server/rules/money.js';
+import { formatCents, parseDollars, plainDollars } from '../../../../server/rules/money.js';
 import { refundableCents, refundForLines } from '../../../../server/rules/refunds.js';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
@@ -17,6 +17,7 @@ import { Text } from '../../../components/Text';
 import { useRefundOrderMutation } from '../../../state/fulfilment';
 import { toastShown } from '../../../state/toast';
 import { useForm } from '../../useForm';
+import { variantDetail } from '../variantDetail';
 
 /** @typedef {{ by: 'lines' | 'amount', qtys: Record<string, number>, restock: boolean, amountCents: string }} Values */
 /** @typedef {ReturnType<typeof useForm<Values>>} RefundForm */
@@ -106,12 +107,21 @@ export function RefundButton({ order }) {
         {form.values.by === 'lines' ? (
           <LineChoices order={order} form={form} taxCents={taxCents} />
         ) : (
-          <MoneyField
-            label="Amount"
-            hint={`Up to ${formatCents(leftCents)}. Nothing goes back in stock.`}
-            placeholder="0.00"
-            {...form.field('amountCents')}
-          />
+          <Column gap="none">
+            <MoneyField
+              label="Amount"
+              hint={`Up to ${formatCents(leftCents)}. Nothing goes back in stock.`}
+              placeholder="0.00"
+              {...form.field('amountCents')}
+            />
+            <Button
+              kind="quiet"
+              small
+              flush
+              label="All that is left"
+              onPress={() => form.set({ amountCents: plainDollars(leftCents) })}
+            />
+          </Column>
         )}
       </Sheet>
     </>
@@ -121,6 +131,9 @@ export function RefundButton({ order }) {
 /** @param {{ order: StaffOrder, form: RefundForm, taxCents: number }} props */
 function LineChoices({ order, form, taxCents }) {
   const { qtys } = form.values;
+  const all = Object.fromEntries(
+    order.lines.map(({ variantId, qty, refundedQty }) => [variantId, qty - refundedQty]),
+  );
   return (
     <>
       {order.lines.map(({ variantId, title, label, qty, refundedQty }) => (
@@ -128,7 +141,7 @@ function LineChoices({ order, form, taxCents }) {
           <Column gap="none" fill>
             <Text variant="strong">{title}</Text>
             <Text variant="small" color="muted">
-              {label} · {qty - refundedQty} refundable
+              {variantDetail(label, `${qty - refundedQty} refundable`)}
             </Text>
           </Column>
           <Stepper
@@ -140,6 +153,7 @@ function LineChoices({ order, form, taxCents }) {
           />
         </Row>
       ))}
+      <Button kind="quiet" small flush label="All items" onPress={() => form.set({ qtys: all })} />
       <Toggle label="Put these back in stock" {...form.choice('restock')} />
       <Text variant="small" color="muted">
         The refund is what the shopper paid for them, after any discount

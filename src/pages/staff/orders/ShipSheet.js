@@ -55,6 +55,7 @@ export function ShipSheet({ orders, isOpen, onClose, move, isMoving }) {
           key={id}
           ref={(field) => void (fields.current[position] = field)}
           label={`${number} · ${addressSnapshot.name}`}
+          autoFocus={position === 0}
           enterKeyHint="next"
           // react-native-web knows this prop and not its successor, `submitBehavior`.
           blurOnSubmit={false}

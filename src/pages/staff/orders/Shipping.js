@@ -16,6 +16,7 @@ import { useCorrectAddressMutation, useCorrectTrackingMutation } from '../../../
 import { useAttempt } from '../../../state/toast';
 import { FormSheet } from '../../account/FormSheet';
 import { AddressFields, addressValues } from '../../cart/AddressFields';
+import { usePageNavigation } from '../../navigation';
 import { useForm } from '../../useForm';
 import { TrackingField } from './TrackingField';
 import { usePaperwork } from './usePaperwork';
@@ -27,14 +28,27 @@ const ADDRESS_RULES = addressRules({ shipsToTerritories: true, shipsToMilitary: 
 export function Shipping({ order }) {
   const { slips } = usePaperwork([order.id]);
   const attempt = useAttempt();
-  const { tracking, trackingUrl, carrier } = order;
+  const navigation = usePageNavigation();
+  const { email, tracking, trackingUrl, carrier } = order;
   return (
     <>
-      <Section title="Ship to">
+      <Section
+        title="Ship to"
+        action={
+          email ? (
+            <Button
+              kind="quiet"
+              small
+              label="Their orders"
+              onPress={() => navigation.push('OrderBoard', { query: email })}
+            />
+          ) : null
+        }
+      >
         <Column gap="xs">
           <AddressText address={order.addressSnapshot} />
           <Text variant="small" color="muted" selectable>
-            {order.email ?? 'This account has been deleted.'}
+            {email ?? 'This account has been deleted.'}
           </Text>
         </Column>
         {canCorrectAddress(order) && (
