@@ -17,7 +17,7 @@ test('An owner moves in from Shopify, and a shopper finds the products', async (
 
   await chooseFile(page, 'Choose the corrected file', fixture('shopify'));
   await expect(page.getByRole('heading', { name: 'Ready to import' })).toBeVisible();
-  await expect(seen(page, 'Row 6: Pressure Pot', { exact: true })).toBeVisible();
+  await expect(seen(page, 'Row 6: Pressure Pot', { exact: true }).first()).toBeVisible();
   expect((await store.guest.get('/products')).total).toBe(0);
 
   const count = page.getByRole('textbox', { name: 'Starting count' });

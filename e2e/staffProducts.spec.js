@@ -94,6 +94,13 @@ test('two options make every combination, and mistakes show at their fields', as
     '8 oz / Gold 500',
   ]);
 
+  expect(saved.variants.flatMap(({ tags }) => tags)).toEqual([
+    'color:teal',
+    'color:teal',
+    'color:gold',
+    'color:gold',
+  ]);
+
   await expect(page).toHaveURL(new RegExp(saved.id));
   await button(page, 'Remove 8 oz').click();
   await button(page, 'Remove Color').click();
@@ -167,89 +174,6 @@ test('two staff editing at once overwrite neither each other nor a sale', async 
   });
 });
 
-test('drafts are found, tagged, put on sale, published and archived in bulk', async ({
-  page,
-  staff,
-  store,
-}) => {
-  const inks = [];
-  for (const title of ['Plum Ink', 'Moss Ink'])
-    inks.push(await addProduct(staff, { title, status: 'draft' }));
-  const mold = await addProduct(staff, { title: 'Coaster Mold', status: 'draft' });
-  await page.setViewportSize(DESKTOP);
-  await openAs(page, staff, '/staff/products');
-  await field(page, 'Search products').fill('ink');
-  await expect(seen(page, '2 products')).toBeVisible();
-  await page.getByRole('checkbox', { name: 'Select all 2' }).click();
-
-  await button(page, 'Tags').click();
-  await field(page, 'Tags to add').fill('autumn, color:Plum');
-  await button(page, 'Change 2 products').click();
-  await expect(field(page, 'Tags to add')).toBeHidden();
-  await button(page, 'Prices').click();
-  await field(page, 'Percent').fill('25');
-  await button(page, 'Change 2 products').click();
-  await expect(seen(page, '$7.50 sale')).toHaveCount(2);
-  await button(page, 'Publish').click();
-  await button(page, 'Publish 2 products').click();
-  await expect(seen(page, 'Published 2 products')).toBeVisible();
-
-  for (const { id } of inks) {
-    expect(await store.guest.get(`/products/${id}`)).toMatchObject({
-      tags: ['autumn', 'color:plum'],
-      variants: [{ priceCents: 750, compareAtCents: 1000 }],
-    });
-  }
-  expect(await staff.get(`/staff/products/${mold.id}`)).toMatchObject({
-    status: 'draft',
-    tags: [],
-  });
-
-  await page.getByRole('checkbox', { name: 'Select Plum Ink' }).click();
-  await button(page, 'Archive').click();
-  await button(page, 'Archive 1 product').click();
-  await expect(page.getByRole('link', { name: /Plum Ink/ })).toContainText('Archived');
-});
-
-test('a delivery is scanned in, and shows in the stock history', async ({
-  page,
-  staff,
-  shopper,
-}) => {
-  const { id, variants } = await addProduct(staff, {
-    variants: [
-      { label: '2 oz', sku: 'GL-1', priceCents: 600, stock: 0 },
-      { label: '8 oz', sku: 'GL-10', priceCents: 1800, stock: 1 },
-    ],
-  });
-  await shopper.put(`/restock-alerts/${variants[0].id}`);
-  await openAs(page, staff, `/staff/products/${id}`);
-  await expect(variant(page, 1)).toContainText('1 waiting for a restock');
-
-  await page.goto('/staff/stock');
-  for (const units of ['1', '2']) {
-    await field(page, 'SKU or title').fill('gl-1');
-    await page.keyboard.press('Enter');
-    await expect(field(page, 'Units of Rose Gold Glitter, 2 oz')).toHaveValue(units);
-  }
-  await field(page, 'SKU or title').fill('rose');
-  await button(page, /^Rose Gold Glitter 8 oz/).click();
-  await field(page, 'Units of Rose Gold Glitter, 8 oz').fill('24');
-  await button(page, 'Add 26 units to stock').click();
-  await expect(seen(page, 'Added 26 units to stock.')).toBeVisible();
-
-  await page.goto(`/staff/stock/${variants[1].id}`);
-  await expect(seen(page, '+24')).toBeVisible();
-  await page.getByRole('radio', { name: 'Count' }).click();
-  await field(page, 'Unsold units counted').fill('20');
-  await buy(shopper, variants[1].id);
-  await button(page, 'Update stock').click();
-  await expect(seen(page, 'Stock went from 25 to 24 while you counted')).toBeVisible();
-  await button(page, 'Update stock').click();
-  await expect(page.getByRole('group', { name: 'Unsold: 20' })).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Sold, to ship: 1' })).toBeVisible();
-});
-
 test("a drop is scheduled by the store's clock, and hidden until it is published", async ({
   page,
   staff,
@@ -281,21 +205,54 @@ test("a drop is scheduled by the store's clock, and hidden until it is published
   await expect(shopper.getByRole('heading', { name: 'Aurora Flakes' })).toBeVisible();
 });
 
-test('collections are added, reordered and deleted', async ({ page, staff, store }) => {
-  const titles = async () =>
-    (await store.guest.get('/collections')).items.map(({ title }) => title);
-  await openAs(page, staff, '/staff/collections');
-  for (const title of ['Glitter', 'Molds']) {
-    await button(page, 'Add collection').click();
-    await field(page, 'Collection title').fill(title);
-    await button(page, 'Save collection').click();
-    await expect(field(page, 'Collection title')).toBeHidden();
-  }
-  await button(page, 'Move Molds up').click();
-  await expect.poll(titles).toEqual(['Molds', 'Glitter']);
+test('a duplicate is a draft with the same prices, and no SKUs or stock', async ({
+  page,
+  staff,
+}) => {
+  const original = await addProduct(staff, {
+    description: 'Ultra fine.',
+    facts: { volumeMl: 80 },
+    optionNames: ['Size'],
+    variants: [
+      { options: ['2 oz'], sku: 'GL-2', priceCents: 600, stock: 9, colorHex: '#b76e79' },
+      { options: ['8 oz'], sku: 'GL-8', priceCents: 1800, stock: 9 },
+    ],
+  });
+  await page.setViewportSize(DESKTOP);
+  await openAs(page, staff, `/staff/products/${original.id}`);
+  await button(page, 'Duplicate').click();
+  await expect(field(page, 'Title')).toHaveValue('Copy of Rose Gold Glitter');
+  await expect(field(page, 'Mold volume (ml)')).toHaveValue('80');
+  await field(page, 'Title').fill('Sea Glass Glitter');
+  await field(variant(page, 2), 'Stock').fill('4');
+  expect(await save(page)).toMatchObject({
+    handle: 'sea-glass-glitter',
+    status: 'draft',
+    description: 'Ultra fine.',
+    variants: [
+      { label: '2 oz', sku: '', priceCents: 600, stock: 0, colorHex: null },
+      { label: '8 oz', sku: '', priceCents: 1800, stock: 4 },
+    ],
+  });
+  expect(await staff.get(`/staff/products/${original.id}`)).toEqual(original);
+});
 
-  await page.getByRole('link', { name: /Molds/ }).click();
-  await button(page, 'Delete collection').click();
-  await button(page, 'Delete').click();
-  await expect.poll(titles).toEqual(['Glitter']);
+test('an only variant needs no name, until it has a sibling', async ({ page, staff, shopper }) => {
+  await openAs(page, staff, '/staff/products/new');
+  await field(page, 'Title').fill('Coaster Mold');
+  await field(page, 'Price').fill('9');
+  const { variants } = await save(page);
+  await button(page, 'Stock: 0').click();
+  await expect(page.getByRole('heading', { name: 'Stock of Coaster Mold' })).toBeVisible();
+  await page.keyboard.type('12\n');
+  await expect(seen(page, 'Stock is now 12')).toBeVisible();
+
+  const order = await buy(shopper, variants[0].id);
+  const slip = await staff.post('/staff/packing/slips', { orderIds: [order.id] });
+  expect(slip.text).not.toContain('Default');
+
+  await button(page, 'Add variant').click();
+  await field(variant(page, 2), 'Name').fill('Set of 4');
+  await button(page, 'Save product').click();
+  await expect(field(variant(page, 1), 'Name')).toHaveAttribute('aria-invalid', 'true');
 });

@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* It grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #191416;

@@ -13,7 +13,10 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     dashboard: /** @type {Query<void, Dashboard>} */ (
-      build.query({ query: () => '/staff/dashboard', providesTags: ['Alerts'] })
+      build.query({
+        query: () => '/staff/dashboard',
+        providesTags: ['Alerts', 'Orders', 'Threads', 'Reviews', 'Catalog'],
+      })
     ),
     dismissAlert: /** @type {Mutation<string, object>} */ (
       build.mutation({ query: (id) => remove(`/staff/alerts/${id}`), invalidatesTags: ['Alerts'] })

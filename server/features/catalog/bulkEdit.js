@@ -11,6 +11,7 @@ import { counted } from '../../rules/wording.js';
 import { timestamp, transact } from '../../shop.js';
 import { logStaffAction } from '../audit/staffActions.js';
 import { noteCatalogChange } from '../search/changes.js';
+import { joinCollections, leaveCollections } from './collections.js';
 import { requireSomethingToSell } from './variants.js';
 
 const ROWS_AT_ONCE = 1000;
@@ -30,9 +31,10 @@ const LOG_WORDS = {
  * @param {User} staff
  * @param {BulkEdit} edit
  */
-export function editInBulk(shop, staff, { ids, status, addTags, removeTags, price }) {
-  if (!status && !addTags && !removeTags && !price) {
-    throw malformed('Send `status`, `addTags`, `removeTags` or `price`.');
+export function editInBulk(shop, staff, { ids, ...edit }) {
+  const { status, addCollectionIds, removeCollectionIds, addTags, removeTags, price } = edit;
+  if (!status && !addCollectionIds && !removeCollectionIds && !addTags && !removeTags && !price) {
+    throw malformed('Send a status, collections, tags or a price to change.');
   }
   if (price) enforce(repricingRules, price);
   return transact(shop, async (tx) => {
@@ -45,6 +47,10 @@ export function editInBulk(shop, staff, { ids, status, addTags, removeTags, pric
       .execute();
     if (products.length < new Set(ids).size) throw notFound('product');
     if (status) await setStatus(tx, ids, status);
+    if (removeCollectionIds) await leaveCollections(tx, ids, removeCollectionIds);
+    if (addCollectionIds) {
+      for (const { id } of products) await joinCollections(tx, id, addCollectionIds);
+    }
     if (addTags || removeTags) await retag(tx, products, addTags, removeTags);
     if (price) await reprice(tx, staff, products, price);
     await noteCatalogChange(tx, [...new Set(ids)]);

@@ -105,7 +105,7 @@ export const removeCollection = (shop, id) =>
 
 /**
  * @param {Shop} tx
- * @param {string} productId A product that is in no collection.
+ * @param {string} productId
  * @param {string[]} collectionIds Without repeats.
  */
 export async function joinCollections(tx, productId, collectionIds) {
@@ -124,5 +124,21 @@ export async function joinCollections(tx, productId, collectionIds) {
     );
   }
   const rows = collectionIds.map((collectionId) => ({ productId, collectionId }));
-  await tx.db.insertInto('productCollections').values(rows).execute();
+  await tx.db
+    .insertInto('productCollections')
+    .values(rows)
+    .onConflict((clash) => clash.doNothing())
+    .execute();
 }
+
+/**
+ * @param {Shop} tx
+ * @param {string[]} productIds
+ * @param {string[]} collectionIds Not empty.
+ */
+export const leaveCollections = (tx, productIds, collectionIds) =>
+  tx.db
+    .deleteFrom('productCollections')
+    .where('productId', 'in', productIds)
+    .where('collectionId', 'in', collectionIds)
+    .execute();

@@ -101,7 +101,7 @@ const productRoutes = [
   staffRoute(
     'POST /staff/products/bulk',
     {
-      summary: 'Publish, archive, tag or reprice many products',
+      summary: 'Change the status, collections, tags or prices of many products',
       body: BulkEdit,
       reply: Type.Object({ changed: Count }),
     },

@@ -90,10 +90,14 @@ export const ProductChanges = Type.Object({
   ),
 });
 
+const BulkCollections = Type.Array(Id, { minItems: 1, maxItems: 50, uniqueItems: true });
+
 /** @typedef {typeof BulkEdit.static} BulkEdit */
 export const BulkEdit = Type.Object({
   ids: Type.Array(Id, { minItems: 1, maxItems: MAX_BULK_PRODUCTS }),
   status: Type.Optional(ProductStatus),
+  addCollectionIds: Type.Optional(BulkCollections),
+  removeCollectionIds: Type.Optional(BulkCollections),
   addTags: Type.Optional(Type.Array(Text, { maxItems: MAX_TAGS })),
   removeTags: Type.Optional(Type.Array(Text, { maxItems: MAX_TAGS })),
   price: Type.Optional(

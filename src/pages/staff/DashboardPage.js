@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Loadable } from '../../components/Loadable';
 import { Page } from '../../components/Page';
 import { SideBySide } from '../../components/SideBySide';
+import { useIsWide } from '../../components/theme';
 import { useBestSellersQuery, useDashboardQuery, useSalesTrendQuery } from '../../state/reports';
 import { Alerts } from './dashboard/Alerts';
 import { BestSellers, LowStock, MissedSearches } from './dashboard/lists';
@@ -11,6 +12,7 @@ import { Tasks } from './dashboard/Tasks';
 import { useKeptFresh } from './useKeptFresh';
 
 export function DashboardPage() {
+  const isWide = useIsWide();
   const [days, setDays] = useState(30);
   const dashboard = useKeptFresh(useDashboardQuery());
   const trend = useKeptFresh(useSalesTrendQuery(days));
@@ -22,6 +24,7 @@ export function DashboardPage() {
       {(today) => {
         // A store with nothing to sell has the checklist as its only work.
         const checklist = <SetUpChecklist done={today.setUp} />;
+        const missedSearches = <MissedSearches searches={today.missedSearches} />;
         return (
           <Page width="wide" onRefresh={refresh}>
             <Alerts alerts={today.alerts} />
@@ -32,13 +35,14 @@ export function DashboardPage() {
                 <>
                   <Sales trend={trend} days={days} onChangeDays={setDays} />
                   <BestSellers query={bestSellers} />
-                  <MissedSearches searches={today.missedSearches} />
+                  {isWide && missedSearches}
                 </>
               }
               aside={
                 <>
                   {today.setUp.products && checklist}
                   <LowStock variants={today.lowStock} />
+                  {!isWide && missedSearches}
                 </>
               }
             />

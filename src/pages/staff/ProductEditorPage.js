@@ -11,43 +11,62 @@ import { SideBySide } from '../../components/SideBySide';
 import { useIsWide } from '../../components/theme';
 import { useStaffProductQuery } from '../../state/staffCatalog';
 import { useStoreSettingsQuery } from '../../state/storeDetails';
-import { useDiscardQuestion, useOpenPath, usePageTitle } from '../navigation';
+import { useDiscardQuestion, useOpenPath, usePageNavigation, usePageTitle } from '../navigation';
+import { CollectionPicker } from './catalog/CollectionPicker';
 import { useUploadPhotos } from './catalog/useUploadPhotos';
 import { FactsFields } from './productEditor/FactsFields';
 import { PhotosSection } from './productEditor/PhotosSection';
-import { CollectionsSection, SellingSection, StatusSection } from './productEditor/SideSections';
+import { SellingSection } from './productEditor/SellingSection';
+import { StatusSection } from './productEditor/StatusSection';
 import { TagsFields } from './productEditor/TagsFields';
 import { useProductForm } from './productEditor/useProductForm';
 import { VariantsSection } from './productEditor/VariantsSection';
 
-/** @param {import('../navigation').PageProps} props */
+/** A new product starts blank, or as a `copy` of another. @param {import('../navigation').PageProps} props */
 export function ProductEditorPage({ route }) {
   const id = route.params?.id ?? 'new';
   const isNew = id === 'new';
-  const query = useStaffProductQuery(id, { skip: isNew, refetchOnMountOrArgChange: true });
+  const storedId = isNew ? route.params?.copy : id;
+  const query = useStaffProductQuery(storedId ?? '', {
+    skip: !storedId,
+    refetchOnMountOrArgChange: true,
+  });
   usePageTitle(isNew ? 'New product' : query.data?.title);
   return (
     <Loadable query={useStoreSettingsQuery()}>
       {({ timeZone }) =>
-        isNew ? (
-          <Editor timeZone={timeZone} />
-        ) : (
+        storedId ? (
           <Loadable query={query}>
-            {(product) => <Editor product={product} timeZone={timeZone} />}
+            {(stored) => (
+              <Editor
+                timeZone={timeZone}
+                {...(isNew ? { original: stored } : { product: stored })}
+              />
+            )}
           </Loadable>
+        ) : (
+          <Editor timeZone={timeZone} />
         )
       }
     </Loadable>
   );
 }
 
-/** @param {{ product?: StaffProduct, timeZone: string }} props */
-function Editor({ product, timeZone }) {
-  const form = useProductForm(product, timeZone);
+/** @param {{ product?: StaffProduct, original?: StaffProduct, timeZone: string }} props */
+function Editor({ product, original, timeZone }) {
+  const isWide = useIsWide();
+  const form = useProductForm(product, timeZone, original);
   const uploads = useUploadPhotos((url) =>
     form.set(({ imageUrls }) => ({ imageUrls: [...new Set([...imageUrls, url])] })),
   );
   useDiscardQuestion(form.hasUnsavedChanges || uploads.waiting > 0);
+
+  const facts = (
+    <Section title="Craft facts">
+      <FieldNote hint="Shoppers see, and filter by, only those that you fill in." />
+      <FactsFields value={form.draft.facts} onChange={(next) => form.set({ facts: next })} />
+    </Section>
+  );
 
   return (
     <Page
@@ -63,12 +82,19 @@ function Editor({ product, timeZone }) {
             </Column>
             <PhotosSection form={form} uploads={uploads} />
             <VariantsSection form={form} product={product} />
+            {isWide && facts}
           </>
         }
         aside={
           <>
             <StatusSection form={form} timeZone={timeZone} />
-            <CollectionsSection form={form} />
+            <Section title="Collections">
+              <CollectionPicker
+                value={form.draft.collectionIds}
+                error={form.errors.collectionIds}
+                onChange={(collectionIds) => form.set({ collectionIds })}
+              />
+            </Section>
             <Section title="Tags">
               <TagsFields
                 value={form.draft.tags}
@@ -76,11 +102,9 @@ function Editor({ product, timeZone }) {
                 onChange={(tags) => form.set({ tags })}
               />
             </Section>
-            <Section title="Craft facts">
-              <FieldNote hint="Shoppers see, and filter by, only those that you fill in." />
-              <FactsFields value={form.draft.facts} onChange={(facts) => form.set({ facts })} />
-            </Section>
+            {!isWide && facts}
             <SellingSection form={form} />
+            {!isWide && product && <DuplicateButton id={product.id} />}
           </>
         }
       />
@@ -122,6 +146,7 @@ function Footer({ form, product, isUploading }) {
       disabled={isUploading}
       onPress={() => form.save()}
     >
+      {isWide && product && <DuplicateButton id={product.id} />}
       {product && isPublished(product, new Date().toISOString()) && (
         <Button
           kind="quiet"
@@ -131,4 +156,11 @@ function Footer({ form, product, isUploading }) {
       )}
     </ActionBar>
   );
+}
+
+/** @param {{ id: string }} props */
+function DuplicateButton({ id }) {
+  const navigation = usePageNavigation();
+  const duplicate = () => navigation.navigate('ProductEditor', { id: 'new', copy: id });
+  return <Button kind="quiet" icon="copy-outline" label="Duplicate" onPress={duplicate} />;
 }

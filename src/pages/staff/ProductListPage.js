@@ -4,16 +4,15 @@ import { MAX_BULK_PRODUCTS } from '../../../server/rules/catalog.js';
 import { counted } from '../../../server/rules/wording.js';
 import { Button } from '../../components/Button';
 import { ChipTabs } from '../../components/ChipTabs';
-import { Chip } from '../../components/Choice';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { PageFooter } from '../../components/Page';
 import { PagedList, useItems } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { TableHead } from '../../components/Table';
-import { useCollectionsQuery } from '../../state/catalog';
 import { useStaffProductsInfiniteQuery } from '../../state/staffCatalog';
-import { ProductActions } from './catalog/ProductActions';
+import { ProductActions } from './bulk/ProductActions';
+import { CollectionFilter } from './catalog/CollectionFilter';
 import { PRODUCT_COLUMNS, ProductRow, STANDINGS } from './catalog/ProductRow';
 import { useListAction } from './useListAction';
 import { useSearchBox } from './useSearchBox';
@@ -29,7 +28,7 @@ export function ProductListPage({ navigation, route }) {
   const { query, collectionId, standing } = /** @type {ProductFilters} */ (route.params ?? {});
   const searchBox = useSearchBox(query, (next) => navigation.setParams({ query: next }));
   const list = useStaffProductsInfiniteQuery({ query, standing, collectionId });
-  const collection = useCollectionsQuery().data?.items.find(({ id }) => id === collectionId);
+
   const products = useItems(list) ?? [];
   const total = list.data?.pages[0].total ?? 0;
   const selection = useSelection(products, { total, max: MAX_BULK_PRODUCTS });
@@ -49,22 +48,20 @@ export function ProductListPage({ navigation, route }) {
   const [titleColumn, ...otherColumns] = PRODUCT_COLUMNS;
   const header = (
     <>
-      <SearchField label="Search products" placeholder="Title or SKU" {...searchBox} />
+      <Row>
+        <SearchField fill label="Search products" placeholder="Title or SKU" {...searchBox} />
+        <CollectionFilter
+          value={collectionId}
+          onChange={(id) => navigation.setParams({ collectionId: id })}
+        />
+      </Row>
       <ChipTabs
         label="Status"
         options={TABS}
         value={standing}
         onChange={(next) => navigation.setParams({ standing: next })}
       />
-      {collectionId ? (
-        <Row>
-          <Chip
-            label={`In ${collection?.title ?? 'one collection'}`}
-            icon="close"
-            onPress={() => navigation.setParams({ collectionId: undefined })}
-          />
-        </Row>
-      ) : null}
+
       {products.length > 0 && (
         <TableHead
           columns={[{ ...titleColumn, title: counted(total, 'product') }, ...otherColumns]}

@@ -1,4 +1,5 @@
 /** @import { StockItem } from '../../../server/rules/shapes/catalog.js' */
+import sumBy from 'lodash/sumBy';
 import { useRef, useState } from 'react';
 import { v4 as newUuid } from 'uuid';
 import { stockCountFault } from '../../../server/rules/catalog.js';
@@ -34,10 +35,7 @@ export function ReceiveStockPage() {
   const [outcome, setOutcome] = useState(
     /** @type {{ tone: 'good' | 'warn', text: string } | null} */ (null),
   );
-  const total = counted(
-    lines.filter(isCounted).reduce((sum, line) => sum + unitsOf(line), 0),
-    'unit',
-  );
+  const total = counted(sumBy(lines.filter(isCounted), unitsOf), 'unit');
   useDiscardQuestion(lines.length > 0);
 
   const form = useForm({

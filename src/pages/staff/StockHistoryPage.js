@@ -12,6 +12,7 @@ import { useStockItemQuery, useStockMovesInfiniteQuery } from '../../state/staff
 import { usePageNavigation } from '../navigation';
 import { StockForm } from './catalog/StockForm';
 import { StockLevels } from './catalog/StockLevels';
+import { variantDetail } from './variantDetail';
 
 /** @type {Record<string, string>} */
 const REASONS = {
@@ -61,7 +62,7 @@ function Summary({ item }) {
           <Column gap="xs">
             <ListRow
               title={item.title}
-              detail={[item.label, item.sku].filter(Boolean).join(' · ')}
+              detail={variantDetail(item.label, item.sku)}
               before={<Photo url={item.photoUrl} width={60} />}
               onPress={() => navigation.navigate('ProductEditor', { id: item.productId })}
             />

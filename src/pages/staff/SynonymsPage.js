@@ -126,7 +126,7 @@ function MissedSearches() {
   const missed = useMissedSearchesQuery();
   const [chosen, setChosen] = useState('');
   return (
-    <Section title="Searches that found nothing">
+    <Section title="Searches with no match">
       <Loadable query={missed}>
         {({ items }) => (
           <Column gap="xs">

@@ -3,6 +3,7 @@
 import sortBy from 'lodash/sortBy';
 import { Fragment, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { STATES } from '../../../server/rules/states.js';
 import { counted } from '../../../server/rules/wording.js';
 import { Callout } from '../../components/Callout';
 import { Choice } from '../../components/Choice';
@@ -33,7 +34,14 @@ function TaxForm({ table }) {
   const [confirmTable] = useConfirmTaxTableMutation();
   const [filter, setFilter] = useState('');
   // Sorted once, so that a state does not jump away as it is ticked.
-  const [states] = useState(() => sortBy(table.states, ({ collects }) => !collects, 'name'));
+  const [states] = useState(() =>
+    sortBy(
+      table.states,
+      ({ collects }) => !collects,
+      ({ state }) => !(state in STATES),
+      'name',
+    ),
+  );
   const [initial] = useState(() => toValues(table));
   const unedited = useRef(initial);
   const form = useForm({

@@ -1,25 +1,6 @@
 /** @import { Listing } from '../listing.js' */
 /** @import { Notes } from '../notes.js' */
-
-const COLORS = 'red orange yellow green teal blue purple pink brown gold silver gray black white';
-const FINISHES = 'matte glossy metallic holographic iridescent pearl neon glow opaque translucent';
-
-const TAG_BY_WORD = new Map([
-  ...COLORS.split(' ').map((name) => /** @type {const} */ ([name, `color:${name}`])),
-  ...FINISHES.split(' ').map((name) => /** @type {const} */ ([name, `finish:${name}`])),
-  ['grey', 'color:gray'],
-  ['gloss', 'finish:glossy'],
-  ['holo', 'finish:holographic'],
-  ['pearlescent', 'finish:pearl'],
-  ['glow in the dark', 'finish:glow'],
-]);
-const COLOR_OPTION = /\bcolou?r\b|^shade$/i;
-
-/** A shade's last word names its family, as in "Navy Blue". @param {string} shade */
-function colorTagOf(shade) {
-  const tag = TAG_BY_WORD.get(shade.toLowerCase().split(' ').at(-1) ?? '');
-  return tag?.startsWith('color:') ? tag : undefined;
-}
+import { COLOR_OPTION, colorTagOf, TAG_BY_WORD } from '../../../rules/tagWords.js';
 
 /**
  * Adds the tags that the color and finish filters need, from plain tags and a Color option.

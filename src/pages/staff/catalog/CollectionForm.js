@@ -33,6 +33,7 @@ export function CollectionForm({ collection, onSaved }) {
       <Field
         label="Collection title"
         autoCapitalize="words"
+        autoFocus={!collection}
         onSubmitEditing={form.submit}
         {...form.field('title')}
       />

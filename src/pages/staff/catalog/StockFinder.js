@@ -11,10 +11,11 @@ import { Touchable } from '../../../components/Touchable';
 import { useLazyStockMatchesQuery, useStockMatchesQuery } from '../../../state/staffCatalog';
 import { useAttempt } from '../../../state/toast';
 import { useSearchBox } from '../useSearchBox';
+import { variantDetail } from '../variantDetail';
 
 /** @param {{ item: StockItem, after?: React.ReactNode }} props */
 export function StockItemRow({ item: { title, label, sku, stock, photoUrl }, after }) {
-  const detail = [label, sku, `${stock} in stock`].filter(Boolean).join(' · ');
+  const detail = variantDetail(label, sku, `${stock} in stock`);
   return (
     <ListRow
       title={title}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { stockCountFault } from '../../../../server/rules/catalog.js';
 import { Button } from '../../../components/Button';
 import { ChipTabs } from '../../../components/ChipTabs';
@@ -6,6 +7,7 @@ import { Field } from '../../../components/Field';
 import { Column } from '../../../components/Layout';
 import { messageOf } from '../../../state/http';
 import { useEditStockMutation } from '../../../state/staffCatalog';
+import { toastShown } from '../../../state/toast';
 import { useForm } from '../../useForm';
 import { typedNumber } from '../typed';
 
@@ -18,9 +20,10 @@ const PROMPTS = { add: 'Units to add', remove: 'Units to remove', count: 'Unsold
 
 /**
  * Changes a variant's stock at once, apart from any other edit.
- * @param {{ variant: { id: string, stock: number }, onSaved?: () => void }} props
+ * @param {{ variant: { id: string, stock: number }, autoFocus?: boolean, onSaved?: () => void }} props
  */
-export function StockForm({ variant, onSaved }) {
+export function StockForm({ variant, autoFocus, onSaved }) {
+  const dispatch = useDispatch();
   const [editStock] = useEditStockMutation();
   const [mode, setMode] = useState(/** @type {keyof typeof PROMPTS} */ ('add'));
   // What was on show when the count began. A later reload must not vouch for the count.
@@ -35,7 +38,9 @@ export function StockForm({ variant, onSaved }) {
       const edit =
         mode === 'count' ? { count: units, lastSeen } : { change: mode === 'add' ? units : -units };
       try {
-        setLastSeen((await editStock({ id: variant.id, ...edit }).unwrap()).stock);
+        const { stock } = await editStock({ id: variant.id, ...edit }).unwrap();
+        setLastSeen(stock);
+        dispatch(toastShown({ text: `Stock is now ${stock}` }));
       } catch (refusal) {
         const { beside } = /** @type {{ beside?: { stock?: number } }} */ (refusal);
         setLastSeen(beside?.stock ?? lastSeen);
@@ -59,6 +64,7 @@ export function StockForm({ variant, onSaved }) {
         hint={mode === 'count' ? 'Count held units, and leave out those that are sold.' : undefined}
         inputMode="numeric"
         autoComplete="off"
+        autoFocus={autoFocus}
         onSubmitEditing={form.submit}
         {...form.field('units')}
       />

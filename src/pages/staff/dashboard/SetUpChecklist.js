@@ -10,7 +10,7 @@ const STEPS = [
   {
     name: 'details',
     title: 'Add your store details',
-    detail: 'A contact email and a return address, for receipts and packing slips.',
+    detail: 'Its name and color, a contact email, and a return address for packing slips.',
     page: 'Settings',
   },
   {

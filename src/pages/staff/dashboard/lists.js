@@ -9,6 +9,7 @@ import { Photo } from '../../../components/Photo';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { usePageNavigation } from '../../navigation';
+import { variantDetail } from '../variantDetail';
 
 /** @param {{ query: import('../../../components/Loadable').Loading<List<BestSeller>> }} props */
 export function BestSellers({ query }) {
@@ -50,7 +51,7 @@ export function LowStock({ variants }) {
           <ListRow
             key={id}
             title={title}
-            detail={waiting > 0 ? `${label} · ${counted(waiting, 'shopper')} waiting` : label}
+            detail={variantDetail(label, waiting > 0 && `${counted(waiting, 'shopper')} waiting`)}
             after={
               stock > 0 ? (
                 <Tag tone="warn" label={`${stock} left`} />
@@ -72,7 +73,7 @@ export function MissedSearches({ searches }) {
   const openSynonyms = () => navigation.navigate('Synonyms');
   return (
     <Section
-      title="Searches that found nothing"
+      title="Searches with no match"
       action={<Button kind="quiet" small label="Synonyms" onPress={openSynonyms} />}
     >
       {searches.length === 0 && <Text color="muted">None so far.</Text>}

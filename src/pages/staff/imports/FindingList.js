@@ -20,9 +20,11 @@ export function FindingList({ title, count, lines }) {
         </Text>
         <Tag label={count.toLocaleString('en-US')} />
       </Row>
-      <Text variant="small" color="muted" selectable style={{ maxWidth: '100%' }}>
-        {shown.join('\n')}
-      </Text>
+      {shown.map((line, place) => (
+        <Text key={place} variant="small" color="muted" selectable style={{ maxWidth: '100%' }}>
+          {line}
+        </Text>
+      ))}
       {isLong && (
         <Button
           kind="quiet"

@@ -1,5 +1,7 @@
 /** @import { FactsDraft, Measure } from './factsDraft' */
+import { useState } from 'react';
 import { cutWording, GLITTER_CUTS, NET_UNITS, SUITS } from '../../../../server/rules/facts.js';
+import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Choice';
 import { Field } from '../../../components/Field';
 import { Column, Row } from '../../../components/Layout';
@@ -22,6 +24,9 @@ const ANSWERS = [UNSAID, { value: true, label: 'Yes' }, { value: false, label: '
 export function FactsFields({ value: facts, onChange }) {
   const set = (/** @type {FactsDraft} */ changes) => onChange({ ...facts, ...changes });
   const { suits = [] } = facts;
+  const [isMold, setIsMold] = useState(
+    Boolean(facts.lengthIn || facts.widthIn || facts.depthIn || facts.volumeMl),
+  );
 
   /** @type {(name: Measure, label: string) => React.ReactNode} */
   const measure = (name, label) => (
@@ -88,14 +93,27 @@ export function FactsFields({ value: facts, onChange }) {
           onChange={(flammable) => set({ flammable })}
         />
       </Row>
-      <Row gap="m" align="flex-start">
-        {measure('lengthIn', 'Mold length (in)')}
-        {measure('widthIn', 'Mold width (in)')}
-      </Row>
-      <Row gap="m" align="flex-start">
-        {measure('depthIn', 'Mold depth (in)')}
-        {measure('volumeMl', 'Mold volume (ml)')}
-      </Row>
+      {isMold ? (
+        <>
+          <Row gap="m" align="flex-start">
+            {measure('lengthIn', 'Mold length (in)')}
+            {measure('widthIn', 'Mold width (in)')}
+          </Row>
+          <Row gap="m" align="flex-start">
+            {measure('depthIn', 'Mold depth (in)')}
+            {measure('volumeMl', 'Mold volume (ml)')}
+          </Row>
+        </>
+      ) : (
+        <Button
+          kind="quiet"
+          small
+          flush
+          icon="resize-outline"
+          label="Add a mold's size"
+          onPress={() => setIsMold(true)}
+        />
+      )}
     </>
   );
 }

@@ -5,8 +5,17 @@ import { Button, IconButton } from '../../../components/Button';
 import { Chip } from '../../../components/Choice';
 import { Field, FieldNote } from '../../../components/Field';
 import { Card, Column, Row } from '../../../components/Layout';
+import { space } from '../../../components/theme';
 import { typedList } from '../typed';
-import { addOption, addValue, removeOption, retire, valuesOf, withValue } from './optionEdits';
+import {
+  addOption,
+  addValue,
+  removeOption,
+  retire,
+  tagColors,
+  valuesOf,
+  withValue,
+} from './optionEdits';
 
 const EXAMPLES = [
   ['Size', '2 oz, 8 oz'],
@@ -56,14 +65,13 @@ function Option({ form: { draft, set }, axis }) {
 
   function addTyped() {
     if (!typed) return;
-    set({
-      variants: typedList(typed).reduce((all, value) => addValue(all, axis, value), variants),
-    });
+    const grown = typedList(typed).reduce((all, value) => addValue(all, axis, value), variants);
+    set({ variants: tagColors({ optionNames, variants: grown }) });
     setTyped('');
   }
 
   return (
-    <Card>
+    <Card gap="s" style={{ padding: space.m }}>
       <Row align="flex-end" gap="xs">
         <Field
           fill

@@ -1,23 +1,25 @@
 /** @import { VariantDraft } from './productDraft' */
 import { placeholderColor } from '../../../../server/rules/images.js';
+import { Button } from '../../../components/Button';
 import { Field, FieldNote } from '../../../components/Field';
 import { Row, Section } from '../../../components/Layout';
 import { MoneyField } from '../../../components/MoneyField';
 import { Photo } from '../../../components/Photo';
 import { radius, themedStyles } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { moved } from '../catalog/moved';
 import { ColorField } from './ColorField';
 import { FactsFields } from './FactsFields';
-import { withValue } from './optionEdits';
+import { retire, withValue } from './optionEdits';
 import { TagsFields } from './TagsFields';
 
 /**
  * @param {{
  *   form: import('./useProductForm').ProductForm, variant: VariantDraft,
- *   onChange: (changes: Partial<VariantDraft>) => void, children: React.ReactNode,
- * }} props `children` are the buttons that move or remove it.
+ *   onChange: (changes: Partial<VariantDraft>) => void, onRemoved: () => void,
+ * }} props
  */
-export function VariantDetails({ form, variant, onChange, children }) {
+export function VariantDetails({ form, variant, onChange, onRemoved }) {
   const styles = useStyles();
   const { optionNames, imageUrls } = form.draft;
   const errors = form.variantErrors(variant.key) ?? {};
@@ -108,8 +110,52 @@ export function VariantDetails({ form, variant, onChange, children }) {
         <FieldNote hint="Only what differs from the product, such as the net amount." />
         <FactsFields value={variant.facts} onChange={(facts) => onChange({ facts })} />
       </Section>
-      <Row wrap>{children}</Row>
+      {form.draft.variants.length > 1 && (
+        <Placement form={form} variant={variant} onRemoved={onRemoved} />
+      )}
     </>
+  );
+}
+
+/** @param {Omit<Parameters<typeof VariantDetails>[0], 'onChange'>} props */
+function Placement({ form, variant, onRemoved }) {
+  const { variants } = form.draft;
+  const at = variants.indexOf(variant);
+  const canGo = !variant.archived && variants.some((other) => other !== variant && !other.archived);
+  const move = (/** @type {number} */ by) => () => form.set({ variants: moved(variants, at, by) });
+
+  function remove() {
+    onRemoved();
+    form.set({ variants: retire(variants, (other) => other === variant) });
+  }
+
+  return (
+    <Row wrap>
+      <Button
+        kind="secondary"
+        small
+        icon="arrow-up"
+        label="Move up"
+        disabled={at === 0}
+        onPress={move(-1)}
+      />
+      <Button
+        kind="secondary"
+        small
+        icon="arrow-down"
+        label="Move down"
+        disabled={at === variants.length - 1}
+        onPress={move(1)}
+      />
+      {canGo && (
+        <Button
+          kind="danger"
+          small
+          label={variant.id ? 'Archive variant' : 'Remove variant'}
+          onPress={remove}
+        />
+      )}
+    </Row>
   );
 }
 

@@ -4,25 +4,21 @@ import { useState } from 'react';
 import { counted } from '../../../../server/rules/wording.js';
 import { Button } from '../../../components/Button';
 import { FieldNote } from '../../../components/Field';
-import { Row, Section } from '../../../components/Layout';
+import { Column, Row, Section } from '../../../components/Layout';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { useWaitingCountsQuery } from '../../../state/restock';
-import { usePageNavigation } from '../../navigation';
-import { moved } from '../catalog/moved';
-import { StockForm } from '../catalog/StockForm';
-import { StockLevels } from '../catalog/StockLevels';
-import { retire } from './optionEdits';
 import { AddOptionButton, OptionsEditor } from './OptionsEditor';
 import { labelOf, toVariantDraft } from './productDraft';
+import { StockSheet } from './StockSheet';
 import { VariantDetails } from './VariantDetails';
-import { VariantRow } from './VariantRow';
+import { useHasRoomForTable, VariantRow, VariantTableHead } from './VariantRow';
 
 const ROWS_AT_ONCE = 20;
 
 /** @param {{ form: import('./useProductForm').ProductForm, product?: StaffProduct }} props `product` has the latest stock. */
 export function VariantsSection({ form, product }) {
-  const navigation = usePageNavigation();
+  const hasRoomForTable = useHasRoomForTable();
   const { variants, optionNames } = form.draft;
   const waiting = useWaitingCountsQuery(product?.id ?? '', { skip: !product }).data?.items;
   const [filter, setFilter] = useState('');
@@ -61,10 +57,9 @@ export function VariantsSection({ form, product }) {
       setSheet({ key: variant.key, shows: 'details' });
   }
 
-  const openAt = variants.findIndex(({ key }) => key === sheet.key);
-  const opened = variants[openAt];
-  const stocked = savedAs(sheet.key);
-  const othersOnSale = variants.some(({ key, archived }) => key !== sheet.key && !archived);
+  const opened = variants.find(({ key }) => key === sheet.key);
+  const several = hasRoomForTable ? 'line' : 'card';
+  const layout = variants.length === 1 && optionNames.length === 0 ? 'only' : several;
 
   return (
     <Section title={variants.length > 1 ? 'Variants' : 'Price and stock'}>
@@ -77,22 +72,25 @@ export function VariantsSection({ form, product }) {
           onChangeText={setFilter}
         />
       )}
-      {variants.map(
-        (variant, at) =>
-          shown.has(variant) && (
-            <VariantRow
-              key={variant.key}
-              variant={variant}
-              number={at + 1}
-              isOnly={variants.length === 1}
-              saved={savedAs(variant.key)}
-              waiting={waiting?.find(({ variantId }) => variantId === variant.id)?.waiting}
-              errors={form.variantErrors(variant.key)}
-              onChange={changerOf(variant.key)}
-              onOpen={(shows) => setSheet({ key: variant.key, shows })}
-            />
-          ),
-      )}
+      <Column gap="s">
+        {layout === 'line' && <VariantTableHead />}
+        {variants.map(
+          (variant, at) =>
+            shown.has(variant) && (
+              <VariantRow
+                key={variant.key}
+                variant={variant}
+                number={at + 1}
+                layout={layout}
+                saved={savedAs(variant.key)}
+                waiting={waiting?.find(({ variantId }) => variantId === variant.id)?.waiting}
+                errors={form.variantErrors(variant.key)}
+                onChange={changerOf(variant.key)}
+                onOpen={(shows) => setSheet({ key: variant.key, shows })}
+              />
+            ),
+        )}
+      </Column>
       <FieldNote error={form.errors.variants} />
       <Row wrap justify="space-between">
         <Button kind="secondary" small icon="add" label="Add variant" onPress={add} />
@@ -114,53 +112,20 @@ export function VariantsSection({ form, product }) {
         footer={<Button label="Done" onPress={close} />}
       >
         {opened && (
-          <VariantDetails form={form} variant={opened} onChange={changerOf(opened.key)}>
-            <Button
-              kind="secondary"
-              small
-              icon="arrow-up"
-              label="Move up"
-              disabled={openAt === 0}
-              onPress={() => form.set({ variants: moved(variants, openAt, -1) })}
-            />
-            <Button
-              kind="secondary"
-              small
-              icon="arrow-down"
-              label="Move down"
-              disabled={openAt === variants.length - 1}
-              onPress={() => form.set({ variants: moved(variants, openAt, 1) })}
-            />
-            {othersOnSale && !opened.archived && (
-              <Button
-                kind="danger"
-                small
-                label={opened.id ? 'Archive variant' : 'Remove variant'}
-                onPress={() => {
-                  close();
-                  form.set({ variants: retire(variants, (variant) => variant === opened) });
-                }}
-              />
-            )}
-          </VariantDetails>
+          <VariantDetails
+            form={form}
+            variant={opened}
+            onChange={changerOf(opened.key)}
+            onRemoved={close}
+          />
         )}
       </Sheet>
-      <Sheet title={`Stock of ${stocked?.label}`} isOpen={sheet.shows === 'stock'} onClose={close}>
-        {stocked && (
-          <>
-            <StockLevels variant={stocked} />
-            <StockForm variant={stocked} onSaved={close} />
-            <Button
-              kind="quiet"
-              label="See stock history"
-              onPress={() => {
-                close();
-                navigation.navigate('StockHistory', { id: stocked.id });
-              }}
-            />
-          </>
-        )}
-      </Sheet>
+      <StockSheet
+        title={form.draft.title}
+        variant={savedAs(sheet.key)}
+        isOpen={sheet.shows === 'stock'}
+        onClose={close}
+      />
     </Section>
   );
 }

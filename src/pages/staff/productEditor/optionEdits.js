@@ -1,6 +1,7 @@
 /** Options are not kept apart from variants: an option's values are those that its variants have. */
 /** @import { ProductDraft, VariantDraft } from './productDraft' */
-import { labelOf, ONLY_VARIANT_LABEL, toVariantDraft } from './productDraft';
+import { COLOR_OPTION, colorTagOf } from '../../../../server/rules/tagWords.js';
+import { labelOf, toVariantDraft } from './productDraft';
 
 /** @typedef {Pick<ProductDraft, 'optionNames' | 'variants'>} Matrix */
 
@@ -21,10 +22,10 @@ export const withValue = (options, axis, value) =>
 /** The first option takes the variants' names as its values. @type {(matrix: Matrix) => Matrix} */
 export const addOption = ({ optionNames, variants }) => ({
   optionNames: [...optionNames, ''],
-  variants: variants.map((variant) => {
-    const keepsName = optionNames.length === 0 && variant.label !== ONLY_VARIANT_LABEL;
-    return { ...variant, options: [...variant.options, keepsName ? variant.label : ''] };
-  }),
+  variants: variants.map((variant) => ({
+    ...variant,
+    options: [...variant.options, optionNames.length === 0 ? variant.label : ''],
+  })),
 });
 
 /**
@@ -79,6 +80,15 @@ export function addValue(variants, axis, value) {
   );
   for (const variant of variants) wanted.delete(nameOf(variant));
   return [...kept, ...wanted.values()];
+}
+
+/** A Color option's values put its variants in the color filter, as an import's do. @type {(matrix: Matrix) => VariantDraft[]} */
+export function tagColors({ optionNames, variants }) {
+  const axis = optionNames.findIndex((name) => COLOR_OPTION.test(name));
+  return variants.map((variant) => {
+    const named = colorTagOf(variant.options[axis] ?? '')?.replace('color:', '');
+    return { ...variant, tags: { ...variant.tags, colors: variant.tags.colors || (named ?? '') } };
+  });
 }
 
 /** Saved variants are archived, since orders name them. @type {(variants: VariantDraft[], isUnwanted: (variant: VariantDraft) => boolean) => VariantDraft[]} */

@@ -9,7 +9,7 @@ import { storeClock } from '../storeClock';
 import { dollarsText, typedCents, typedList, typedNumber } from '../typed';
 import { toFacts, toFactsDraft } from './factsDraft';
 
-export const ONLY_VARIANT_LABEL = 'Default';
+const ONLY_VARIANT_LABEL = 'Default';
 export const LOCAL_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
 const CLOCK_FORMATS = ['h:mm A', 'h:mmA', 'h A', 'hA', 'H:mm', 'HH:mm'];
 
@@ -37,7 +37,7 @@ const toTags = ({ colors, finishes, others }) => [
 export const toVariantDraft = (saved = {}) => ({
   key: saved.id ?? newKey(),
   id: saved.id,
-  label: saved.label ?? '',
+  label: saved.label === ONLY_VARIANT_LABEL ? '' : (saved.label ?? ''),
   options: saved.options ?? [],
   sku: saved.sku ?? '',
   price: dollarsText(saved.priceCents),
@@ -105,6 +105,27 @@ export function toProductDraft(saved, timeZone) {
 }
 
 /** @typedef {ReturnType<typeof toProductDraft>} ProductDraft */
+
+/**
+ * The start of a product like this one, such as the next shade. What would be wrong for it is
+ * left out: photos, color codes, SKUs and stock.
+ * @type {(original: StaffProduct, timeZone: string) => ProductDraft}
+ */
+export function toCopyDraft(original, timeZone) {
+  const variants = original.variants
+    .filter(({ archived }) => !archived)
+    .map(({ id, sku, imageUrl, colorHex, ...shared }) => toVariantDraft(shared));
+  return {
+    ...toProductDraft({ ...original, status: 'draft', publishAt: null }, timeZone),
+    title: `Copy of ${original.title}`,
+    handle: '',
+    imageUrls: [],
+    variants:
+      variants.length > 0
+        ? variants
+        : [toVariantDraft({ options: original.optionNames.map(() => '') })],
+  };
+}
 
 /** When a drop goes on sale, by the store's clock. @param {ProductDraft} draft */
 export const dropTimeOf = ({ dropDay, dropClock }) =>

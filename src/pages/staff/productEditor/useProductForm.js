@@ -7,7 +7,7 @@ import { messageOf } from '../../../state/http';
 import { useAddProductMutation, useChangeProductMutation } from '../../../state/staffCatalog';
 import { toastShown } from '../../../state/toast';
 import { usePageNavigation } from '../../navigation';
-import { toProductDraft } from './productDraft';
+import { toCopyDraft, toProductDraft } from './productDraft';
 import { editOf, faultsOf } from './productEdit';
 
 /** @typedef {Partial<ProductDraft> | ((draft: ProductDraft) => Partial<ProductDraft>)} Change */
@@ -17,15 +17,16 @@ import { editOf, faultsOf } from './productEdit';
  * something is typed, and then remembers what it started from, to tell whose change is whose.
  * @param {StaffProduct | undefined} product As last loaded.
  * @param {string} timeZone
+ * @param {StaffProduct} [original] What a new product is copied from.
  */
-export function useProductForm(product, timeZone) {
+export function useProductForm(product, timeZone, original) {
   const navigation = usePageNavigation();
   const dispatch = useDispatch();
   const [addProduct] = useAddProductMutation();
   const [changeProduct] = useChangeProductMutation();
 
   function startFrom(/** @type {StaffProduct | undefined} */ saved) {
-    const draft = toProductDraft(saved, timeZone);
+    const draft = original ? toCopyDraft(original, timeZone) : toProductDraft(saved, timeZone);
     return { saved, opened: draft, draft, showsFaults: false };
   }
   const [{ saved, opened, draft, showsFaults }, setState] = useState(() => startFrom(product));

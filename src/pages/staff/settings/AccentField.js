@@ -2,6 +2,7 @@ import { Chip } from '../../../components/Choice';
 import { Field } from '../../../components/Field';
 import { Column, Row } from '../../../components/Layout';
 import { Swatch } from '../../../components/Swatch';
+import { ColorDot } from '../productEditor/ColorField';
 
 const SUGGESTIONS = {
   Berry: '#a3245c',
@@ -14,7 +15,6 @@ const SUGGESTIONS = {
 
 /** @param {{ value: string, onChangeText: (text: string) => void, error?: string }} field */
 export function AccentField(field) {
-  const isColor = /^#[0-9a-f]{6}$/i.test(field.value);
   return (
     <Column gap="s">
       <Field
@@ -22,7 +22,7 @@ export function AccentField(field) {
         hint="For buttons and links. It is darkened or lightened where it would be hard to read."
         autoCapitalize="none"
         autoCorrect={false}
-        before={<Swatch size={18} colorHex={isColor ? field.value : 'transparent'} />}
+        before={<ColorDot size={18} hex={field.value} />}
         {...field}
       />
       <Row wrap role="radiogroup" aria-label="Suggested accents">
