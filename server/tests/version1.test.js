@@ -52,6 +52,7 @@ async function assertWhole(store) {
   for (const list of ['/addresses', '/wishlist', '/stash', '/threads']) {
     assert.equal((await owner.get(list)).total, 1, list);
   }
+  assert.equal((await staff.get('/staff/reports/best-sellers')).items[0].id, product.id);
   assert.equal((await staff.get('/staff/promotions')).total, 2);
   assert.equal((await buy(owner, product.variants[0].id, { promoCode: 'WELCOME' })).status, 'paid');
   assert.deepEqual(await findProblems(store.shop, { settleMs: 0 }), []);

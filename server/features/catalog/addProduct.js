@@ -3,6 +3,7 @@ import { enforce } from '../../refusals.js';
 import { productRules } from '../../rules/catalog.js';
 import { timestamp, transact } from '../../shop.js';
 import { noteCatalogChange } from '../search/changes.js';
+import { foldedTitleOf } from '../search/foldedText.js';
 import { joinCollections } from './collections.js';
 import { publishTimeOf, withUtcPublishTime } from './publishTime.js';
 import { readStaffProduct } from './readProduct.js';
@@ -31,7 +32,7 @@ export async function addProduct(shop, staffId, { variants, ...given }) {
     await insertWithSlug({ id, title: row.title, chosen, field: 'handle' }, (handle) =>
       tx.db
         .insertInto('products')
-        .values({ ...row, handle })
+        .values({ ...row, handle, foldedTitle: foldedTitleOf(row) })
         .onConflict((clash) => clash.doNothing())
         .returning('id')
         .executeTakeFirst(),

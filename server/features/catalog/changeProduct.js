@@ -9,6 +9,7 @@ import { formatCents } from '../../rules/money.js';
 import { transact } from '../../shop.js';
 import { logStaffAction } from '../audit/staffActions.js';
 import { noteCatalogChange } from '../search/changes.js';
+import { foldedTitleOf } from '../search/foldedText.js';
 import { readStockItem } from '../stock/levels.js';
 import { Clashes } from './clashes.js';
 import { joinCollections } from './collections.js';
@@ -130,9 +131,10 @@ function planAdditions(product, edits) {
 
 /** @type {(tx: Shop, product: StoredProduct, changes: ProductFields) => Promise<void>} */
 async function writeProduct(tx, product, { collectionIds, ...fields }) {
+  const changed = { ...product, ...fields };
   await tx.db
     .updateTable('products')
-    .set({ ...fields, publishAt: publishTimeOf(tx, { ...product, ...fields }) })
+    .set({ ...fields, publishAt: publishTimeOf(tx, changed), foldedTitle: foldedTitleOf(changed) })
     .where('id', '=', product.id)
     .execute()
     .catch(refuseTakenSlug('handle'));

@@ -45,6 +45,21 @@ test('staff find products of any status by title words or the start of a SKU', a
   );
 });
 
+test('accents do not count, in a title or a search, and a new title is the one found', async (t) => {
+  const staff = await (await openTestShop(t)).signUpStaff();
+  const { id } = await addProduct(staff, { title: 'CRÈME Brûlée Mica' });
+  const totals = async (query) => [
+    (await staff.get(`/staff/products?${new URLSearchParams({ query })}`)).total,
+    (await staff.get(`/staff/variants?${new URLSearchParams({ query })}`)).total,
+  ];
+  assert.deepEqual(await totals('creme brulee'), [1, 1]);
+  assert.deepEqual(await totals('crème micà'), [1, 1]);
+
+  await staff.patch(`/staff/products/${id}`, { title: 'Piñata Mica' });
+  assert.deepEqual(await totals('creme'), [0, 0]);
+  assert.deepEqual(await totals('pinata'), [1, 1]);
+});
+
 test('matches by title, by SKU and by both are paged as one list', async (t) => {
   const staff = await (await openTestShop(t)).signUpStaff();
   const wanted = [];

@@ -6,9 +6,9 @@ import { pageOf, wholeList } from '../../adapters/database/paging.js';
 import { standingOf } from '../../rules/catalog.js';
 import { DEFAULT_PAGE_SIZE } from '../../rules/limits.js';
 import { timestamp } from '../../shop.js';
+import { holdsEveryWord } from '../search/foldedText.js';
 import { asStockItems, selectStockItems } from '../stock/levels.js';
 
-const MAX_WORDS = 8;
 /** A store's SKUs may all start alike, and a start that common is still being typed. */
 const SKU_MATCHES = 1000;
 const SHELF_MATCHES = 30;
@@ -20,18 +20,7 @@ const skuStartsWith = (start) =>
     sql`lower(sku) >= lower(${start}) and lower(sku) < lower(${start + LAST_CHARACTER})`
   );
 
-/** @param {string} query */
-function titleHasEveryWord(query) {
-  const words = query.split(/\s+/).slice(0, MAX_WORDS);
-  // Phones type curly quotes where a title may have straight ones, so a quote matches any character.
-  const patterns = words.map(
-    (word) => `%${word.replace(/[!%_]/g, '!$&').replace(/['"‘’“”]/g, '_')}%`,
-  );
-  const tests = patterns.map((pattern) => sql`lower(title) like lower(${pattern}) escape '!'`);
-  return /** @type {import('kysely').RawBuilder<SqlBool>} */ (
-    sql`(${sql.join(tests, sql` and `)})`
-  );
-}
+const titleHasEveryWord = (/** @type {string} */ text) => holdsEveryWord('foldedTitle', text);
 
 /** @typedef {{ query?: string, standing?: Standing, collectionId?: string, limit?: number, cursor?: string }} Asked */
 

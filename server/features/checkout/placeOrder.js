@@ -12,6 +12,7 @@ import { lockShopper } from '../cart/lockShopper.js';
 import { count } from '../orders/counters.js';
 import { readOrder } from '../orders/readOrders.js';
 import { markPaid } from '../payments/outcomes.js';
+import { foldedTextOf } from '../search/foldedText.js';
 import { moveStock } from '../stock/moves.js';
 import { agreedQuote } from './agreedQuote.js';
 
@@ -92,17 +93,19 @@ async function insertOrder(tx, { userId, customerRef }, { quote, address, finger
   await moveStock(tx, holds, { reason: 'held', orderId: id });
 
   const mode = paymentMode(tx.settings);
+  const number = String(NUMBERS_START_AFTER + (await count(tx, 'orderNumber')));
   const [order] = await insertRows(
     tx.db,
     'orders',
     [
       {
         id,
-        number: String(NUMBERS_START_AFTER + (await count(tx, 'orderNumber'))),
+        number,
         userId,
         status: 'pending_payment',
         paymentStatus: 'unpaid',
         addressSnapshot: address,
+        foldedText: foldedTextOf({ number, addressSnapshot: address }),
         shippingMethod: 'standard',
         refundedCents: 0,
         promotionId: quote.promotion?.id,

@@ -43,6 +43,7 @@ test('search finds a number, a name, an email address and a tracking number', as
     [named.number]: [named],
     [`#${tracked.number}`]: [tracked],
     "o'neil ZOë": [named],
+    'ZOE o’neil': [named],
     [other.user.email.toUpperCase()]: [tracked],
     '1z5r 8939 0357 5671 27': [tracked],
     '%': [],

@@ -1,14 +1,8 @@
-/** @import { SqlBool } from 'kysely' */
 /** @import { Shop } from '../../shop.js' */
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { sideBySide } from '../../adapters/database/sideBySide.js';
+import { holds, holdsEveryWord } from '../search/foldedText.js';
 
 const MAX_MATCHES = 500;
-const MAX_WORDS = 8;
-
-/** @type {(text: import('kysely').Expression<unknown>, word: string) => import('kysely').RawBuilder<SqlBool>} */
-const contains = (text, word) =>
-  sql`${text} like lower(${`%${word.replace(/[!%_]/g, '!$&')}%`}) escape '!'`;
 
 /**
  * The order with that number, or else the newest whose number, recipient or tracking number
@@ -22,22 +16,17 @@ export async function findOrderIds(shop, query) {
   const numbered = await orders.where('number', '=', text.toUpperCase()).executeTakeFirst();
   if (numbered) return [numbered.id];
 
-  const words = text.split(/\s+/).slice(0, MAX_WORDS);
-  const found = text.includes('@')
-    ? []
-    : await orders
-        .where((where) => where.and(words.map((word) => contains(sql.ref('searchText'), word))))
-        // The order of the index that holds the text.
-        .orderBy('createdAt', 'desc')
-        .execute();
-  if (words.length === 1) {
-    await yieldToOthers();
-    const accounts = shop.db
-      .selectFrom('users')
-      .select('id')
-      .where(contains(sql.ref('email'), text.toLowerCase()))
-      .limit(MAX_MATCHES);
-    found.push(...(await orders.where('userId', 'in', accounts).orderBy('id', 'desc').execute()));
+  const accounts = shop.db
+    .selectFrom('users')
+    .select('id')
+    .where(holds('email', text.toLowerCase()))
+    .limit(MAX_MATCHES);
+  const searches = [];
+  if (!text.includes('@')) {
+    // This is the order of the index that holds the text.
+    searches.push(orders.where(holdsEveryWord('foldedText', text)).orderBy('createdAt', 'desc'));
   }
-  return found.map(({ id }) => id);
+  if (!/\s/.test(text)) searches.push(orders.where('userId', 'in', accounts).orderBy('id', 'desc'));
+  const found = await sideBySide(searches, (search) => search.execute());
+  return found.flat().map(({ id }) => id);
 }

@@ -6,6 +6,7 @@
 /** @import { Match, StoredVariant } from './stored.js' */
 import { newId } from '../../adapters/database/database.js';
 import { isStoredImage } from '../../rules/images.js';
+import { foldedTitleOf } from '../search/foldedText.js';
 import { changedFacts, describeChanges, differences } from './differences.js';
 import { quoted } from './notes.js';
 import { planVariants } from './planVariants.js';
@@ -67,6 +68,7 @@ export function planProduct(planning, match) {
   if (stored) {
     plan.changes = differences(stored, wanted);
     const described = describeChanges(stored, plan.changes);
+    if (plan.changes.title) plan.changes.foldedTitle = foldedTitleOf({ title });
     if (described) notes.atRow('overwritten', listing.row, `${title}: ${described}`);
     tally[changesAnything(plan) ? 'productsChanged' : 'productsUnchanged'] += 1;
     return plan;
@@ -78,6 +80,7 @@ export function planProduct(planning, match) {
   plan.added = {
     id,
     title,
+    foldedTitle: foldedTitleOf({ title }),
     optionNames,
     status: wanted.status,
     publishAt: wanted.publishAt,

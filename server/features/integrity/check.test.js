@@ -16,6 +16,9 @@ const DAMAGE = [
   [`update orders set status = 'shipped'`, /dates or tracking contradict/],
   ['update "sandboxIntents" set amount = 50', /\$16.95 paid, but Stripe charged \$0.50/],
   ['delete from "sandboxIntents"', /\$16.95 paid, but Stripe charged \$0.00/],
+  [`update products set title = 'Renamed'`, /Renamed .* under words that it no longer has/],
+  [`update orders set "foldedText" = ''`, /Order 1001 .* under words that it no longer has/],
+  ['update "orderLines" set "soldAt" = null', /1001 has lines that best sellers count wrongly/],
   ['delete from orders', /for an order that the store does not have/],
 ];
 

@@ -1,5 +1,6 @@
 import { brokenInvariants } from './invariants.js';
 import { disagreementsWithStripe } from './processorBooks.js';
+import { staleSearchText } from './staleText.js';
 
 /**
  * Every way in which stock, orders and payments disagree, as sentences. Changes nothing.
@@ -8,5 +9,6 @@ import { disagreementsWithStripe } from './processorBooks.js';
  */
 export const findProblems = async (shop, { settleMs = 3000 } = {}) => [
   ...(await brokenInvariants(shop)),
+  ...(await staleSearchText(shop)),
   ...(await disagreementsWithStripe(shop, settleMs)),
 ];

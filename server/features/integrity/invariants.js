@@ -5,6 +5,7 @@
  * @import { Shop } from '../../shop.js'
  */
 import { sql } from 'kysely';
+import { SOLD_AT } from '../orders/sales.js';
 
 const MAX_NAMED = 100;
 
@@ -75,6 +76,12 @@ const INVARIANTS = [
       select o.number from orders o join "orderLines" l on l."orderId" = o.id
       where l."refundedQty" > l.qty or l."restockedQty" > l.qty`,
     say: (o) => `Order ${o.number} has more units refunded or restocked than it had.`,
+  },
+  {
+    breaches: sql`
+      select distinct o.number from "orderLines" join orders o on o.id = "orderId"
+      where "soldAt" is distinct from ${SOLD_AT}`,
+    say: (o) => `Order ${o.number} has lines that best sellers count wrongly.`,
   },
   {
     breaches: sql`

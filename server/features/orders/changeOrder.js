@@ -2,7 +2,9 @@
 /** @import { Shop } from '../../shop.js' */
 /** @import { StoredOrder } from './readOrders.js' */
 import { updateRow } from '../../adapters/database/prepared.js';
+import { foldedTextOf } from '../search/foldedText.js';
 import { moveStock } from '../stock/moves.js';
+import { dateSoldLines } from './sales.js';
 
 /**
  * @param {Shop} tx
@@ -11,8 +13,13 @@ import { moveStock } from '../stock/moves.js';
  * @returns {Promise<StoredOrder>}
  */
 export async function changeOrder(tx, order, changes) {
-  await updateRow(tx.db, 'orders', order.id, changes);
-  return { ...order, ...changes };
+  const changed = { ...order, ...changes };
+  const foldedText = foldedTextOf(changed);
+  // Writing it unchanged would still cost a write to its index.
+  const refiling = foldedText === order.foldedText ? {} : { foldedText };
+  await updateRow(tx.db, 'orders', order.id, { ...changes, ...refiling });
+  await dateSoldLines(tx, order.id, changes);
+  return Object.assign(changed, refiling);
 }
 
 /**

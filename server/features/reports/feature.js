@@ -10,9 +10,10 @@ import {
   SalesReport,
   SalesTrend,
 } from '../../rules/shapes/fulfilment.js';
+import { bestSellers } from './bestSellers.js';
 import { readDashboard } from './dashboard.js';
-import { bestSellers, salesTrend } from './recentSales.js';
 import { salesByState, salesCsv } from './salesByState.js';
+import { salesTrend } from './salesTrend.js';
 
 const LastDays = Type.Object({
   days: Type.Integer({ minimum: 1, maximum: Math.max(...TREND_DAYS), default: 30 }),

@@ -2,16 +2,21 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newId } from '../../adapters/database/database.js';
 import { sumOf } from '../../rules/refunds.js';
+import { transact } from '../../shop.js';
 import { openPackingShop } from '../../testing/packingDay.js';
 import { addProduct, addToCart, buy, checkOut } from '../../testing/shopping.js';
 import { openTestShop } from '../../testing/testShop.js';
-import { salesTrend } from './recentSales.js';
+import { changeOrder } from '../orders/changeOrder.js';
+import { salesTrend } from './salesTrend.js';
 
 const TEXAS = { state: 'TX', zip: '73301' };
 const EVER = 'from=2000-01-01&to=2999-12-31';
 
+const markVoided = (shop, order) =>
+  transact(shop, (tx) => changeOrder(tx, order, { voided: true }));
+
 test('sales by state equal the orders to the cent, net of every kind of refund', async (t) => {
-  const { staff, shopper, glitter, ink, order, mark, refund } = await openPackingShop(t);
+  const { store, staff, shopper, glitter, ink, order, refund } = await openPackingShop(t);
   const byLine = await order({ product: ink, qty: 7, ...TEXAS });
   const byAmount = await order({ qty: 3, ...TEXAS });
   const cancelled = await order(TEXAS);
@@ -19,7 +24,7 @@ test('sales by state equal the orders to the cent, net of every kind of refund',
   await refund(byLine, { lines: [{ variantId: ink.variants[0].id, qty: 2 }] });
   await refund(byAmount, { amountCents: 501 });
   await staff.post(`/staff/orders/${cancelled.id}/cancel`);
-  await mark(await order(TEXAS), { voided: true });
+  await markVoided(store.shop, await order(TEXAS));
   await addToCart(shopper, glitter.variants[0].id);
   await checkOut(shopper);
 
@@ -113,13 +118,23 @@ test('best sellers are the five that sold most', async (t) => {
   );
 });
 
+test('an order that is refunded whole, by amount, leaves the best sellers', async (t) => {
+  const { staff, order, refund } = await openPackingShop(t);
+  const sold = await order({ qty: 2 });
+  await refund(sold, { amountCents: sold.totalCents - 1 });
+  assert.equal((await staff.get('/staff/reports/best-sellers')).items[0].units, 2);
+  await refund(sold, { amountCents: 1 });
+  assert.deepEqual((await staff.get('/staff/reports/best-sellers')).items, []);
+});
+
 test('thousands of orders, many paid in one millisecond, are each counted once', async (t) => {
   const { store, staff, order } = await openPackingShop(t);
   const { totalCents } = await order();
-  const { shipState, searchText, ...row } = await store.shop.db
+  const { shipState, ...row } = await store.shop.db
     .selectFrom('orders')
     .selectAll()
     .executeTakeFirstOrThrow();
+  const line = await store.shop.db.selectFrom('orderLines').selectAll().executeTakeFirstOrThrow();
   for (let batch = 0; batch < 10; batch += 1) {
     const copies = Array.from({ length: 500 }, (_, position) => ({
       ...row,
@@ -129,6 +144,10 @@ test('thousands of orders, many paid in one millisecond, are each counted once',
       paidAt: new Date(Date.parse(row.paidAt) - (batch < 5 ? 1 : batch * position)).toISOString(),
     }));
     await store.shop.db.insertInto('orders').values(copies).execute();
+    const lines = copies.flatMap(({ id: orderId, paidAt: soldAt }) =>
+      ['a', 'b', 'c', 'd'].map((variantId) => ({ ...line, orderId, variantId, soldAt })),
+    );
+    await store.shop.db.insertInto('orderLines').values(lines).execute();
   }
   const { total } = await staff.get(`/staff/reports/sales?${EVER}`);
   assert.deepEqual([total.orders, total.totalCents], [5001, 5001 * totalCents]);
@@ -137,6 +156,7 @@ test('thousands of orders, many paid in one millisecond, are each counted once',
     sumOf(days, (day) => day.orders),
     5001,
   );
+  assert.equal((await staff.get('/staff/reports/best-sellers')).items[0].units, 20_001);
 });
 
 test('the dashboard follows the first steps, and what waits for staff', async (t) => {

@@ -1,14 +1,14 @@
 /** @import { DateRange, SalesFigures, SalesReport } from '../../rules/shapes/fulfilment.js' */
 /** @import { Shop } from '../../shop.js' */
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { prepared } from '../../adapters/database/prepared.js';
+import { sideBySide } from '../../adapters/database/sideBySide.js';
 import { toCsv } from '../../adapters/spreadsheet/writeCsv.js';
 import { enforce } from '../../refusals.js';
 import { plainDollars } from '../../rules/money.js';
 import { dateRangeRules, REPORT_COLUMNS } from '../../rules/reports.js';
 import { STATE_NAMES } from '../../rules/states.js';
-import { salesIn } from './slices.js';
+import { salesIn } from './salesIn.js';
 import { storeDays } from './storeDays.js';
 
 const STATES = Object.keys(STATE_NAMES).sort();
@@ -66,12 +66,11 @@ export async function salesByState(shop, { from, to }) {
   enforce(dateRangeRules, { from, to });
   const { timeZone, between } = await storeDays(shop);
   const [start, end] = between(from, to);
-  const states = [];
-  for (const state of STATES) {
-    const figures = addUp((await sumState(shop.db, state, start, end)).rows);
-    if (figures.orders > 0) states.push({ state, ...figures });
-    await yieldToOthers();
-  }
+  const everyState = await sideBySide(STATES, async (state) => ({
+    state,
+    ...addUp((await sumState(shop.db, state, start, end)).rows),
+  }));
+  const states = everyState.filter(({ orders }) => orders > 0);
   return { from, to, timeZone, states, total: addUp(states) };
 }
 

@@ -1,6 +1,7 @@
-/** @import { Period } from './slices.js' */
 /** @import { Shop } from '../../shop.js' */
 import { readStoreSettings } from '../store/storeSettings.js';
+
+/** @typedef {[start: string, end: string]} Period The start counts, and the end does not. */
 
 /** @type {(first: import('luxon').DateTime, last: import('luxon').DateTime) => Period} */
 const wholeDays = (first, last) => [

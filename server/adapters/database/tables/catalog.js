@@ -6,6 +6,7 @@
  * @property {string} id
  * @property {string} handle
  * @property {string} title
+ * @property {string} foldedTitle What staff find it by: see `foldedTitleOf`.
  * @property {Generated<string>} description
  * @property {Generated<string[]>} tags
  * @property {Generated<string[]>} imageUrls

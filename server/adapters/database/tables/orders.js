@@ -9,7 +9,7 @@
  * @property {string | null} customerRef The Stripe customer whose saved cards may pay it.
  * @property {string | null} fingerprint Of the lines, address and price, to recognise a retry.
  * @property {Generated<string>} shipState Derived from the address, by the database.
- * @property {Generated<string>} searchText Likewise, from the number, recipient and tracking.
+ * @property {string} foldedText What staff find it by: see `foldedTextOf`.
  */
 
 /**
@@ -28,7 +28,8 @@
  * @typedef {object} OrderTables
  * @property {Omit<Order, 'lines' | 'voided'> & OrderBookkeeping} orders
  *   `paidAt` is also set on a cancelled order that money reached late.
- * @property {OrderLine & { orderId: string, position: number, restockedQty: Generated<number> }} orderLines
+ * @property {OrderLine & { orderId: string, position: number, restockedQty: Generated<number>, soldAt: string | null }} orderLines
+ *   `soldAt` is derived from the order: see `SOLD_AT`.
  * @property {RefundRow} refunds
  * @property {{ userId: string, uuid: string, orderId: string }} checkouts
  * @property {{ userId: string, paymentMode: string, customerRef: string }} stripeCustomers
