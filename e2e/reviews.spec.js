@@ -151,3 +151,25 @@ test('reviews filter by stars, and an author can be blocked and unblocked', asyn
   await page.goto(`/products/${product.id}/reviews`);
   await expect(page.getByRole('article')).toHaveText([/Critic/, /Fan/]);
 });
+
+test('a review that the word filter holds waits for staff, and its author is told', async ({
+  page,
+  newDevice,
+  store,
+  staff,
+}) => {
+  const product = await addProduct(staff);
+  const author = await signUpBuyer(store, staff, product, 'Author');
+  await postReview(author, product, { title: 'Sexy sparkle' });
+  await openAs(page, author, `/products/${product.id}`);
+  await expect(seen(page, "it shows once we've read it")).toBeVisible();
+
+  const desk = await newDevice(DESKTOP);
+  await openAs(desk, staff, '/staff/reviews');
+  await desk.getByRole('radio', { name: 'Held (1)' }).click();
+  await expect(button(desk, 'Hide')).toBeVisible();
+  await button(desk, 'Show').click();
+  await expect(seen(desk, 'Nothing is held')).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('article')).toContainText('Sexy sparkle');
+});
