@@ -13,7 +13,7 @@ import { emptyStore } from '../server/testing/testShop.js';
 const SAMPLES = 15;
 const MAX_VISITS_AT_ONCE = 100;
 /** Caches and compiled code fill during the first third, so growth is judged after it. */
-const MAX_HEAP_GROWTH = 1.15;
+const MAX_GROWTH = 1.15;
 const PROBE = new URL('../server/testing/memoryProbe.js', import.meta.url);
 
 const megabytes = (bytes) => (bytes / 2 ** 20).toFixed(1);
@@ -34,7 +34,7 @@ async function trade(server, { minutes, perSecond }) {
   const visit = await openForTrade(server);
   const underWay = new Set();
   const failures = [];
-  const heaps = [];
+  const samples = [];
   const visitsPerSample = Math.ceil((minutes * 60 * perSecond) / SAMPLES);
   const start = performance.now();
   console.log('| Minute | Visits | Heap after GC, MB | Resident, MB | Handles |');
@@ -48,12 +48,13 @@ async function trade(server, { minutes, perSecond }) {
     underWay.add(made);
     if (count % visitsPerSample > 0) continue;
     const { heapUsed, rss, handles } = await memoryOf(server);
-    heaps.push(heapUsed);
+    samples.push({ heapUsed, rss });
     const minute = ((performance.now() - start) / 60_000).toFixed(1);
     console.log(`| ${[minute, count, megabytes(heapUsed), megabytes(rss), handles].join(' | ')} |`);
   }
   await Promise.all(underWay);
-  return { failures, growth: heaps.at(-1) / heaps[SAMPLES / 3 - 1] };
+  const [warm, last] = [samples[SAMPLES / 3 - 1], samples.at(-1)];
+  return { failures, growth: [last.heapUsed / warm.heapUsed, last.rss / warm.rss] };
 }
 
 const { values } = parseArgs({
@@ -72,13 +73,14 @@ try {
   const { failures, growth } = await trade(server, pace);
   const check = await runCommand(['check'], env);
   const logged = server.output().match(/^\{"level".*/gm) ?? [];
-  console.log(`\nHeap growth over the last two thirds: ${((growth - 1) * 100).toFixed(1)}%`);
+  const [heap, resident] = growth.map((ratio) => `${((ratio - 1) * 100).toFixed(1)}%`);
+  console.log(`\nGrowth over the last two thirds: heap ${heap}, resident ${resident}`);
   console.log(`Failed visits: ${failures.length}. Errors logged: ${logged.length}.`);
   console.log(
     [...failures.slice(0, 10), ...logged.slice(0, 10), check.stdout + check.stderr].join('\n'),
   );
   const isSound = check.code === 0 && failures.length + logged.length === 0;
-  process.exitCode = isSound && growth <= MAX_HEAP_GROWTH ? 0 : 1;
+  process.exitCode = isSound && Math.max(...growth) <= MAX_GROWTH ? 0 : 1;
 } finally {
   await server.stop();
   await remove();
