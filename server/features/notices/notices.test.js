@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { transact } from '../../shop.js';
 import { PASSWORD } from '../../testing/apiClient.js';
 import { startMailServer } from '../../testing/mailServer.js';
-import { addProduct, buy } from '../../testing/shopping.js';
+import { addProduct, addToCart, buy } from '../../testing/shopping.js';
 import { openTestShop } from '../../testing/testShop.js';
 import { alertStaff } from './alerts.js';
 import { addNotices } from './notices.js';
@@ -98,6 +98,22 @@ test("mail goes through SMTP as plain text, and users' words add no header", asy
   assert.deepEqual([mail.bcc, mail.html, mail.replyTo.text], [undefined, false, 'hi@example.com']);
   assert.equal(mail.text, '<b>Café</b>\n\nhttps://shop.example/orders/1\n\n-- \nGlitter Barn\n');
   assert.equal((await staff.get('/staff/outbox')).total, 0);
+});
+
+test('a receipt names a variant only when it has a name of its own', async (t) => {
+  const store = await openTestShop(t);
+  const [staff, shopper] = [await store.signUpStaff(), await store.signUp()];
+  const variants = [{ label: 'Default', priceCents: 450, stock: 5 }];
+  await addToCart(
+    shopper,
+    (await addProduct(staff, { title: 'Mica', variants })).variants[0].id,
+    2,
+  );
+  await buy(shopper, (await addProduct(staff)).variants[0].id);
+  const { items } = await staff.get('/staff/outbox');
+  const { text } = items.find(({ recipient }) => recipient === shopper.user.email);
+  assert.match(text, /^2 × Mica: \$9\.00\n1 × Rose Gold Glitter \(2 oz\): \$10\.00$/m);
+  assert.match(text, /^Shipping to\nTest Shopper\n1 Main St\nPortland, OR 97201$/m);
 });
 
 test('a failing mail server blocks no sale, and the receipt follows', async (t) => {

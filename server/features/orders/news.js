@@ -1,6 +1,8 @@
 /** @import { Order } from '../../rules/shapes/order.js' */
 /** @import { Shop } from '../../shop.js' */
+import { addressLines } from '../../rules/address.js';
 import { formatCents } from '../../rules/money.js';
+import { itemName } from '../../rules/variantChoice.js';
 import { alertStaff } from '../notices/alerts.js';
 import { notifyShopper, notifyStaff } from '../notices/notify.js';
 
@@ -11,10 +13,8 @@ export const staffLink = (/** @type {Named} */ order) => `/staff/orders/${order.
 
 /** @param {Order} order */
 function receipt(order) {
-  const { name, line1, line2, city, state, zip } = order.addressSnapshot;
   const items = order.lines.map(
-    ({ qty, title, label, unitPriceCents }) =>
-      `${qty} × ${title}${label && ` (${label})`}: ${formatCents(qty * unitPriceCents)}`,
+    (line) => `${line.qty} × ${itemName(line)}: ${formatCents(line.qty * line.unitPriceCents)}`,
   );
   const totals = [
     `Subtotal: ${formatCents(order.subtotalCents)}`,
@@ -24,7 +24,7 @@ function receipt(order) {
     `Total: ${formatCents(order.totalCents)}`,
     order.isTest && 'This is a test order. No card was charged.',
   ];
-  const address = ['Shipping to', name, line1, line2, `${city}, ${state} ${zip}`];
+  const address = ['Shipping to', ...addressLines(order.addressSnapshot)];
   return [items, totals, address].map((rows) => rows.filter(Boolean).join('\n')).join('\n\n');
 }
 
