@@ -22,6 +22,10 @@ export class Refusal extends Error {
 /** @param {string} message */
 export const malformed = (message) => new Refusal(400, 'malformed', message);
 
+export const foreignCursor = () => malformed('That cursor did not come from this list.');
+
+export const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in to continue.');
+
 /** @param {string} thing such as "order" */
 export const notFound = (thing) => new Refusal(404, 'not_found', `We couldn't find that ${thing}.`);
 

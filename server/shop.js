@@ -102,6 +102,8 @@ export const perShop = (create) => (shop) => {
   return /** @type {T} */ (shop.services.get(create));
 };
 
+export const DAY_SECONDS = 24 * 3600;
+
 /**
  * The shop's clock as stored: ISO 8601 in UTC, which sorts as text.
  * @param {Shop} shop

@@ -1,7 +1,7 @@
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { User } from '../rules/shapes/account.js' */
 import { userOfToken } from '../features/accounts/sessions.js';
-import { Refusal } from '../refusals.js';
+import { Refusal, signedOut } from '../refusals.js';
 
 /** @param {FastifyRequest} request */
 export const bearerToken = (request) =>
@@ -21,7 +21,7 @@ export async function admit(shop, request) {
   const token = bearerToken(request);
   const user = token ? await userOfToken(shop, token) : null;
   if (access === 'public' || request.is404) return user;
-  if (!user) throw new Refusal(401, 'signed_out', 'Please sign in to continue.');
+  if (!user) throw signedOut();
   if (access === 'staff' && !user.isStaff) {
     throw new Refusal(403, 'staff_only', 'This is for store staff only.');
   }

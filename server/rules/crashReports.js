@@ -6,7 +6,18 @@
 const MAX_MESSAGE_LENGTH = 300;
 
 /** An allow-list, so that what a newer SDK adds is not sent unseen. */
-const KEPT = ['event_id', 'timestamp', 'level', 'platform', 'environment', 'release', 'dist', 'sdk', 'debug_meta', 'exception']; // prettier-ignore
+const KEPT = [
+  'event_id',
+  'timestamp',
+  'level',
+  'platform',
+  'environment',
+  'release',
+  'dist',
+  'sdk',
+  'debug_meta',
+  'exception',
+];
 
 /** Whatever in an error's message could be somebody's data. */
 const VALUES = [

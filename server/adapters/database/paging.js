@@ -1,7 +1,7 @@
 /** @import { SelectQueryBuilder } from 'kysely' */
 import { sql } from 'kysely';
 import { validate as isId } from 'uuid';
-import { malformed } from '../../refusals.js';
+import { foreignCursor } from '../../refusals.js';
 import { DEFAULT_PAGE_SIZE } from '../../rules/limits.js';
 
 /**
@@ -15,7 +15,7 @@ import { DEFAULT_PAGE_SIZE } from '../../rules/limits.js';
  */
 export async function pageOf(query, { limit = DEFAULT_PAGE_SIZE, cursor }, options = {}) {
   const { idColumn = 'id', oldestFirst = false } = options;
-  if (cursor && !isId(cursor)) throw malformed('That cursor did not come from this list.');
+  if (cursor && !isId(cursor)) throw foreignCursor();
   const id = sql.ref(idColumn);
   const rest = cursor ? query.where(id, oldestFirst ? '>' : '<', cursor) : query;
   const rows = await rest

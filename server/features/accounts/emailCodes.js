@@ -8,7 +8,7 @@ import { spendAttempt } from '../../http/rateLimits.js';
 import { enqueue } from '../../jobs/queue.js';
 import { brokenRule } from '../../refusals.js';
 import { CODE_LENGTH } from '../../rules/account.js';
-import { timestamp, transact } from '../../shop.js';
+import { DAY_SECONDS, timestamp, transact } from '../../shop.js';
 import { deliverMail, paragraphs, requireMail, webLink } from '../notices/mail.js';
 import { matches } from './passwords.js';
 
@@ -30,7 +30,7 @@ const PURPOSES = {
     text: "Enter it within 30 minutes to move your account to this address. If you didn't ask for it, ignore this email.",
   },
   staff: {
-    seconds: 3 * 24 * 3600,
+    seconds: 3 * DAY_SECONDS,
     subject: "You're invited to join the staff",
     text: 'Within 3 days, open the Account tab, choose "Create an account" and then "I have a staff code".',
     path: '/sign-in?mode=join-staff',

@@ -3,10 +3,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import { prepared } from '../../adapters/database/prepared.js';
 import { pruneUpTo } from '../../adapters/database/pruning.js';
-import { Refusal } from '../../refusals.js';
-import { timestamp, transact } from '../../shop.js';
+import { signedOut } from '../../refusals.js';
+import { DAY_SECONDS, timestamp, transact } from '../../shop.js';
 
-const SESSION_SECONDS = 180 * 24 * 3600;
+const SESSION_SECONDS = 180 * DAY_SECONDS;
 
 const USER_COLUMNS = /** @type {const} */ ([
   'id',
@@ -19,9 +19,6 @@ const USER_COLUMNS = /** @type {const} */ ([
 
 /** A token is 256 random bits, so a fast hash protects it as well as a slow one would. */
 const hashToken = (/** @type {string} */ token) => hash('sha256', token, 'base64url');
-
-/** For a request whose account or session went while it was under way. */
-const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in to continue.');
 
 const selectUser = prepared((db, /** @type {string} */ tokenHash, /** @type {string} */ now) =>
   db

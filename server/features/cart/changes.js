@@ -3,10 +3,10 @@
 /** @import { Shop } from '../../shop.js' */
 import { prepared } from '../../adapters/database/prepared.js';
 import { pruneUpTo } from '../../adapters/database/pruning.js';
-import { timestamp } from '../../shop.js';
+import { DAY_SECONDS, timestamp } from '../../shop.js';
 
 /** A device that lost a reply may stay offline this long before its replay would count again. */
-const KEPT_SECONDS = 90 * 24 * 3600;
+const KEPT_SECONDS = 90 * DAY_SECONDS;
 
 const insertChange = prepared(
   /** @param {string} userId @param {string} uuid @param {string} createdAt */

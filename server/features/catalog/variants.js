@@ -1,6 +1,7 @@
 /** @import { NewVariant, VariantFields } from '../../rules/shapes/catalogEdits.js' */
 /** @import { Shop } from '../../shop.js' */
 import { newId } from '../../adapters/database/database.js';
+import { batchesOf } from '../../batches.js';
 import { brokenRule, enforce } from '../../refusals.js';
 import { newVariantRules } from '../../rules/catalog.js';
 import { placeholderColor } from '../../rules/images.js';
@@ -43,10 +44,9 @@ export function newVariantRow(productId, given, position) {
  * @param {ReturnType<typeof newVariantRow>[]} rows
  */
 export async function insertVariants(tx, staffId, rows) {
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    const batch = rows.slice(start, start + ROWS_AT_ONCE);
+  for (const batch of batchesOf(rows, ROWS_AT_ONCE)) {
     await tx.db.insertInto('variants').values(batch).execute();
-    await logOpeningStock(tx, batch, staffId);
+    await logOpeningStock(tx, batch, { reason: 'received', staffId });
   }
 }
 

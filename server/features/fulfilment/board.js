@@ -5,10 +5,8 @@ import { countOf, pageOf } from '../../adapters/database/paging.js';
 import { awaitsShipping, BOARD_TABS, tabOf } from '../../rules/fulfilment.js';
 import { sumOf } from '../../rules/refunds.js';
 import { OrderStatus, PaymentStatus } from '../../rules/shapes/order.js';
-import { timestamp } from '../../shop.js';
+import { DAY_SECONDS, timestamp } from '../../shop.js';
 import { findOrderIds } from './findOrders.js';
-
-const DAY_SECONDS = 86_400;
 
 /** @type {OrderStatus[]} */
 const STATUSES = OrderStatus.enum;

@@ -1,6 +1,7 @@
 /** @import { Moves, MovesDone } from '../../rules/shapes/fulfilment.js' */
 /** @import { Shop } from '../../shop.js' */
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { batchesOf } from '../../batches.js';
 import { brokenRule, Refusal } from '../../refusals.js';
 import { isSameTracking, spreadsheetFault, tabOf } from '../../rules/fulfilment.js';
 import { transact } from '../../shop.js';
@@ -20,8 +21,7 @@ const AT_ONCE = 4;
 export async function moveOrders(shop, { status, orders }) {
   /** @type {MovesDone['refused']} */
   const refused = [];
-  for (let start = 0; start < orders.length; start += AT_ONCE) {
-    const batch = orders.slice(start, start + AT_ONCE);
+  for (const batch of batchesOf(orders, AT_ONCE)) {
     const faults = await Promise.all(batch.map((order) => faultOfMove(shop, status, order)));
     refused.push(...faults.filter((fault) => fault !== null));
     await yieldToOthers();

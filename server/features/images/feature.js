@@ -1,6 +1,7 @@
 import { staffRoute } from '../../http/route.js';
 import { MAX_IMAGE_BYTES } from '../../rules/limits.js';
 import { StoredImage } from '../../rules/shapes/catalog.js';
+import { DAY_SECONDS } from '../../shop.js';
 import { readPublicImage, storeImage } from './storeImage.js';
 import { queueSweep, sweepJob } from './unusedPhotos.js';
 
@@ -14,7 +15,7 @@ export const images = {
     ),
   ],
   jobs: [sweepJob],
-  chores: [{ everySeconds: 24 * 3600, run: queueSweep }],
+  chores: [{ everySeconds: DAY_SECONDS, run: queueSweep }],
   setUp(app, shop) {
     const options = { config: { access: 'public' } };
     app.get('/images/:name', options, async (request, reply) => {

@@ -2,11 +2,11 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { enqueue } from '../../jobs/queue.js';
-import { timestamp } from '../../shop.js';
+import { DAY_SECONDS, timestamp } from '../../shop.js';
 import { publicKeysIn, removePublicImage } from './storeImage.js';
 
 /** Far longer than an editor stays open, or a backup takes from its records to its images. */
-const UNUSED_KEPT_SECONDS = 30 * 24 * 3600;
+const UNUSED_KEPT_SECONDS = 30 * DAY_SECONDS;
 const ROWS_AT_ONCE = 500;
 
 /** Every column that can name a photo, each with an indexed one by which to page. */

@@ -1,9 +1,7 @@
 /** @import { Facts } from '../../rules/shapes/catalog.js' */
 /** @import { Reader } from './values.js' */
-import { GLITTER_CUTS, NET_UNITS, SUITS } from '../../rules/facts.js';
+import { GLITTER_CUTS, MAX_MEASURE, NET_UNITS, SUITS } from '../../rules/facts.js';
 import { among, BadValue, flag, list, listCell } from './values.js';
-
-const MAX_MEASURE = 1_000_000;
 
 /** @type {Reader<number>} */
 function measure(cell) {

@@ -1,5 +1,6 @@
 /** @import { Shop } from '../../shop.js' */
 /** @import { Listing } from './listing.js' */
+import { batchesOf } from '../../batches.js';
 import { isStoredImage } from '../../rules/images.js';
 
 const LINKS_AT_ONCE = 1000;
@@ -12,8 +13,7 @@ const LINKS_AT_ONCE = 1000;
 export async function copiesOf({ db }, links) {
   /** @type {Map<string, string>} */
   const copies = new Map();
-  for (let start = 0; start < links.length; start += LINKS_AT_ONCE) {
-    const some = links.slice(start, start + LINKS_AT_ONCE);
+  for (const some of batchesOf(links, LINKS_AT_ONCE)) {
     const rows = await db
       .selectFrom('copiedImages')
       .selectAll()

@@ -8,14 +8,14 @@ import { pageOf } from '../../adapters/database/paging.js';
 import { enqueue } from '../../jobs/queue.js';
 import { brokenRule, conflict, notFound, Refusal } from '../../refusals.js';
 import { countsLine } from '../../rules/imports.js';
-import { timestamp, transact } from '../../shop.js';
+import { DAY_SECONDS, timestamp, transact } from '../../shop.js';
 import { logStaffAction } from '../audit/staffActions.js';
 import { readParts, removeParts, saveParts } from './fileParts.js';
 import { nowAndThen } from './pacing.js';
 
 const MAX_ATTEMPTS = 5;
-const PREVIEW_SECONDS = 24 * 3600;
-const REPORT_SECONDS = 90 * 24 * 3600;
+const PREVIEW_SECONDS = DAY_SECONDS;
+const REPORT_SECONDS = 90 * DAY_SECONDS;
 
 /** @type {typeof import('./importFile.js').importFile} */
 const importFile = async (...given) => (await import('./importFile.js')).importFile(...given);

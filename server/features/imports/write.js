@@ -2,11 +2,10 @@
 /** @import { Tables } from '../../adapters/database/tables/tables.js' */
 /** @import { Shop } from '../../shop.js' */
 /** @import { ProductPlan } from './plan.js' */
-import { newId } from '../../adapters/database/database.js';
-import { timestamp } from '../../shop.js';
+import { batchesOf } from '../../batches.js';
 import { addCollection } from '../catalog/collections.js';
 import { noteCatalogChange } from '../search/changes.js';
-import { moveStock } from '../stock/moves.js';
+import { logOpeningStock, moveStock } from '../stock/moves.js';
 import { changesAnything } from './plan.js';
 
 /** Keeps a statement within both engines' limits on parameters. */
@@ -20,7 +19,6 @@ const ROWS_AT_ONCE = 500;
 export async function writePlans(tx, plans, staffId) {
   const { db } = tx;
   const cause = { reason: /** @type {const} */ ('imported'), staffId };
-  const createdAt = timestamp(tx);
   const variants = plans.flatMap((plan) => plan.addedVariants);
 
   await insertAll(
@@ -29,20 +27,7 @@ export async function writePlans(tx, plans, staffId) {
     plans.flatMap((plan) => plan.added ?? []),
   );
   await insertAll(tx, 'variants', variants);
-  await insertAll(
-    tx,
-    'stockMoves',
-    variants
-      .filter(({ stock }) => stock > 0)
-      .map(({ id, stock }) => ({
-        id: newId(),
-        variantId: id,
-        stockChange: stock,
-        heldChange: 0,
-        createdAt,
-        ...cause,
-      })),
-  );
+  for (const batch of batchesOf(variants, ROWS_AT_ONCE)) await logOpeningStock(tx, batch, cause);
   for (const { id, changes, changedVariants } of plans) {
     if (Object.keys(changes).length > 0) {
       await db.updateTable('products').set(changes).where('id', '=', id).execute();
@@ -70,12 +55,8 @@ export async function writePlans(tx, plans, staffId) {
  * @param {InsertObject<Tables, Table>[]} rows
  */
 async function insertAll({ db }, table, rows) {
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    await db
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_AT_ONCE))
-      .execute();
-  }
+  for (const batch of batchesOf(rows, ROWS_AT_ONCE))
+    await db.insertInto(table).values(batch).execute();
 }
 
 /** By title in lower case. Of two with one title, the older stands. @param {Shop} shop */

@@ -3,11 +3,10 @@ import { newId } from '../../adapters/database/database.js';
 import { countOf, pageOf } from '../../adapters/database/paging.js';
 import { insertRows } from '../../adapters/database/prepared.js';
 import { pruneUpTo } from '../../adapters/database/pruning.js';
-import { timestamp } from '../../shop.js';
+import { DAY_SECONDS, timestamp } from '../../shop.js';
 
-const DAY = 24 * 3600;
-const NOTICE_SECONDS = 90 * DAY;
-const PUSH_LIST_SECONDS = 7 * DAY;
+const NOTICE_SECONDS = 90 * DAY_SECONDS;
+const PUSH_LIST_SECONDS = 7 * DAY_SECONDS;
 /** A badge shows "99+" from here on. */
 const MAX_UNREAD_COUNT = 100;
 /** Staff hear of every order, and nobody pages this far. */

@@ -3,6 +3,7 @@
 /** @import { Shop } from '../../shop.js' */
 import { newId } from '../../adapters/database/database.js';
 import { connectFcm, readServiceAccount } from '../../adapters/push.js';
+import { batchesOf } from '../../batches.js';
 import { enqueue } from '../../jobs/queue.js';
 import { perShop, timestamp } from '../../shop.js';
 import { alertStaff } from './alerts.js';
@@ -63,11 +64,9 @@ export async function queuePush(tx, job, userIds, push) {
     .select(['token', 'userId'])
     .where('userId', 'in', userIds)
     .execute();
-  for (let start = 0; start < phones.length; start += BATCH_SIZE) {
+  for (const some of batchesOf(phones, BATCH_SIZE)) {
     const batch = { pushId: push.id, batchId: newId(), createdAt: timestamp(tx) };
-    const rows = phones
-      .slice(start, start + BATCH_SIZE)
-      .map((phone) => ({ ...phone, ...batch, id: newId() }));
+    const rows = some.map((phone) => ({ ...phone, ...batch, id: newId() }));
     await tx.db
       .insertInto('pushDeliveries')
       .values(rows)

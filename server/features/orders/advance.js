@@ -3,14 +3,13 @@
 import { setImmediate } from 'node:timers/promises';
 import { brokenRule, conflict } from '../../refusals.js';
 import { whyNotAdvance } from '../../rules/orderFlow.js';
-import { timestamp, transact } from '../../shop.js';
+import { DAY_SECONDS, timestamp, transact } from '../../shop.js';
 import { readStoreSettings } from '../store/storeSettings.js';
 import { recogniseCarrier } from './carriers.js';
 import { changeOrder } from './changeOrder.js';
 import { announceShipped } from './news.js';
 import { lockOrder, readOwnOrder } from './readOrders.js';
 
-const DAY_SECONDS = 86_400;
 const DELIVERY_BATCH = 200;
 
 /**

@@ -6,10 +6,10 @@
 import { newId } from '../../adapters/database/database.js';
 import { enqueue } from '../../jobs/queue.js';
 import { brokenRule } from '../../refusals.js';
-import { timestamp, transact } from '../../shop.js';
+import { DAY_SECONDS, timestamp, transact } from '../../shop.js';
 import { removePrivateImage, storePrivateImage } from '../images/storeImage.js';
 
-const UNPOSTED_KEPT_SECONDS = 24 * 3600;
+const UNPOSTED_KEPT_SECONDS = DAY_SECONDS;
 
 /** @type {import('../../jobs/queue.js').Job<{ imageKeys: string[] }>} */
 export const removePhotoFiles = {

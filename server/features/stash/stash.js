@@ -1,7 +1,7 @@
 /** @import { Shop } from '../../shop.js' */
 /** @import { StashEntry } from './owned.js' */
 import { validate as isId } from 'uuid';
-import { brokenRule, enforce, malformed, notFound } from '../../refusals.js';
+import { brokenRule, enforce, foreignCursor, notFound } from '../../refusals.js';
 import { isPublished } from '../../rules/catalog.js';
 import { DEFAULT_PAGE_SIZE } from '../../rules/limits.js';
 import { MAX_STASH_ITEMS, stashRules } from '../../rules/lists.js';
@@ -50,7 +50,7 @@ async function describeVariants(shop, variantIds) {
  */
 export async function readStash(shop, userId, { limit = DEFAULT_PAGE_SIZE, cursor }) {
   if (cursor && !isId(cursor.split('_')[1])) {
-    throw malformed('That cursor did not come from this list.');
+    throw foreignCursor();
   }
   const all = await newestFirst(shop, userId);
   const rest = cursor ? all.filter((entry) => placeOf(entry) < cursor) : all;

@@ -4,11 +4,11 @@ import { pruneUpTo } from '../../adapters/database/pruning.js';
 import { brokenRule, conflict, malformed, notFound } from '../../refusals.js';
 import { stockCountFault } from '../../rules/catalog.js';
 import { counted } from '../../rules/wording.js';
-import { timestamp, transact } from '../../shop.js';
+import { DAY_SECONDS, timestamp, transact } from '../../shop.js';
 import { readStockItem } from './levels.js';
 import { moveStock } from './moves.js';
 
-const DELIVERY_MEMORY_SECONDS = 30 * 86_400;
+const DELIVERY_MEMORY_SECONDS = 30 * DAY_SECONDS;
 
 /**
  * @param {Shop} tx

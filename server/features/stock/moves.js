@@ -58,18 +58,12 @@ export async function moveStock(tx, moves, cause) {
  * Starts the history of variants that were just inserted with some stock.
  * @param {Shop} tx
  * @param {{ id: string, stock: number }[]} variants
- * @param {string} staffId
+ * @param {Pick<StockMoveRow, 'reason'> & { staffId?: string }} cause
  */
-export async function logOpeningStock(tx, variants, staffId) {
-  const cause = { reason: /** @type {const} */ ('received'), staffId, createdAt: timestamp(tx) };
+export async function logOpeningStock(tx, variants, cause) {
+  const opening = { heldChange: 0, createdAt: timestamp(tx), ...cause };
   const rows = variants
     .filter(({ stock }) => stock > 0)
-    .map(({ id, stock }) => ({
-      ...cause,
-      id: newId(),
-      variantId: id,
-      stockChange: stock,
-      heldChange: 0,
-    }));
+    .map(({ id, stock }) => ({ id: newId(), variantId: id, stockChange: stock, ...opening }));
   if (rows.length > 0) await tx.db.insertInto('stockMoves').values(rows).execute();
 }

@@ -10,8 +10,7 @@
  *   & import('./sandbox.js').SandboxTables
  *   & import('./community.js').CommunityTables
  *   & import('./messages.js').MessageTables
- *   & import('./imports.js').ImportTables
- *   & import('./fulfilment.js').FulfilmentTables} Tables
+ *   & import('./imports.js').ImportTables} Tables
  */
 
 export {};
