@@ -7,22 +7,16 @@ import { sideBySide } from '../../adapters/database/sideBySide.js';
 import { storeDays } from './storeDays.js';
 
 const BEST_SELLERS = 5;
-/** A few milliseconds of work for the thread that serves shoppers. */
-const LINES_A_SLICE = 8000;
-
-/** @param {Shop['db']} db @param {string} start @param {string} end */
-const linesSold = (db, start, end) =>
-  db.selectFrom('orderLines').where('soldAt', '>=', start).where('soldAt', '<', end);
+/** Three days' sales are a few milliseconds of work for the thread that serves shoppers. */
+const SLICE_MS = 3 * 86_400_000;
 
 /** Ids and units in turn, as one run of JSON: reading a row for each line costs three times as much. */
 const selectUnits = prepared((db, /** @type {string} */ start, /** @type {string} */ end) =>
-  linesSold(db, start, end).select(
-    sql`string_agg('"' || "productId" || '",' || (qty - "refundedQty"), ',')`.as('lines'),
-  ),
-);
-
-const selectSliceEnd = prepared((db, /** @type {string} */ start, /** @type {string} */ end) =>
-  linesSold(db, start, end).select('soldAt').orderBy('soldAt').limit(1).offset(LINES_A_SLICE),
+  db
+    .selectFrom('orderLines')
+    .select(sql`string_agg('"' || "productId" || '",' || (qty - "refundedQty"), ',')`.as('lines'))
+    .where('soldAt', '>=', start)
+    .where('soldAt', '<', end),
 );
 
 /**
@@ -32,7 +26,7 @@ const selectSliceEnd = prepared((db, /** @type {string} */ start, /** @type {str
  * @returns {Promise<BestSeller[]>}
  */
 export async function bestSellers(shop, dayCount) {
-  const slices = await slicesOf(shop, (await storeDays(shop)).lastDays(dayCount));
+  const slices = slicesOf((await storeDays(shop)).lastDays(dayCount));
   /** @type {Map<string, number>} */
   const sold = new Map();
   await sideBySide(slices, async (slice) => {
@@ -68,21 +62,11 @@ function bestOf(sold) {
   return best;
 }
 
-/**
- * Cuts a period into shorter ones, each with few enough sales for one short query.
- * @param {Shop} shop
- * @param {Period} period
- */
-async function slicesOf(shop, [start, end]) {
-  /** @type {Period[]} */
-  const slices = [];
-  while (start < end) {
-    // The next slice starts strictly later, however many orders were paid in one millisecond.
-    const later = new Date(Date.parse(start) + 1).toISOString();
-    const [next] = (await selectSliceEnd(shop.db, later, end)).rows;
-    const sliceEnd = next?.soldAt ?? end;
-    slices.push([start, sliceEnd]);
-    start = sliceEnd;
-  }
-  return slices;
+/** @type {(period: Period) => Period[]} */
+function slicesOf(period) {
+  const [start, end] = period.map(Date.parse);
+  const timeAt = (/** @type {number} */ slice) =>
+    new Date(Math.min(end, start + slice * SLICE_MS)).toISOString();
+  const length = Math.ceil((end - start) / SLICE_MS);
+  return Array.from({ length }, (_, slice) => [timeAt(slice), timeAt(slice + 1)]);
 }
