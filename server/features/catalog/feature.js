@@ -3,6 +3,7 @@ import { publicRoute, staffRoute } from '../../http/route.js';
 import { MAX_QUERY_LENGTH } from '../../rules/limits.js';
 import {
   Collection,
+  ListedCollection,
   Product,
   ProductSummary,
   StaffCollection,
@@ -20,6 +21,7 @@ import {
   VariantChanges,
 } from '../../rules/shapes/catalogEdits.js';
 import { Count, Id, listOf, paging } from '../../rules/shapes/common.js';
+import { withCovers } from '../search/covers.js';
 import { addProduct } from './addProduct.js';
 import { editInBulk } from './bulkEdit.js';
 import { changeProduct, changeVariant } from './changeProduct.js';
@@ -39,8 +41,8 @@ const SearchText = Type.String({ maxLength: MAX_QUERY_LENGTH });
 const collectionRoutes = [
   publicRoute(
     'GET /collections',
-    { summary: 'Every collection, in order', reply: listOf(Collection) },
-    ({ shop }) => listCollections(shop),
+    { summary: 'Every collection, in order', reply: listOf(ListedCollection) },
+    async ({ shop }) => withCovers(shop, await listCollections(shop)),
   ),
   staffRoute(
     'GET /staff/collections',

@@ -29,6 +29,13 @@ export const Collection = Type.Object({
   sortOrder: Count,
 });
 
+/** @typedef {typeof ListedCollection.static} ListedCollection */
+export const ListedCollection = Type.Object({
+  ...Collection.properties,
+  /** Its own picture, or else the photo of its newest product on sale that has one. */
+  coverUrl: nullable(Text),
+});
+
 /** @typedef {typeof ProductStatus.static} ProductStatus */
 export const ProductStatus = oneOf(['draft', 'active', 'archived']);
 
