@@ -162,3 +162,24 @@ test('the sidebar marks the section of a page that was opened by its address', a
   const sidebar = page.getByRole('navigation', { name: 'Staff' });
   await expect(sidebar.locator('[aria-current="page"]')).toContainText('Settings');
 });
+
+test('the sidebar counts the work that waits, as it gets done', async ({
+  page,
+  staff,
+  shopper,
+}) => {
+  const order = await buy(shopper, (await addProduct(staff)).variants[0].id);
+  await shopper.post('/threads', { subject: 'other', text: 'Do you sell gift cards?' });
+  await openAs(page, staff, `/staff/orders/${order.id}`);
+  const section = (name) =>
+    page.getByRole('navigation', { name: 'Staff' }).getByRole('link', { name, exact: true });
+  await expect(section('Order board 1')).toBeVisible();
+  await button(page, 'Cancel order').click();
+  await button(page, 'Cancel and refund').click();
+  await expect(section('Order board')).toBeVisible();
+
+  await section('Inbox 1').click();
+  await page.getByRole('link', { name: /gift cards/ }).click();
+  await button(page, 'Close thread').click();
+  await expect(section('Inbox')).toBeVisible();
+});

@@ -8,10 +8,12 @@ import { Menu } from '../src/components/Menu';
 import { Sheet } from '../src/components/Sheet';
 import { space, useIsWide } from '../src/components/theme';
 import { usePageNavigation } from '../src/pages/navigation';
+import { useDashboardQuery } from '../src/state/reports';
 import { useUser } from '../src/state/session';
 import { SECTION_OF_PAGE, STAFF_PAGES, STAFF_SECTIONS } from './staffPages';
 
 const SIDEBAR_WIDTH = 216;
+const POLL_MS = 60_000;
 
 const SECTIONS = Object.entries(STAFF_SECTIONS).map(([name, icon]) => ({
   name,
@@ -33,6 +35,22 @@ const openSection =
     );
   };
 
+/** The sections, each with the work that waits in it. @param {{ current?: string, onChoose: (name: string) => void }} props */
+function Sections(props) {
+  const { data: today } = useDashboardQuery(undefined, {
+    pollingInterval: POLL_MS,
+    skipPollingIfUnfocused: true,
+  });
+  /** @type {Record<string, number | undefined>} */
+  const waiting = {
+    OrderBoard: today?.toPack,
+    Inbox: today?.openThreads,
+    Moderation: today?.reportedReviews,
+  };
+  const items = SECTIONS.map((section) => ({ ...section, count: waiting[section.name] }));
+  return <Menu label="Staff" items={items} {...props} />;
+}
+
 /** In a wide window the sections stand beside the page. @param {LayoutProps} props */
 export function StaffSidebarLayout({ state, navigation, children }) {
   const isStaff = useUser()?.isStaff;
@@ -45,9 +63,7 @@ export function StaffSidebarLayout({ state, navigation, children }) {
           style={{ width: SIDEBAR_WIDTH, flexGrow: 0 }}
           contentContainerStyle={{ padding: space.m }}
         >
-          <Menu
-            label="Staff"
-            items={SECTIONS}
+          <Sections
             current={SECTION_OF_PAGE[page] ?? page}
             onChoose={(name) => navigation.dispatch(openSection(name))}
           />
@@ -76,7 +92,7 @@ export function StaffMenuButton() {
     <>
       <IconButton icon="menu" size={26} label="Staff menu" onPress={() => setIsOpen(true)} />
       <Sheet title="Staff" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <Menu label="Staff" items={SECTIONS} onChoose={choose} />
+        <Sections onChoose={choose} />
       </Sheet>
     </>
   );

@@ -1,12 +1,13 @@
 import { Icon } from './Icon';
 import { Column } from './Layout';
+import { CountBadge } from './Tag';
 import { Text } from './Text';
 import { radius, space, themedStyles, TOUCH_SIZE } from './theme';
 import { Touchable } from './Touchable';
 
 /**
  * @param {{
- *   label: string, items: { name: string, label: string, icon: string }[], current?: string, onChoose: (name: string) => void,
+ *   label: string, items: { name: string, label: string, icon: string, count?: number }[], current?: string, onChoose: (name: string) => void,
  * }} props
  */
 export function Menu({ label, items, current, onChoose }) {
@@ -24,9 +25,10 @@ export function Menu({ label, items, current, onChoose }) {
             style={[styles.item, isCurrent && styles.current]}
           >
             <Icon name={item.icon} size={20} color={isCurrent ? 'accent' : 'muted'} />
-            <Text variant="label" color={isCurrent ? 'accent' : 'text'}>
+            <Text variant="label" color={isCurrent ? 'accent' : 'text'} style={{ flex: 1 }}>
               {item.label}
             </Text>
+            <CountBadge count={item.count ?? 0} />
           </Touchable>
         );
       })}

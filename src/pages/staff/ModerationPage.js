@@ -1,24 +1,11 @@
-/** @import { ModeratedReview, ModerationQueue } from '../../../server/rules/shapes/reviews.js' */
+/** @import { ModerationQueue } from '../../../server/rules/shapes/reviews.js' */
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { HIDE_REASONS, isHeld } from '../../../server/rules/reviews.js';
-import { counted } from '../../../server/rules/wording.js';
-import { Button } from '../../components/Button';
 import { ChipTabs } from '../../components/ChipTabs';
 import { EmptyState } from '../../components/EmptyState';
-import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
-import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
-import { space, useIsWide } from '../../components/theme';
-import {
-  useHideReviewMutation,
-  useModerationInfiniteQuery,
-  useShowReviewMutation,
-} from '../../state/reviews';
-import { useAttempt } from '../../state/toast';
+import { useHideReviewMutation, useModerationInfiniteQuery } from '../../state/reviews';
 import { ReasonSheet } from '../reviews/ReasonSheet';
-import { ReviewCard } from '../reviews/ReviewCard';
+import { ReviewRow } from './moderation/ReviewRow';
 
 /** @type {{ name: ModerationQueue, label: string, title: string, text: string }[]} */
 const QUEUES = [
@@ -94,58 +81,3 @@ export function ModerationPage({ navigation, route: { params } }) {
     </>
   );
 }
-
-/** @param {{ review: ModeratedReview, onHide: () => void }} props */
-function ReviewRow({ review, onHide }) {
-  const isWide = useIsWide();
-  const [showReview, { isLoading }] = useShowReviewMutation();
-  const attempt = useAttempt();
-  const Frame = isWide ? Row : Column;
-  const { id, hidden, hiddenReason, isReported } = review;
-
-  return (
-    <Frame gap={isWide ? 'xl' : 'none'} align="stretch" style={styles.row}>
-      <Column gap="s" align="flex-start" style={[styles.side, isWide && styles.product]}>
-        <Text variant="label">{review.productTitle}</Text>
-        {hiddenReason && <Tag tone="bad" label={`Hidden: ${HIDE_REASONS[hiddenReason]}`} />}
-        {isHeld(review) && <Tag tone="warn" label="Held by the word filter" />}
-        {review.reports.map(({ reason, count }) => (
-          <Tag
-            key={reason}
-            tone={isReported ? 'warn' : 'muted'}
-            label={`${counted(count, 'report')}: ${HIDE_REASONS[reason]}`}
-          />
-        ))}
-      </Column>
-      <Column fill={isWide}>
-        <ReviewCard review={review} />
-      </Column>
-      <Row align="flex-start" justify="flex-end" style={isWide && [styles.side, styles.actions]}>
-        {(hidden || isReported) && (
-          <Button
-            small
-            kind="secondary"
-            label={hiddenReason ? 'Unhide' : hidden ? 'Show' : 'Keep'}
-            busy={isLoading}
-            onPress={() =>
-              attempt(
-                showReview(id),
-                hiddenReason ? 'Review shown again' : hidden ? 'Review shown' : 'Review kept',
-              )
-            }
-          />
-        )}
-        {!hiddenReason && (
-          <Button small kind={isReported ? 'danger' : 'quiet'} label="Hide" onPress={onHide} />
-        )}
-      </Row>
-    </Frame>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { paddingTop: space.xs, paddingBottom: space.m },
-  side: { paddingTop: space.m },
-  product: { width: 220 },
-  actions: { minWidth: 150 },
-});

@@ -1,5 +1,5 @@
 /** @import { Promotion } from '../../../server/rules/shapes/promotion.js' */
-import { describeOffer, phaseOf } from '../../../server/rules/promotions.js';
+import { describeOffer } from '../../../server/rules/promotions.js';
 import { formatDate } from '../../components/dates';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
@@ -7,16 +7,10 @@ import { ListRow } from '../../components/ListRow';
 import { PageFooter } from '../../components/Page';
 import { PagedList, useItems } from '../../components/PagedList';
 import { TableHead, TableItem } from '../../components/Table';
-import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { usePromotionsInfiniteQuery } from '../../state/promotions';
+import { PhaseTag, usesOf } from './promotions/Standing';
 import { useListAction } from './useListAction';
-
-const PHASES = /** @type {const} */ ({
-  scheduled: { label: 'Scheduled', tone: 'accent' },
-  running: { label: 'Running', tone: 'good' },
-  ended: { label: 'Ended', tone: 'muted' },
-});
 
 /** @type {Record<'name' | 'offer' | 'dates' | 'audience' | 'uses', (promotion: Promotion) => string>} */
 const WORDS = {
@@ -25,12 +19,10 @@ const WORDS = {
   dates: ({ firstDay, lastDay }) => `${formatDate(firstDay)} – ${formatDate(lastDay)}`,
   audience: ({ showInBanner, notifiedAt }) =>
     (showInBanner ? 'Public' : 'Private') + (notifiedAt ? ', notified' : ''),
-  uses: ({ code, uses, maxUses }) => (code ? `${uses}${maxUses ? ` of ${maxUses}` : ''} used` : ''),
+  uses: usesOf,
 };
 
-const phaseTag = (/** @type {Promotion} */ promotion) => (
-  <Tag {...PHASES[phaseOf(promotion, new Date().toISOString())]} />
-);
+const phaseTag = (/** @type {Promotion} */ promotion) => <PhaseTag promotion={promotion} />;
 
 /** @type {import('../../components/TableRow').TableColumn<Promotion>[]} */
 const COLUMNS = [

@@ -40,7 +40,7 @@ export function CollectionForm({ collection, onSaved }) {
       <Field
         label="Collection link name"
         placeholder={toSlug(title)}
-        hint={`Its address is /collections/${slug || toSlug(title)}`}
+        hint={`Its address is /collections/${slug || toSlug(title) || '…'}`}
         autoCapitalize="none"
         autoCorrect={false}
         {...form.field('slug')}

@@ -30,7 +30,7 @@ export function SellingSection({ form }) {
       <Field
         label="Link name"
         placeholder={toSlug(title)}
-        hint={`Its address is /products/${handle || toSlug(title)}`}
+        hint={`Its address is /products/${handle || toSlug(title) || '…'}`}
         autoCapitalize="none"
         autoCorrect={false}
         {...form.field('handle')}
