@@ -9,7 +9,7 @@ import { Guard } from './Guard';
 /**
  * @typedef {{
  *   path: string, title: string, Page: PageComponent, access?: 'shopper' | 'staff', preload?: () => Promise<void>,
- *   width?: import('../src/components/Page').PageWidth,
+ *   width?: import('../src/components/Page').PageWidth, hasOwnHeader?: boolean,
  * }} PageEntry
  */
 /** @typedef {Record<string, PageEntry>} PageTable */
@@ -62,11 +62,11 @@ export function PageStack({ screen }) {
         ),
       }}
     >
-      {Object.entries(pages).map(([name, { title, Page, access }]) => (
+      {Object.entries(pages).map(([name, { title, Page, access, hasOwnHeader }]) => (
         <Stack.Screen
           key={name}
           name={name}
-          options={{ title }}
+          options={{ title, headerShown: !hasOwnHeader }}
           // Another record is another page, so Back returns to the one before.
           getId={({ params }) => /** @type {PageProps['route']['params']} */ (params)?.id}
         >

@@ -1,14 +1,16 @@
 /** Builds the website into the server's package, compressed ahead of time. */
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { runQuietly } from './run.js';
 import { filesUnder, stamp } from './stamp.js';
-import { addFonts } from './web/fonts.js';
+import { addFonts, iconsUsedIn } from './web/fonts.js';
 import { writeServiceWorker } from './web/serviceWorker.js';
 import { compileEntryEarly, deferSharedCode } from './web/startUp.js';
 
 const OUTPUT = 'server/public';
+const USED_ICONS = resolve('.expo/usedIcons.json');
 const SOURCES = [
   'index.js',
   'app.config.js',
@@ -36,10 +38,15 @@ const inputs = SOURCES.flatMap(filesUnder).filter((file) => !file.endsWith('.tes
 const built = stamp(`${OUTPUT}/.built`, inputs);
 if (!built.isFresh || !process.argv.includes('--if-stale')) {
   console.log('Building the website. The first time takes a few minutes.');
-  runQuietly('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT]);
+  const icons = iconsUsedIn(inputs);
+  await mkdir(dirname(USED_ICONS), { recursive: true });
+  await writeFile(USED_ICONS, JSON.stringify(icons));
+  runQuietly('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT], {
+    USED_ICONS,
+  });
   deferSharedCode(OUTPUT);
   compileEntryEarly(OUTPUT);
-  await addFonts(OUTPUT, inputs);
+  await addFonts(OUTPUT, icons);
   await writeServiceWorker(OUTPUT);
   await Promise.all(
     filesUnder(OUTPUT)

@@ -22,5 +22,5 @@ export function run(program, args, env, output = 'inherit') {
   process.exit(status ?? 1);
 }
 
-/** As `run`, but its output is shown only if it fails. @type {(program: string, args: string[]) => void} */
-export const runQuietly = (program, args) => run(program, args, {}, 'pipe');
+/** As `run`, but its output is shown only if it fails. @type {typeof run} */
+export const runQuietly = (program, args, env) => run(program, args, env, 'pipe');

@@ -7,23 +7,26 @@ import subsetFont from 'subset-font';
 const ICONS = 'node_modules/react-native-vector-icons';
 const LATIN = String.fromCodePoint(...Array.from({ length: 0x160 }, (_, offset) => 0x20 + offset));
 
-/** The icons whose names stand, quoted, in the source: under a tenth of the font. @param {string[]} files */
-function iconsUsedIn(files) {
+/**
+ * The code of each icon whose name stands, quoted, in the source: under a tenth of the font.
+ * @param {string[]} files
+ */
+export function iconsUsedIn(files) {
   /** @type {Record<string, number>} */
   const glyphs = JSON.parse(readFileSync(`${ICONS}/glyphmaps/Ionicons.json`, 'utf8'));
   const quoted = files
     .filter((file) => file.endsWith('.js'))
     .flatMap((file) => readFileSync(file, 'utf8').match(/(?<=['"])[a-z-]+(?=['"])/g) ?? []);
-  const used = [...new Set(quoted)].filter((name) => Object.hasOwn(glyphs, name));
-  return String.fromCodePoint(...used.map((name) => glyphs[name]));
+  const used = quoted.filter((name) => Object.hasOwn(glyphs, name)).sort();
+  return Object.fromEntries(used.map((name) => [name, glyphs[name]]));
 }
 
 /**
  * Cuts the two fonts down to what the app uses, and has the page load them beside its script.
  * @param {string} website
- * @param {string[]} sourceFiles
+ * @param {Record<string, number>} icons
  */
-export async function addFonts(website, sourceFiles) {
+export async function addFonts(website, icons) {
   const fonts = [
     {
       family: 'Caprasimo-Regular',
@@ -34,7 +37,7 @@ export async function addFonts(website, sourceFiles) {
     {
       family: 'Ionicons',
       file: `${ICONS}/Fonts/Ionicons.ttf`,
-      text: iconsUsedIn(sourceFiles),
+      text: String.fromCodePoint(...Object.values(icons)),
       display: 'block',
     },
   ];

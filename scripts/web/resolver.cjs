@@ -14,17 +14,23 @@ const UNUSED = [
   /expo-image\/.*\/(thumbhash\/thumbhash|blurhash\/decode)\.ts$/,
 ];
 
-/**
- * @param {import('metro-resolver').CustomResolutionContext} context
- * @param {string} name
- * @returns {import('metro-resolver').Resolution}
- */
-exports.resolveForWebsite = (context, name) => {
-  const found = context.resolveRequest(context, name, 'web');
-  if (found.type !== 'sourceFile') return found;
+/** @type {[RegExp, string][]} */
+const SMALLER_COPIES = [
+  // Metro takes these two's builds for old browsers, which are larger and slower.
+  [/(rtk-query(-react)?)\.legacy-esm\.js$/, '$1.modern.mjs'],
+  [/(rxjs.dist.)esm5/, '$1esm'],
+  // A build lists the icons that the app uses. Metro's development server has them all.
+  [/^.*glyphmaps.Ionicons\.json$/, process.env.USED_ICONS ?? '$&'],
+];
+
+/** @typedef {NonNullable<import('expo/metro-config').MetroConfig['resolver']>} Resolver */
+
+/** @type {NonNullable<Resolver['resolveRequest']>} */
+exports.resolveRequest = (context, name, platform) => {
+  const found = context.resolveRequest(context, name, platform);
+  if (platform !== 'web' || found.type !== 'sourceFile') return found;
   const path = found.filePath.replaceAll('\\', '/');
   if (UNUSED.some((pattern) => pattern.test(path))) return { type: 'empty' };
-  // Metro overlooks RTK Query's `exports`, and takes its larger, slower build for old browsers.
-  const filePath = found.filePath.replace(/(rtk-query(-react)?)\.legacy-esm\.js$/, '$1.modern.mjs');
-  return { ...found, filePath };
+  const smaller = SMALLER_COPIES.find(([pattern]) => pattern.test(path));
+  return smaller ? { ...found, filePath: found.filePath.replace(...smaller) } : found;
 };

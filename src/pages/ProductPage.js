@@ -28,8 +28,8 @@ import { ShareButton } from './product/ShareButton';
 import { VariantPicker } from './product/VariantPicker';
 import { HeartButton } from './wishlist/HeartButton';
 
-const NewestReviews = lazyComponent(
-  async () => (await import('./reviews/NewestReviews')).NewestReviews,
+const NewestReviews = lazyComponent(() =>
+  import('./reviews/NewestReviews').then((module) => module.NewestReviews),
 );
 
 const MAX_PHOTO_WIDTH = 560;
