@@ -16,9 +16,8 @@ const UNUSED = [
 
 /** @type {[RegExp, string][]} */
 const SMALLER_COPIES = [
-  // Metro takes these two's builds for old browsers, which are larger and slower.
+  // Metro takes RTK Query's build for old browsers, which is larger and slower.
   [/(rtk-query(-react)?)\.legacy-esm\.js$/, '$1.modern.mjs'],
-  [/(rxjs.dist.)esm5/, '$1esm'],
   // A build lists the icons that the app uses. Metro's development server has them all.
   [/^.*glyphmaps.Ionicons\.json$/, process.env.USED_ICONS ?? '$&'],
 ];
