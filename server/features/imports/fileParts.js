@@ -1,6 +1,7 @@
 /** An uploaded file is kept in the database, in parts small enough to hold nobody up. */
 /** @import { Shop } from '../../shop.js' */
 import { setImmediate } from 'node:timers/promises';
+import { countOf } from '../../adapters/database/paging.js';
 import { timestamp } from '../../shop.js';
 
 const PART_BYTES = 512 * 1024;
@@ -17,19 +18,21 @@ export async function saveParts(shop, importId, bytes) {
   }
 }
 
-/** @type {(shop: Shop, importId: string) => Promise<Buffer>} */
+/**
+ * Into memory that a worker thread can share, as one copy of a whole file would hold shoppers up.
+ * @type {(shop: Shop, importId: string) => Promise<Buffer>}
+ */
 export async function readParts({ db }, importId) {
-  const parts = [];
-  for (; ; await setImmediate()) {
-    const part = await db
-      .selectFrom('importFileParts')
-      .select('base64')
-      .where('importId', '=', importId)
-      .where('position', '=', parts.length)
-      .executeTakeFirst();
-    if (!part) return Buffer.concat(parts);
-    parts.push(Buffer.from(part.base64, 'base64'));
+  const parts = db.selectFrom('importFileParts').where('importId', '=', importId);
+  const count = await countOf(parts);
+  const bytes = Buffer.from(new SharedArrayBuffer(count * PART_BYTES));
+  let length = 0;
+  for (let position = 0; position < count; position += 1) {
+    const part = parts.select('base64').where('position', '=', position);
+    length += bytes.write((await part.executeTakeFirstOrThrow()).base64, length, 'base64');
+    await setImmediate();
   }
+  return bytes.subarray(0, length);
 }
 
 /**
