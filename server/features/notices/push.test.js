@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { transact } from '../../shop.js';
 import { FCM_ERRORS, PUSH_SETTINGS, standInForFcm } from '../../testing/fcmServer.js';
+import { addProduct } from '../../testing/shopping.js';
 import { openTestShop } from '../../testing/testShop.js';
 import { attachPushToken, startSession } from '../accounts/sessions.js';
 import { broadcast } from './broadcast.js';
@@ -64,6 +65,29 @@ test('order news reaches a phone without the opt-in, and a promotion does not', 
     [['phone', { title: 'On its way', body: 'It shipped.' }, { link: '/orders/1' }]],
   );
   assert.equal((await shopper.get('/notices')).total, 1);
+});
+
+test('a restock is pushed once, to the waiting shopper alone, with a link to the variant', async (t) => {
+  const { store, fcm } = await openWithPush(t);
+  const staff = await store.signUpStaff();
+  const { id, variants } = await addProduct(staff, { stock: 0 });
+  const waiting = await shopperWithPhone(store, 'waiting', false);
+  await shopperWithPhone(store, 'other');
+  await waiting.put(`/restock-alerts/${variants[0].id}`);
+  for (const change of [5, -5, 5]) {
+    await staff.post(`/staff/variants/${variants[0].id}/stock`, { change });
+    await store.settle();
+  }
+  assert.deepEqual(
+    fcm.delivered.map(({ token, notification, data }) => [token, notification.body, data.link]),
+    [
+      [
+        'waiting',
+        'Rose Gold Glitter (2 oz) is back in stock.',
+        `/products/${id}?variant=${variants[0].id}`,
+      ],
+    ],
+  );
 });
 
 test('a phone that A left offline gets nothing once B, opted out, signs in', async (t) => {
