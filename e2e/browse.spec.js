@@ -37,6 +37,8 @@ test('Home shows the store, its promotion, collections and newest products', asy
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Sparkle Barn' })).toBeVisible();
   await expect(page.getByRole('region', { name: 'Promotion' })).toContainText(/10% off.*SHINE10/);
+  await button(page, /SHINE10/).click();
+  await expect(button(page, /In your cart/)).toBeVisible();
   await expectCards(page, ['Pink Dust', 'Gold Dust', 'Teal Dust', 'Coaster Mold']);
   await expect(cards(page).filter({ hasText: 'Sold out' })).toContainText('Gold Dust');
 
@@ -77,7 +79,7 @@ test('filters show counts, live in the address and come off as chips', async ({ 
 
   await page.reload();
   await expectCards(page, ['Teal Dust']);
-  await button(page, 'Remove filter: 1/64" (0.4 mm) (1)').click();
+  await button(page, 'Remove filter: 1/64" (0.4 mm)').click();
   await expectCards(page, ['Pink Dust', 'Teal Dust']);
   await expect(button(page, 'Remove filter: $6.50 and up')).toBeVisible();
 

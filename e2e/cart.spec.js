@@ -287,3 +287,11 @@ test('two tabs that edit in the same instant lose nothing', async ({
   await expectQty(page, 41, 'Teal Mica');
   await expectQty(other, 41);
 });
+
+test('Undo brings a removed line back with its quantity', async ({ page, staff, shopper }) => {
+  await openCartWith(page, { staff, shopper }, {}, 3);
+  await button(page, 'Remove Rose Gold Glitter').click();
+  await button(page, 'Undo').click();
+  await expectQty(page, 3);
+  await expectOnServer(shopper, [3]);
+});

@@ -143,7 +143,11 @@ test('a line that sold out meanwhile is named, and leads back to the cart', asyn
   await expect(seen(page, 'Sold out.')).toBeVisible();
 });
 
-test('an order that a code pays for needs no card', async ({ page, staff, shopper }) => {
+test('a code is taken at checkout, and an order that it pays for needs no card', async ({
+  page,
+  staff,
+  shopper,
+}) => {
   await staff.post('/staff/promotions', {
     code: 'GIFT',
     kind: 'fixed',
@@ -152,11 +156,9 @@ test('an order that a code pays for needs no card', async ({ page, staff, shoppe
     endsAt: '2099-01-01',
   });
   await openCheckout(page, { staff, shopper }, { priceCents: 8000 });
-  await button(page, 'Back').click();
   await field(page, 'Promo code').fill('gift');
   await button(page, 'Apply').click();
   await expect(amount(page, 'Discount')).toContainText('$80.00');
-  await button(page, 'Checkout').click();
   await button(page, 'Place order').click();
   await expect(thanks(page)).toBeVisible();
 });
@@ -180,6 +182,7 @@ test('a charge that the sheet did not report is confirmed by the server', async 
 for (const [path, news] of [
   ['/cart/checkout', 'Thank you!'],
   ['/cart', 'Your payment went through'],
+  ['/', 'Your payment went through'],
 ]) {
   test(`killed mid-payment, the app finds the paid order from ${path}`, async ({
     page,
@@ -242,4 +245,28 @@ test('addresses are added, made the default and removed', async ({ page, shopper
   await button(page, 'Remove 1 Main St').click();
   await button(page, 'Remove').click();
   await expect(page.getByRole('listitem')).toHaveCount(1);
+});
+
+test('an order finished from Orders is thanked for, and leaves the Cart tab to the cart', async ({
+  page,
+  staff,
+  shopper,
+}) => {
+  await openCheckout(page, { staff, shopper });
+  await toPayment(page).click();
+  await button(page, 'Close').click();
+  await page.getByRole('tab', { name: /^Account/ }).click();
+  await page.getByRole('link', { name: 'Orders' }).click();
+  await page.getByRole('link', { name: 'Awaiting payment' }).click();
+  await button(page, 'Finish checkout').click();
+  await toPayment(page).click();
+  await pay(page).click();
+  await expect(thanks(page)).toBeVisible();
+  // The unpaid order's page would have left its own title behind.
+  await expect(page).toHaveTitle(/^Order confirmation/);
+
+  await button(page, 'View order').click();
+  await expect(seen(page, 'We have your order')).toBeVisible();
+  await cartTab(page).click();
+  await expect(seen(page, 'Your cart is empty')).toBeVisible();
 });

@@ -48,7 +48,7 @@ test('a new shopper buys with the keyboard alone', async ({ page, staff }) => {
   await press(button(page, 'Pay $16.95'));
 
   await expect(page.getByRole('heading', { name: 'Thank you!' })).toBeVisible();
-  await expect(page.getByRole('listitem')).toContainText('8 oz');
+  await expect(page.getByRole('listitem').last()).toContainText('8 oz');
 });
 
 test('Space flips a switch, and Enter follows a row', async ({ page, shopper }) => {

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { addProduct } from '../server/testing/shopping.js';
-import { expect, seen, test } from './support/test.js';
+import { addProduct, buy } from '../server/testing/shopping.js';
+import { expect, openAs, seen, test } from './support/test.js';
 
 async function uploadPhoto(staff, background) {
   const picture = sharp({ create: { width: 400, height: 400, channels: 3, background } });
@@ -69,6 +69,25 @@ test('the quantity stops at the per-shopper limit, counting the cart', async ({ 
   await expect(seen(page, 'Limit 2 per shopper · 2 in your cart')).toBeVisible();
   await page.getByRole('button', { name: 'Go to cart' }).click();
   await expect(page).toHaveURL(/\/cart$/);
+});
+
+test('earlier orders lower the limit before anything is in the cart', async ({
+  page,
+  staff,
+  shopper,
+}) => {
+  const { id, variants } = await addProduct(staff, { maxPerShopper: 3 });
+  const order = await buy(shopper, variants[0].id, { qty: 2 });
+  await openAs(page, shopper, `/products/${id}`);
+  await expect(seen(page, 'Limit 3 per shopper · 2 already bought')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Increase quantity' })).toBeDisabled();
+
+  await buy(shopper, variants[0].id);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Limit reached' })).toBeDisabled();
+  await page.goto(`/orders/${order.id}`);
+  await page.getByRole('button', { name: 'Buy again' }).click();
+  await expect(page.getByRole('dialog')).toContainText("You've reached the limit per shopper");
 });
 
 test('photos swipe, and zoom in a viewer', async ({ page, staff }) => {

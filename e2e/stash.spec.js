@@ -56,7 +56,8 @@ test('"Notify me" gives a notice when the variant is back', async ({ page, staff
 
   await staff.post(`/staff/variants/${variants[0].id}/stock`, { change: 12 });
   await expect.poll(async () => (await shopper.get('/notices')).total).toBe(1);
-  await page.goto('/notices');
+  await page.getByRole('tab', { name: /^Account/ }).click();
+  await page.getByRole('link', { name: 'Notices' }).click();
   await page.getByRole('link', { name: 'is back in stock' }).click();
   await expect(button(page, 'Add to cart')).toBeVisible();
 });

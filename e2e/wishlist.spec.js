@@ -82,3 +82,21 @@ test('Move to cart moves an item, asking for a variant if need be', async ({
   await button(page, 'Remove Old Ink').click();
   await expect(seen(page, 'Nothing saved yet')).toBeVisible();
 });
+
+test('a sold-out item that was saved without a variant leads to a restock alert', async ({
+  page,
+  staff,
+  shopper,
+}) => {
+  const variants = ['Teal', 'Gold'].map((label) => ({ label, priceCents: 400, stock: 0 }));
+  const mica = await addProduct(staff, { variants });
+  await shopper.put(`/wishlist/${mica.id}`);
+  await openAs(page, shopper, '/wishlist');
+  await button(page, 'Notify me').click();
+  await page.getByRole('radio', { name: 'Gold' }).click();
+  await button(page.getByRole('dialog'), 'Notify me').click();
+  await expect(button(page, 'Cancel restock alert')).toBeVisible();
+  expect((await shopper.get('/restock-alerts')).items).toMatchObject([
+    { variantId: mica.variants[1].id },
+  ]);
+});

@@ -6,7 +6,7 @@ import { network } from './doubles/network';
 import { leaveAndReturn, openLink } from './doubles/system';
 import { control, eventually, gone, see, signIn, tap } from './support/hands';
 import { goOffline, goOnline, launch, settle } from './support/phone';
-import { shopper, stock, store } from './support/store';
+import { shopper, staff, stock, store } from './support/store';
 
 const { AUTHORIZED } = messaging.AuthorizationStatus;
 const OPT_IN = /Discounts and promotions/;
@@ -22,7 +22,7 @@ beforeEach(() => {
 });
 
 describe('permission', () => {
-  test('is asked for only at the opt-in, which then gives the server the token', async () => {
+  test('is asked for at the opt-in and no sooner, which then gives the server the token', async () => {
     await launch({ path: '/account', account: shopper });
     await control(OPT_IN, 'switch', { checked: false });
     await settle();
@@ -140,6 +140,18 @@ describe('a notification', () => {
     await tap('View');
     await see(`Order ${order.number}`);
   });
+});
+
+test('"Notify me" asks for permission, and its push puts the open product back on sale', async () => {
+  const { path, variantId } = await stock({ stock: 0 });
+  await launch({ path, account: shopper });
+  await tap('Notify me');
+  await eventually(() => tokensOf(shopper), [firebase.token()]);
+
+  await staff.post(`/staff/variants/${variantId}/stock`, { change: 5 });
+  await fire('message', { notification: { body: 'It is back' }, data: { link: path } });
+  await see('It is back');
+  await control('Add to cart');
 });
 
 describe('a link', () => {

@@ -101,7 +101,9 @@ test("the link back from a bank's page goes to Stripe, and opens no page", async
 test('an app that the system ended during the payment finds the paid order', async () => {
   await payWith(() => new Promise(() => {}));
   await charge(sheet.settings.paymentIntentClientSecret, CARDS.good);
-  await launch({ path: '/cart' });
+  await launch();
   await see(/Your payment went through/);
+  await tap('View order');
+  await see('Cancel order');
   expect(await statusesOf(shopper)).toEqual(['paid']);
 });

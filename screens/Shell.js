@@ -14,6 +14,7 @@ import { useIsOffline } from '../src/state/connection';
 import { useHasSessionExpired } from '../src/state/session';
 import { useStoreDetailsQuery } from '../src/state/storeDetails';
 import { linking } from './linking';
+import { PaymentRecovery } from './PaymentRecovery';
 import { SHOPPER_PAGES } from './shopperPages';
 import { STAFF_PAGES } from './staffPages';
 import { Tabs } from './Tabs';
@@ -75,6 +76,7 @@ export function Shell() {
       >
         <Tabs />
         <Toaster />
+        <PaymentRecovery navigation={navigation} />
       </NavigationContainer>
     </KeyboardAvoidingView>
   );

@@ -29,13 +29,17 @@ export function Toaster() {
   }, [toast, dispatch]);
 
   if (!toast) return null;
-  const { text, isError, link } = toast;
-  const action = link && {
-    label: link.label,
+  const { text, isError, link, undo } = toast;
+  /** @type {(label: string, act: () => void) => { label: string, onPress: () => void }} */
+  const offer = (label, act) => ({
+    label,
     onPress() {
       dispatch(toastDismissed());
-      openPath(link.path);
+      act();
     },
-  };
+  });
+  const action = undo
+    ? offer('Undo', () => dispatch(undo))
+    : link && offer(link.label, () => openPath(link.path));
   return <Toast key={text} text={text} isError={isError} action={action} top={top} />;
 }

@@ -5,23 +5,30 @@ import { formatCents } from './money.js';
 
 /** @typedef {{ productId: string, variantId: string, title: string, label: string, qty: number, unitPriceCents: number | null }} PastLine */
 
+/** @typedef {Product & { allowance?: number | null }} Buyable `allowance` is what earlier orders left of its per-shopper limit, once known. */
+
+/** @type {(product: Pick<Buyable, 'id' | 'allowance' | 'maxPerShopper'>, cartLines: Line[]) => number | null} */
+export const allowanceOf = ({ id, allowance, maxPerShopper }, cartLines) =>
+  allowance ?? cartLines.find((line) => line.productId === id)?.allowance ?? maxPerShopper;
+
+/** @param {Buyable} product */
+export const isLimitSpent = ({ allowance }) => (allowance ?? Infinity) <= 0;
+
 /**
  * How many more of a variant the cart can take.
- * @type {(product: Product, variant: Variant, cartLines: Line[]) => number}
+ * @type {(product: Buyable, variant: Variant, cartLines: Line[]) => number}
  */
 export function roomInCart(product, variant, cartLines) {
-  const ofProduct = cartLines.filter((line) => line.productId === product.id);
-  // A line that the server has seen knows what earlier orders left of the per-shopper limit.
-  const allowance = ofProduct.at(0)?.allowance ?? product.maxPerShopper;
+  const allowance = allowanceOf(product, cartLines);
   const cap = capOf({ ...variant, variantId: variant.id, isOnSale: true, allowance }, cartLines);
-  const inCart = ofProduct.find((line) => line.variantId === variant.id)?.qty ?? 0;
+  const inCart = cartLines.find((line) => line.variantId === variant.id)?.qty ?? 0;
   return Math.max(0, cap.qty - inCart);
 }
 
 /**
  * What buying a past line again comes to today.
  * @param {PastLine} line
- * @param {Product | null} product Null when it is no longer sold.
+ * @param {Buyable | null} product Null when it is no longer sold.
  * @param {Line[]} cartLines
  * @returns {{ variant?: Variant, qty: number, changes: string[] }} `changes` are for the shopper.
  */
@@ -29,6 +36,7 @@ export function planRebuy({ variantId, qty: wanted, unitPriceCents }, product, c
   const variant = product?.variants.find(({ id }) => id === variantId);
   if (!product || !variant) return { qty: 0, changes: ['No longer available'] };
   if (variant.stock === 0) return { qty: 0, changes: ['Sold out'] };
+  if (isLimitSpent(product)) return { qty: 0, changes: ["You've reached the limit per shopper"] };
   const qty = Math.min(wanted, roomInCart(product, variant, cartLines));
   if (qty === 0) return { qty, changes: ['Your cart has all that you can buy'] };
 

@@ -55,15 +55,14 @@ export function useRefreshControl(onRefresh) {
  * In a wide window a form's comes right after its last field.
  * @param {{
  *   width?: PageWidth, footer?: React.ReactNode, onRefresh?: () => unknown,
- *   scrollRef?: React.Ref<ScrollView>, children?: React.ReactNode,
+ *   children?: React.ReactNode,
  * }} props
  */
-export function Page({ width = 'reading', footer, onRefresh, scrollRef, children }) {
+export function Page({ width = 'reading', footer, onRefresh, children }) {
   const isFooterInline = useIsWide() && width === 'form';
   return (
     <View style={layout.fill}>
       <ScrollView
-        ref={scrollRef}
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}

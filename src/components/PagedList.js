@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
+import { GAP, gridCell, useGrid } from './Grid';
 import { Column, Stitch } from './Layout';
 import { LoadFailure } from './Loadable';
 import { pageContent, useRefreshControl } from './Page';
@@ -36,6 +37,7 @@ export function useItems({ data, currentData, error }) {
  * @param {{
  *   query: Query, renderItem: (item: ItemOf<Query>) => React.ReactElement, empty: React.ReactNode,
  *   header?: React.ReactNode, width?: import('./Page').PageWidth, separator?: React.ComponentType | null,
+ *   asGrid?: boolean,
  * }} props
  */
 export function PagedList({
@@ -44,10 +46,12 @@ export function PagedList({
   empty,
   header,
   width = 'reading',
-  separator = Stitch,
+  asGrid,
+  separator = asGrid ? null : Stitch,
 }) {
   const items = useItems(query);
   const { error, isFetching, refetch } = query;
+  const { columns } = useGrid();
   const pending =
     error && !isFetching ? (
       <LoadFailure error={error} onRetry={refetch} />
@@ -56,9 +60,18 @@ export function PagedList({
     );
   return (
     <FlatList
+      // A list cannot change its number of columns.
+      key={asGrid ? columns : 1}
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) =>
+        asGrid ? (
+          <View style={[gridCell, { width: `${100 / columns}%` }]}>{renderItem(item)}</View>
+        ) : (
+          renderItem(item)
+        )
+      }
+      {...(asGrid && { numColumns: columns, columnWrapperStyle: styles.gridRow })}
       // Android would detach a focused field in the header, and a row whose sheet is open.
       removeClippedSubviews={false}
       initialNumToRender={16}
@@ -98,6 +111,7 @@ export function MoreToLoad({ query: { hasNextPage, isFetching, error, fetchNextP
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.m },
+  gridRow: { marginHorizontal: -GAP / 2 },
   grow: { flexGrow: 1 },
   spinner: { padding: space.m },
 });

@@ -3,20 +3,21 @@ import { IconButton } from './Button';
 import { Field } from './Field';
 import { Icon } from './Icon';
 
-/** @param {Parameters<typeof Field>[0] & { value: string, onChangeText: (text: string) => void }} props */
-export function SearchField(props) {
-  const clear = () => props.onChangeText('');
+/** @param {Parameters<typeof Field>[0] & { value: string, onChangeText: (text: string) => void, onClear?: () => void }} props */
+export function SearchField({ onClear, ...props }) {
+  const clear = onClear ?? (() => props.onChangeText(''));
   return (
     <Field
       hideLabel
       autoCapitalize="none"
+      autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}
-      before={<Icon name="search" size={18} color="muted" />}
+      before={<Icon name="search-outline" size={20} color="muted" />}
       after={
         props.value !== '' && (
-          <IconButton icon="close" size={18} label="Clear search" onPress={clear} />
+          <IconButton icon="close-circle" color="muted" label="Clear search" onPress={clear} />
         )
       }
       {...props}

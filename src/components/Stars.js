@@ -1,7 +1,7 @@
 import { Icon } from './Icon';
 import { Row } from './Layout';
 
-export const RATINGS = [1, 2, 3, 4, 5];
+const RATINGS = [1, 2, 3, 4, 5];
 
 /** @param {{ rating: number, size?: number }} props */
 export function Stars({ rating, size = 16 }) {

@@ -11,13 +11,14 @@ import { Text } from '../components/Text';
 import { useIsWide } from '../components/theme';
 import { useCart, useCartActions, useIsCartLoading } from '../state/cart/useCart';
 import { useIsOffline } from '../state/connection';
+import { ProductShelf } from './browse/ProductShelf';
 import { CartLine } from './cart/CartLine';
 import { CartLoading } from './cart/CartLoading';
 import { EmptyCart } from './cart/EmptyCart';
 import { FreeShipping } from './cart/FreeShipping';
 import { PromoCode } from './cart/PromoCode';
 import { SummaryPage } from './cart/SummaryPage';
-import { usePaidMeanwhile } from './checkout/usePayment';
+import { useHomeContent } from './home/useHomeContent';
 
 /** @param {import('./navigation').PageProps} props */
 export function CartPage({ navigation }) {
@@ -26,35 +27,20 @@ export function CartPage({ navigation }) {
   const isLoading = useIsCartLoading();
   const isOffline = useIsOffline();
   const isWide = useIsWide();
-  const paidOrder = usePaidMeanwhile();
   useFocusEffect(reload);
 
   if (isLoading) return <CartLoading />;
   const news = (
-    <>
-      {paidOrder && (
-        <Callout
-          tone="good"
-          text={`Your payment went through, and order ${paidOrder.number} is placed.`}
-        >
-          <Button
-            label="View order"
-            kind="secondary"
-            small
-            onPress={() => navigation.navigate('Order', { id: paidOrder.id })}
-          />
-        </Callout>
-      )}
-      <Callout tone="warn" text={notes.join('\n')}>
-        <Button label="Got it" kind="secondary" small onPress={() => keep({ notes: [] })} />
-      </Callout>
-    </>
+    <Callout tone="warn" text={notes.join('\n')}>
+      <Button label="Got it" kind="secondary" small onPress={() => keep({ notes: [] })} />
+    </Callout>
   );
   if (lines.length === 0) {
     return (
-      <Page onRefresh={reload}>
+      <Page width="wide" onRefresh={reload}>
         {news}
         <EmptyCart />
+        <JustIn />
       </Page>
     );
   }
@@ -109,4 +95,8 @@ export function CartPage({ navigation }) {
       </Column>
     </SummaryPage>
   );
+}
+
+function JustIn() {
+  return <ProductShelf title="Just in" cards={useHomeContent().newest.data?.items ?? []} />;
 }

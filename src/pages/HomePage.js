@@ -1,6 +1,7 @@
 /** @import { Card } from '../../server/rules/shapes/search.js' */
 /** @import { Block } from '../components/Skeleton' */
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { withCommas } from '../../server/rules/wording.js';
 import { BelowTheFold } from '../components/BelowTheFold';
 import { Button } from '../components/Button';
 import { Grid, gridBlocks, useGrid } from '../components/Grid';
@@ -17,6 +18,7 @@ import { ProductTile } from './browse/ProductTile';
 import { CollectionTiles } from './home/CollectionTiles';
 import { ColorInvitation } from './home/ColorInvitation';
 import { PromotionBanner } from './home/PromotionBanner';
+import { StoreFooter } from './home/StoreFooter';
 import { useHomeContent } from './home/useHomeContent';
 import { usePageTitle } from './navigation';
 
@@ -68,11 +70,12 @@ export function HomePage({ navigation }) {
                 {total > items.length && (
                   <Button
                     kind="secondary"
-                    label={`See all ${total.toLocaleString('en-US')} products`}
+                    label={`See all ${withCommas(total)} products`}
                     onPress={seeAll}
                     style={{ alignSelf: 'center' }}
                   />
                 )}
+                <StoreFooter />
               </BelowTheFold>
             </>
           )}

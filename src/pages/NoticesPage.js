@@ -1,12 +1,14 @@
 /** @import { Notice } from '../../server/rules/shapes/account.js' */
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { formatAge } from '../components/dates';
 import { EmptyState } from '../components/EmptyState';
 import { ListRow } from '../components/ListRow';
 import { PagedList, useItems } from '../components/PagedList';
 import { NewDot } from '../components/Tag';
 import { useMarkNoticesReadMutation, useNoticesInfiniteQuery } from '../state/notices';
+import { newsArrived } from '../state/pushEpics';
 import { useOpenPath } from './navigation';
 
 /** @type {Record<string, string>} */
@@ -29,6 +31,12 @@ export function NoticesPage() {
   const query = useNoticesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
   const isNew = useReadOnSight(useItems(query));
   const openPath = useOpenPath();
+  const dispatch = useDispatch();
+
+  function open(/** @type {string} */ link) {
+    dispatch(newsArrived());
+    openPath(inThisTab(link));
+  }
 
   return (
     <PagedList
@@ -40,7 +48,7 @@ export function NoticesPage() {
           detail={formatAge(notice.createdAt)}
           after={isNew(notice) && <NewDot />}
           isPlain
-          onPress={notice.link ? () => openPath(inThisTab(String(notice.link))) : undefined}
+          onPress={notice.link ? () => open(String(notice.link)) : undefined}
         />
       )}
       empty={

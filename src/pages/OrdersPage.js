@@ -1,40 +1,21 @@
-/** @import { Order } from '../../server/rules/shapes/order.js' */
-import { formatCents } from '../../server/rules/money.js';
-import { sum } from '../../server/rules/pricing.js';
-import { counted } from '../../server/rules/wording.js';
+import { View } from 'react-native';
 import { Button } from '../components/Button';
-import { formatDate } from '../components/dates';
 import { EmptyState } from '../components/EmptyState';
-import { Column } from '../components/Layout';
-import { ListRow } from '../components/ListRow';
-import { OrderStatusTag } from '../components/OrderStatusTag';
 import { PagedList } from '../components/PagedList';
-import { Photo } from '../components/Photo';
-import { Text } from '../components/Text';
+import { space } from '../components/theme';
 import { useOrdersInfiniteQuery } from '../state/orders';
 import { useOpenPath } from './navigation';
+import { OrderCard } from './orders/OrderCard';
 
-/** @param {import('./navigation').PageProps} props */
-export function OrdersPage({ navigation }) {
+const Gap = () => <View style={{ height: space.m }} />;
+
+export function OrdersPage() {
   const openPath = useOpenPath();
   return (
     <PagedList
       query={useOrdersInfiniteQuery(undefined, { refetchOnMountOrArgChange: true })}
-      renderItem={(/** @type {Order} */ { id, number, createdAt, lines, status, totalCents }) => (
-        <ListRow
-          title={`Order ${number}`}
-          detail={`${formatDate(createdAt)}\n${counted(sum(lines.map(({ qty }) => qty)), 'item')}`}
-          before={<Photo url={lines[0].imageUrl} width={56} />}
-          after={
-            <Column gap="xs" align="flex-end">
-              <Text variant="strong">{formatCents(totalCents)}</Text>
-              <OrderStatusTag status={status} />
-            </Column>
-          }
-          href={`/orders/${id}`}
-          onPress={() => navigation.navigate('Order', { id })}
-        />
-      )}
+      renderItem={(order) => <OrderCard order={order} />}
+      separator={Gap}
       empty={
         <EmptyState
           icon="cube-outline"

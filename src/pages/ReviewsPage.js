@@ -1,11 +1,12 @@
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { counted } from '../../server/rules/wording.js';
 import { Chip } from '../components/Choice';
 import { EmptyState } from '../components/EmptyState';
 import { Column } from '../components/Layout';
+import { ListRow } from '../components/ListRow';
 import { PagedList } from '../components/PagedList';
-import { Text } from '../components/Text';
-import { space } from '../components/theme';
+import { Photo } from '../components/Photo';
+import { Shelf } from '../components/Shelf';
 import { useProductQuery } from '../state/catalog';
 import { useReviewsInfiniteQuery } from '../state/reviews';
 import { OwnReviewPrompt } from './reviews/OwnReviewPrompt';
@@ -24,27 +25,30 @@ export function ReviewsPage({ navigation, route: { params = {} } }) {
 
   const header = (
     <Column gap="l">
-      {product && <Text variant="strong">{product.title}</Text>}
+      {product && (
+        <ListRow
+          title={product.title}
+          before={<Photo url={product.imageUrls[0]} width={56} />}
+          href={`/products/${product.id}`}
+          onPress={() => navigation.popTo('Product', { id: productId })}
+        />
+      )}
       {summary && summary.ratingCount > 0 && <RatingSummary summary={summary} />}
       <OwnReviewPrompt productId={productId} />
       {summary && summary.ratingCount > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          role="radiogroup"
-          aria-label="Show reviews with"
-          contentContainerStyle={{ gap: space.s }}
-        >
-          {[undefined, ...BEST_FIRST].map((stars) => (
-            <Chip
-              key={stars ?? 'all'}
-              role="radio"
-              label={stars ? counted(stars, 'star') : 'All'}
-              selected={stars === rating}
-              onPress={() => navigation.setParams({ rating: stars?.toString() })}
-            />
-          ))}
-        </ScrollView>
+        <View role="radiogroup" aria-label="Show reviews with">
+          <Shelf gap="s">
+            {[undefined, ...BEST_FIRST].map((stars) => (
+              <Chip
+                key={stars ?? 'all'}
+                role="radio"
+                label={stars ? counted(stars, 'star') : 'All'}
+                selected={stars === rating}
+                onPress={() => navigation.setParams({ rating: stars?.toString() })}
+              />
+            ))}
+          </Shelf>
+        </View>
       )}
     </Column>
   );

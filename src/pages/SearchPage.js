@@ -1,11 +1,9 @@
 import { useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { MAX_QUERY_LENGTH } from '../../server/rules/limits.js';
-import { Button, IconButton } from '../components/Button';
-import { Field } from '../components/Field';
-import { Icon } from '../components/Icon';
+import { Button } from '../components/Button';
 import { Column } from '../components/Layout';
 import { pageContent } from '../components/Page';
+import { SearchField } from '../components/SearchField';
 import { space } from '../components/theme';
 import { useRecentSearches } from '../state/recentSearches';
 import { useSuggestionsQuery } from '../state/search';
@@ -49,9 +47,8 @@ function SearchBox({ query, recent, onSearch, onClearRecent }) {
       gap="s"
       style={{ ...pageContent('wide'), paddingTop: space.xs, paddingBottom: space.xs }}
     >
-      <Field
+      <SearchField
         label="Search products"
-        hideLabel
         placeholder="Glitter, mica, 1/64, a SKU…"
         value={text}
         onChangeText={(typed) => {
@@ -59,22 +56,7 @@ function SearchBox({ query, recent, onSearch, onClearRecent }) {
           type(typed);
         }}
         onSubmitEditing={() => search(text)}
-        maxLength={MAX_QUERY_LENGTH}
-        enterKeyHint="search"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        before={<Icon name="search-outline" size={20} color="muted" />}
-        after={
-          text !== '' && (
-            <IconButton
-              icon="close-circle"
-              color="muted"
-              label="Clear search"
-              onPress={() => searchNow('')}
-            />
-          )
-        }
+        onClear={() => searchNow('')}
       />
       {wantsSuggestions && suggestions && !isError && (
         <QueryChips

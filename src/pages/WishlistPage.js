@@ -1,13 +1,12 @@
-import { useEffect } from 'react';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
 import { PagedList } from '../components/PagedList';
 import { useUser } from '../state/session';
 import { useWishlistInfiniteQuery } from '../state/wishlist';
-import { useOpenPath, usePageNavigation } from './navigation';
+import { useOpenPath, useRefetchOnReturn } from './navigation';
 import { useMoveToCart } from './wishlist/useMoveToCart';
-import { WishlistRow } from './wishlist/WishlistRow';
+import { WishlistCard } from './wishlist/WishlistCard';
 
 /** @param {import('./navigation').PageProps} props */
 export function WishlistPage({ navigation }) {
@@ -34,16 +33,14 @@ function SavedItems() {
   const query = useWishlistInfiniteQuery();
   const openPath = useOpenPath();
   const { moveToCart, sheet } = useMoveToCart();
-  const navigation = usePageNavigation();
-  const { refetch } = query;
-  // A tab stays mounted, and another device may have changed the list meanwhile.
-  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
+  useRefetchOnReturn(query.refetch);
   return (
     <>
       <PagedList
         width="wide"
+        asGrid
         query={query}
-        renderItem={(item) => <WishlistRow item={item} onMove={() => moveToCart(item)} />}
+        renderItem={(item) => <WishlistCard item={item} onMove={() => moveToCart(item)} />}
         empty={
           <EmptyState
             icon="heart-outline"

@@ -1,5 +1,5 @@
 import { useLinkTo, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { startTransition, useLayoutEffect } from 'react';
+import { startTransition, useEffect, useLayoutEffect } from 'react';
 import { useConfirm } from '../components/Confirm';
 
 /**
@@ -29,6 +29,12 @@ export function usePageTitle(title, { inHeader = true } = {}) {
     // The page need not wait for a title that only the browser's tab shows.
     else startTransition(() => navigation.setOptions({ title, headerTitle: '' }));
   }, [navigation, title, inHeader]);
+}
+
+/** A tab stays mounted, while staff or another device change what it shows. @param {() => unknown} refetch */
+export function useRefetchOnReturn(refetch) {
+  const navigation = usePageNavigation();
+  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
 }
 
 /** Asks before leaving a form with unsaved changes. @param {boolean} hasUnsavedChanges */

@@ -48,6 +48,10 @@ const attachPushToken = (action$, state$) =>
     ignoreElements(),
   );
 
+/** Reloads whatever a notice can be about. A restock changes the catalog. */
+export const newsArrived = () =>
+  api.util.invalidateTags(['Notices', 'Orders', 'Threads', 'Promotions', 'Restock', 'Catalog']);
+
 /** @type {Epic} */
 const showPushesInFront = () =>
   /** @type {Observable<{ text: string, path: string | null }>} */ (
@@ -55,7 +59,7 @@ const showPushesInFront = () =>
   ).pipe(
     mergeMap(({ text, path }) => [
       toastShown({ text, link: path ? { label: 'View', path } : undefined }),
-      api.util.invalidateTags(['Notices', 'Orders', 'Threads', 'Promotions', 'Restock']),
+      newsArrived(),
     ]),
   );
 

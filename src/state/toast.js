@@ -4,7 +4,11 @@ import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { messageOf } from './http';
 
-/** @typedef {{ text: string, isError?: boolean, link?: { label: string, path: string } }} Toast */
+/**
+ * @typedef {{
+ *   text: string, isError?: boolean, link?: { label: string, path: string }, undo?: import('@reduxjs/toolkit').UnknownAction,
+ * }} Toast
+ */
 
 export const toastSlice = createSlice({
   name: 'toast',

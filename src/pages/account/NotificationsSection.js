@@ -1,17 +1,13 @@
 /** @import { Account, User } from '../../../server/rules/shapes/account.js' */
-/** @import { PushPermission } from '../../platform/push' */
-import { useEffect, useState } from 'react';
-import { AppState, Linking } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { Linking } from 'react-native';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Toggle } from '../../components/Choice';
 import { Section } from '../../components/Layout';
-import { askPushPermission, readPushPermission } from '../../platform/push';
 import { useChangeProfileMutation } from '../../state/account';
 import { useIsOffline } from '../../state/connection';
-import { pushPermissionAsked } from '../../state/pushEpics';
 import { useAttempt } from '../../state/toast';
+import { usePushPermission } from './usePushPermission';
 
 /** @param {{ user: User, account?: Account }} props */
 export function NotificationsSection({ user, account }) {
@@ -87,28 +83,4 @@ function Preference({ name, saved, onSwitchedOn, ...wording }) {
       onChange={change}
     />
   );
-}
-
-/** Read again on each return to the app, as the shopper may have been to Settings. */
-function usePushPermission() {
-  const dispatch = useDispatch();
-  const attempt = useAttempt();
-  const [permission, setPermission] = useState(/** @type {PushPermission} */ ('unavailable'));
-  const [wasAsked, setWasAsked] = useState(false);
-
-  useEffect(() => {
-    const read = () => readPushPermission().then(setPermission);
-    read();
-    const listener = AppState.addEventListener('change', (state) => state === 'active' && read());
-    return () => listener?.remove();
-  }, []);
-
-  async function ask() {
-    const answer = await attempt(askPushPermission());
-    if (!answer) return;
-    setPermission(answer);
-    setWasAsked(true);
-    dispatch(pushPermissionAsked());
-  }
-  return { permission, wasAsked, ask };
 }

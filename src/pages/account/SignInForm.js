@@ -1,15 +1,18 @@
 /** @import { ModeName } from './signInModes' */
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card, Column, Row } from '../../components/Layout';
 import { Page } from '../../components/Page';
+import { PhotoFan } from '../../components/PhotoFan';
 import { Text } from '../../components/Text';
 import { space, useIsWide } from '../../components/theme';
 import { useAuthenticateMutation, userOf } from '../../state/account';
+import { useCollectionsQuery } from '../../state/catalog';
 import { signedIn, useHasSessionExpired } from '../../state/session';
 import { usePageNavigation } from '../navigation';
+import { useFieldOrder } from '../useFieldOrder';
 import { useForm } from '../useForm';
 import { CodeField, EmailField, NameField, PasswordField } from './fields';
 import { MODES } from './signInModes';
@@ -68,8 +71,13 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
     <Page width="form">
       <Frame gap="xl" style={isWide && { padding: space.xxl }}>
         <Column gap="s">
-          <Text variant="heading">{title}</Text>
-          <Text color="muted">{text}</Text>
+          <ShopWindow />
+          <Text variant="title" aria-level={2} align="center">
+            {title}
+          </Text>
+          <Text color="muted" align="center">
+            {text}
+          </Text>
         </Column>
         <Column gap="l">
           <Callout
@@ -88,11 +96,11 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
           )}
           <Callout tone="bad" text={form.error} />
           <Button label={action} busy={form.isBusy} onPress={form.submit} />
+          {modeName === 'sign-up' && <Agreement />}
           <Button kind="secondary" label={other[0]} onPress={() => switchTo(other[1])} />
           {aside && (
             <Button kind="quiet" small label={aside[0]} onPress={() => switchTo(aside[1])} />
           )}
-          {modeName === 'sign-up' && <Agreement />}
         </Column>
       </Frame>
       {children}
@@ -100,25 +108,10 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
   );
 }
 
-/**
- * Makes the keyboard's return key go to the next field, and submit from the last.
- * @param {string[]} names
- * @param {() => void} submit
- * @returns {(name: string) => import('./fields').FieldProps}
- */
-function useFieldOrder(names, submit) {
-  const inputs = useRef(
-    /** @type {Record<string, import('react-native').TextInput | null>} */ ({}),
-  );
-  return (name) => {
-    const next = names[names.indexOf(name) + 1];
-    return {
-      ref: (input) => void (inputs.current[name] = input),
-      enterKeyHint: next ? 'next' : 'done',
-      submitBehavior: next ? 'submit' : 'blurAndSubmit',
-      onSubmitEditing: next ? () => inputs.current[next]?.focus() : submit,
-    };
-  };
+/** Always three frames, so that the form does not move when the pictures arrive. */
+function ShopWindow() {
+  const pictured = useCollectionsQuery().data?.items.filter(({ imageUrl }) => imageUrl) ?? [];
+  return <PhotoFan urls={[0, 1, 2].map((place) => pictured[place]?.imageUrl)} width={64} />;
 }
 
 function Agreement() {

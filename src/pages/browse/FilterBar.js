@@ -32,7 +32,11 @@ export function FilterBar({ filters, found, fixed }) {
   const applied = [
     ...options
       .filter(({ isChosen }) => isChosen)
-      .map((option) => ({ ...option, remove: () => filters.toggle(option.facet, option.value) })),
+      .map((option) => ({
+        ...option,
+        label: option.name,
+        remove: () => filters.toggle(option.facet, option.value),
+      })),
     ...otherFilters(filters),
   ];
 

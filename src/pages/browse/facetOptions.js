@@ -3,6 +3,7 @@
 import upperFirst from 'lodash/upperFirst';
 import { cutWording, GLITTER_CUTS } from '../../../server/rules/facts.js';
 import { FACETS, valuesOf } from '../../../server/rules/search.js';
+import { withCommas } from '../../../server/rules/wording.js';
 import { useCollectionsQuery } from '../../state/catalog';
 import { colorOfTag } from './palette';
 
@@ -28,7 +29,7 @@ const WORDING = {
       cut in GLITTER_CUTS ? cutWording(/** @type {keyof typeof GLITTER_CUTS} */ (cut)) : cut,
   },
   amount: { heading: 'Amount', name: (amount) => amount },
-  suits: { heading: 'Good for', name: (use) => `For ${use}` },
+  suits: { heading: 'Project', name: (use) => `For ${use}` },
   skinSafe: { heading: 'Safety', name: (is) => (is === 'true' ? 'Skin-safe' : 'Not for skin') },
   flammable: { heading: 'Safety', name: (is) => (is === 'true' ? 'Flammable' : 'Not flammable') },
 };
@@ -54,7 +55,7 @@ export function useFacetOptions(asked, facets) {
         value,
         heading: WORDING[facet].heading,
         name,
-        label: facets ? `${name} (${(counts.get(value) ?? 0).toLocaleString('en-US')})` : name,
+        label: facets ? `${name} (${withCommas(counts.get(value) ?? 0)})` : name,
         isChosen: chosen.includes(value),
         colorHex: facet === 'color' ? colorOfTag(value) : undefined,
       };

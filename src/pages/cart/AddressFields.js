@@ -2,6 +2,7 @@
 import { Platform } from 'react-native';
 import { Field } from '../../components/Field';
 import { Column, Row } from '../../components/Layout';
+import { useFieldOrder } from '../useFieldOrder';
 
 /**
  * Browsers, Android and iOS each have their own name for a city and a state.
@@ -38,7 +39,12 @@ export const addressValues = ({
  *   form: { field: (name: keyof PostalAddress) => { value: string, onChangeText: (text: string) => void, error?: string } },
  * }} props
  */
-export function AddressFields({ form: { field } }) {
+export function AddressFields({ form }) {
+  const inOrder = useFieldOrder(Object.keys(addressValues()));
+  const field = (/** @type {keyof PostalAddress} */ name) => ({
+    ...form.field(name),
+    ...inOrder(name),
+  });
   return (
     <Column>
       <Field label="Full name" autoComplete="name" autoCapitalize="words" {...field('name')} />

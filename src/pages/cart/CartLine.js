@@ -44,12 +44,13 @@ export const CartLine = memo(
     const navigation = usePageNavigation();
     const { setQty, remove } = useCartActions();
     const news = newsOf(line);
-    const open = () => navigation.navigate('Product', { id: line.productId });
+    const open = () =>
+      navigation.navigate('Product', { id: line.productId, variant: line.variantId });
     return (
       <Column role="listitem" aria-label={itemName(line)}>
         <Row gap="m" align="flex-start">
           <Touchable
-            href={`/products/${line.productId}`}
+            href={`/products/${line.productId}?variant=${line.variantId}`}
             aria-label={`View ${title}`}
             disabled={!isOnSale}
             onPress={open}

@@ -19,9 +19,11 @@ const RULES = { code: text('A code', { max: MAX_CODE_LENGTH }) };
 
 /** @param {{ offer: Offer | null, subtotalCents: number }} props */
 export function PromoCode({ offer, subtotalCents }) {
-  return offer ? (
-    <AppliedCode offer={offer} subtotalCents={subtotalCents} />
-  ) : (
+  return offer ? <AppliedCode offer={offer} subtotalCents={subtotalCents} /> : <CodeEntry />;
+}
+
+export function CodeEntry() {
+  return (
     <Column gap="s">
       <CodeForm />
       <AdvertisedCode />

@@ -7,11 +7,11 @@ import { useIsWide } from '../../components/theme';
  * A page with a summary: beside it in a wide window, and below it on a phone, where the
  * `action` is pinned under the thumb.
  * @param {{
- *   summary: React.ReactNode, action?: React.ReactNode, onRefresh?: () => unknown, children: React.ReactNode,
- *   scrollRef?: React.Ref<import('react-native').ScrollView>,
- * }} props
+ *   summary: React.ReactNode, action?: React.ReactNode, afterword?: React.ReactNode,
+ *   onRefresh?: () => unknown, children: React.ReactNode,
+ * }} props `afterword` follows the summary.
  */
-export function SummaryPage({ summary, action, children, ...page }) {
+export function SummaryPage({ summary, action, afterword, children, ...page }) {
   const isWide = useIsWide();
   // One tree for both layouts, so that turning a tablet loses nothing typed.
   return (
@@ -24,10 +24,13 @@ export function SummaryPage({ summary, action, children, ...page }) {
         <Column gap="xl" fill={isWide}>
           {children}
         </Column>
-        <Card gap="l" style={isWide && styles.aside}>
-          {summary}
-          {isWide && action}
-        </Card>
+        <Column style={isWide && styles.aside}>
+          <Card gap="l">
+            {summary}
+            {isWide && action}
+          </Card>
+          {afterword}
+        </Column>
       </Row>
     </Page>
   );

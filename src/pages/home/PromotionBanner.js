@@ -1,11 +1,13 @@
-import { View } from 'react-native';
 import { describeOffer } from '../../../server/rules/promotions.js';
 import { Column, Row } from '../../components/Layout';
 import { MONTHS } from '../../components/months';
+import { Patch } from '../../components/Patch';
 import { Text } from '../../components/Text';
 import { radius, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useCartActions, useOfferCode } from '../../state/cart/useCart';
 
-/** A patch sewn onto the page. @param {{ promotion: import('../../../server/rules/shapes/promotion.js').Banner }} props */
+/** @param {{ promotion: import('../../../server/rules/shapes/promotion.js').Banner }} props */
 export function PromotionBanner({ promotion }) {
   const styles = useStyles();
   const { code, headline, endsAt } = promotion;
@@ -15,8 +17,8 @@ export function PromotionBanner({ promotion }) {
   const lastDay = `${MONTHS[end.getMonth()]} ${end.getDate()}`;
   const terms = [headline && offer, code && `Through ${lastDay}`].filter(Boolean).join(' · ');
   return (
-    <View role="region" aria-label="Promotion" style={styles.patch}>
-      <Row gap="m" wrap style={styles.stitching}>
+    <Patch role="region" aria-label="Promotion">
+      <Row gap="m" wrap>
         <Column gap="xs" style={styles.words}>
           <Text variant="heading" color="onAccent">
             {headline || offer}
@@ -27,30 +29,29 @@ export function PromotionBanner({ promotion }) {
             </Text>
           )}
         </Column>
-        {code && (
-          <View style={styles.code}>
-            <Text variant="caption" color="muted">
-              Use code
-            </Text>
-            <Text variant="strong" color="accent" selectable>
-              {code}
-            </Text>
-          </View>
-        )}
+        {code && <CodeButton offer={{ ...promotion, code }} />}
       </Row>
-    </View>
+    </Patch>
+  );
+}
+
+/** @param {{ offer: import('../../../server/rules/shapes/promotion.js').Offer }} props */
+function CodeButton({ offer }) {
+  const { keep } = useCartActions();
+  const isApplied = useOfferCode() === offer.code;
+  return (
+    <Touchable onPress={() => keep({ offer })} aria-live="polite" style={useStyles().code}>
+      <Text variant="caption" color={isApplied ? 'good' : 'muted'}>
+        {isApplied ? 'In your cart' : 'Tap to use'}
+      </Text>
+      <Text variant="strong" color="accent">
+        {offer.code}
+      </Text>
+    </Touchable>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  patch: { padding: 5, borderRadius: radius.m, backgroundColor: colors.accent },
-  stitching: {
-    padding: space.m,
-    borderRadius: radius.m - 4,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: `${colors.onAccent}99`,
-  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   code: {
     maxWidth: '100%',

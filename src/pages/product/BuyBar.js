@@ -1,10 +1,11 @@
 /** @import { Product, Variant } from '../../../server/rules/shapes/catalog.js' */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { roomInCart } from '../../../server/rules/buyAgain.js';
+import { isLimitSpent, roomInCart } from '../../../server/rules/buyAgain.js';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Stepper } from '../../components/Stepper';
+import { useBuyable } from '../../state/cart/allowance';
 import { useAddToCart, useCart } from '../../state/cart/useCart';
 import { useOpenPath } from '../navigation';
 import { NotifyMeButton } from './NotifyMeButton';
@@ -13,17 +14,19 @@ import { NotifyMeButton } from './NotifyMeButton';
 export function BuyBar({ product, variant }) {
   const addToCart = useAddToCart();
   const openPath = useOpenPath();
-  const room = roomInCart(product, variant, useCart().lines);
+  const buyable = useBuyable(product);
+  const room = roomInCart(buyable, variant, useCart().lines);
   const [wanted, setWanted] = useState(1);
   const qty = Math.min(wanted, room);
 
+  if (isLimitSpent(buyable)) return <Button kind="secondary" label="Limit reached" disabled />;
   if (variant.stock === 0) return <NotifyMeButton variantId={variant.id} />;
   if (room === 0) {
     return <Button label="Go to cart" icon="bag-check-outline" onPress={() => openPath('/cart')} />;
   }
 
   function add() {
-    addToCart(product, variant, qty);
+    addToCart(buyable, variant, qty);
     setWanted(1);
   }
 

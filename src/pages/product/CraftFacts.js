@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { cutWording, factsOf, resinNeeded } from '../../../server/rules/facts.js';
-import { counted } from '../../../server/rules/wording.js';
+import { counted, withCommas } from '../../../server/rules/wording.js';
 import { Card, Column, Row, Section } from '../../components/Layout';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
@@ -56,7 +56,7 @@ function ResinCalculator({ volumeMl }) {
             Resin for {counted(pours, 'pour')}
           </Text>
           <Text variant="strong">
-            {ml.toLocaleString('en-US')} ml ({fluidOunces} fl oz)
+            {withCommas(ml)} ml ({fluidOunces} fl oz)
           </Text>
         </Column>
         <Stepper label="pours" value={pours} max={MAX_POURS} onChange={setPours} />

@@ -1,15 +1,14 @@
 /** @import { Product, Variant } from '../../../server/rules/shapes/catalog.js' */
 /** @import { Axis, AxisValue } from '../../../server/rules/variantChoice.js' */
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { axesOf, isPlaceholderLabel } from '../../../server/rules/variantChoice.js';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Choice';
 import { Field } from '../../components/Field';
 import { Column, Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
+import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
-import { radius, themedStyles } from '../../components/theme';
 
 /** Past this many values, the rest wait in a sheet. */
 const MAX_INLINE = 8;
@@ -86,7 +85,6 @@ function AxisPicker({ axis, onChoose }) {
 
 /** @param {{ axis: Axis, values: AxisValue[], onChoose: (variant: Variant) => void }} props */
 function Values({ axis, values, onChoose }) {
-  const styles = useStyles();
   return (
     <Row wrap role="radiogroup" aria-label={axis.name}>
       {values.map(({ value, variant }) => (
@@ -97,9 +95,7 @@ function Values({ axis, values, onChoose }) {
           selected={value === axis.chosen}
           isFaint={variant.stock === 0}
           before={
-            axis.isColor && variant.colorHex ? (
-              <View style={[styles.swatch, { backgroundColor: variant.colorHex }]} />
-            ) : null
+            axis.isColor && variant.colorHex && <Swatch colorHex={variant.colorHex} size={22} />
           }
           onPress={() => onChoose(variant)}
         />
@@ -107,13 +103,3 @@ function Values({ axis, values, onChoose }) {
     </Row>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  swatch: {
-    width: 22,
-    height: 22,
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.stitch,
-  },
-}));

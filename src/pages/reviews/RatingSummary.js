@@ -1,7 +1,7 @@
 /** @import { ReviewPage } from '../../../server/rules/shapes/reviews.js' */
 import { View } from 'react-native';
 import { RATING_VALUES } from '../../../server/rules/reviews.js';
-import { counted } from '../../../server/rules/wording.js';
+import { counted, withCommas } from '../../../server/rules/wording.js';
 import { Column, Row } from '../../components/Layout';
 import { Stars } from '../../components/Stars';
 import { Text } from '../../components/Text';
@@ -40,7 +40,7 @@ export function RatingSummary({ summary: { ratingAvg, ratingCount, histogram } }
                 <View style={[styles.bar, { width: `${(100 * count) / ratingCount}%` }]} />
               </View>
               <Text variant="caption" color="muted" style={styles.count}>
-                {count.toLocaleString('en-US')}
+                {withCommas(count)}
               </Text>
             </Row>
           );

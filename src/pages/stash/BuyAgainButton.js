@@ -9,8 +9,8 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useLoadBuyable } from '../../state/cart/allowance';
 import { useAddToCart, useCart } from '../../state/cart/useCart';
-import { useLoadProduct } from '../../state/catalog';
 import { useAttempt } from '../../state/toast';
 import { useOpenPath } from '../navigation';
 
@@ -27,7 +27,7 @@ function nullIfGone(error) {
  * @param {{ lines: PastLine[], label?: string, small?: boolean, quiet?: boolean }} props
  */
 export function BuyAgainButton({ lines, label = 'Buy again', small, quiet }) {
-  const loadProduct = useLoadProduct();
+  const loadProduct = useLoadBuyable();
   const addToCart = useAddToCart();
   const cart = useCart();
   const attempt = useAttempt();

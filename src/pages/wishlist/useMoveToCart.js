@@ -6,15 +6,16 @@ import { openingVariant } from '../../../server/rules/variantChoice.js';
 import { Button } from '../../components/Button';
 import { Price } from '../../components/Price';
 import { Sheet } from '../../components/Sheet';
+import { useLoadBuyable } from '../../state/cart/allowance';
 import { useAddToCart, useCart } from '../../state/cart/useCart';
-import { useLoadProduct } from '../../state/catalog';
 import { useAttempt } from '../../state/toast';
 import { useSetWish } from '../../state/wishlist';
+import { NotifyMeButton } from '../product/NotifyMeButton';
 import { VariantPicker } from '../product/VariantPicker';
 
-/** An item that was saved without a variant asks for one first, in `sheet`. */
+/** An item that was saved without a variant, or has sold out, asks first in `sheet`. */
 export function useMoveToCart() {
-  const loadProduct = useLoadProduct();
+  const loadProduct = useLoadBuyable();
   const addToCart = useAddToCart();
   const cart = useCart();
   const setWish = useSetWish();
@@ -39,7 +40,7 @@ export function useMoveToCart() {
     if (!product) return;
     const variant = openingVariant(product, variantId);
     const isChosen = variantId ? variant.id === variantId : product.variants.length === 1;
-    if (isChosen) return move(product, variant);
+    if (isChosen && variant.stock > 0) return move(product, variant);
     setChoice({ product, variant });
     setIsOpen(true);
   }
@@ -50,11 +51,11 @@ export function useMoveToCart() {
       isOpen={isOpen}
       onClose={() => setIsOpen(false)}
       footer={
-        <Button
-          label={choice.variant.stock > 0 ? 'Move to cart' : 'Sold out'}
-          disabled={choice.variant.stock === 0}
-          onPress={() => move(choice.product, choice.variant)}
-        />
+        choice.variant.stock > 0 ? (
+          <Button label="Move to cart" onPress={() => move(choice.product, choice.variant)} />
+        ) : (
+          <NotifyMeButton variantId={choice.variant.id} />
+        )
       }
     >
       <Price large cents={choice.variant.priceCents} wasCents={choice.variant.compareAtCents} />

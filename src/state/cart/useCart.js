@@ -1,11 +1,13 @@
+/** @import { Buyable } from '../../../server/rules/buyAgain.js' */
 /** @import { CartEdit } from '../../../server/rules/shapes/cart.js' */
-/** @import { Product, Variant } from '../../../server/rules/shapes/catalog.js' */
+/** @import { Variant } from '../../../server/rules/shapes/catalog.js' */
 /** @import { Dispatch, State } from '../store' */
 /** @import { DeviceCart, Line } from './deviceCart' */
 import { createSelector } from '@reduxjs/toolkit';
 import { useCallback, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
+import { allowanceOf } from '../../../server/rules/buyAgain.js';
 import { amountOf, capOf, describeAdjustment, flagsOf } from '../../../server/rules/cart.js';
 import { sum, totalsOf } from '../../../server/rules/pricing.js';
 import { itemName } from '../../../server/rules/variantChoice.js';
@@ -25,7 +27,6 @@ const selectView = createSelector([selectCart, selectLines], (cart, lines) => ({
   totals: totalsOf(sum(lines.map(amountOf)), cart.offer),
   offer: cart.offer,
   notes: cart.notes,
-  payingOrderId: cart.payingOrderId,
 }));
 
 /** @typedef {ReturnType<typeof selectView>['lines'][number]} ShownLine */
@@ -44,6 +45,13 @@ export const useCartQty = (variantId) =>
       selectLines(state).find((line) => line.variantId === variantId)?.qty ?? 0,
   );
 
+export const useOfferCode = () =>
+  useSelector((/** @type {State} */ state) => selectCart(state).offer?.code);
+
+/** An order that may have been charged without our hearing. */
+export const usePayingOrderId = () =>
+  useSelector((/** @type {State} */ state) => selectCart(state).payingOrderId);
+
 export const useHasUnsentEdits = () =>
   useSelector((/** @type {State} */ state) => selectCart(state).queue.length > 0);
 
@@ -55,10 +63,8 @@ export const useIsCartLoading = () =>
       (state.cart.awaitsAccountCart && !selectIsOffline(state) && selectLines(state).length === 0),
   );
 
-/** @typedef {Pick<Product, 'id' | 'title' | 'imageUrls' | 'groundOnly' | 'maxPerShopper'>} Addable */
-
-/** @type {(product: Addable, variant: Variant) => Line} */
-const itemOf = (product, variant) => ({
+/** @type {(product: Buyable, variant: Variant, lines: Line[]) => Line} */
+const itemOf = (product, variant, lines) => ({
   variantId: variant.id,
   productId: product.id,
   title: product.title,
@@ -69,16 +75,18 @@ const itemOf = (product, variant) => ({
   priceCentsAtAdd: variant.priceCents,
   isOnSale: true,
   stock: variant.stock,
-  allowance: product.maxPerShopper,
+  allowance: allowanceOf(product, lines),
   qty: 0,
 });
 
-/** @type {(item: Line, qty: number) => (dispatch: Dispatch, getState: () => State) => void} */
-const add = (item, qty) => (dispatch, getState) => {
+/** @type {(product: Buyable, variant: Variant, qty: number) => (dispatch: Dispatch, getState: () => State) => void} */
+const add = (product, variant, qty) => (dispatch, getState) => {
+  const lines = selectLines(getState());
+  const item = itemOf(product, variant, lines);
   /** @type {CartEdit} */
   const edit = { op: 'add', variantId: item.variantId, qty, seenPriceCents: item.priceCents };
   const change = { uuid: uuid(), edits: [edit], items: [item] };
-  const [cut] = applyChange(selectLines(getState()), change).adjustments;
+  const [cut] = applyChange(lines, change).adjustments;
   if (cut) edit.qty = qty - (cut.asked - cut.qty);
   if (edit.qty) dispatch(cartChanged({ type: 'edited', change }));
   const text = cut ? describeAdjustment(cut, itemName(item)) : 'Added to cart';
@@ -89,23 +97,30 @@ const add = (item, qty) => (dispatch, getState) => {
 export function useAddToCart() {
   const dispatch = /** @type {Dispatch} */ (useDispatch());
   return useCallback(
-    (/** @type {Addable} */ product, /** @type {Variant} */ variant, qty = 1) =>
-      dispatch(add(itemOf(product, variant), qty)),
+    (/** @type {Buyable} */ product, /** @type {Variant} */ variant, qty = 1) =>
+      dispatch(add(product, variant, qty)),
     [dispatch],
   );
 }
 
+/** @type {(edit: CartEdit, items?: Line[]) => ReturnType<typeof cartChanged>} */
+const edited = (edit, items = []) =>
+  cartChanged({ type: 'edited', change: { uuid: uuid(), edits: [edit], items } });
+
 export function useCartActions() {
   const dispatch = useDispatch();
   return useMemo(() => {
-    const edit = (/** @type {CartEdit} */ one) =>
-      dispatch(cartChanged({ type: 'edited', change: { uuid: uuid(), edits: [one], items: [] } }));
     return {
       /** Also accepts the line's current price. @param {Line} line @param {number} qty */
       setQty: ({ variantId, priceCents }, qty) =>
-        edit({ op: 'set', variantId, qty, seenPriceCents: priceCents }),
+        dispatch(edited({ op: 'set', variantId, qty, seenPriceCents: priceCents })),
       /** @param {Line} line */
-      remove: ({ variantId }) => edit({ op: 'remove', variantId }),
+      remove(line) {
+        const { variantId, qty, priceCentsAtAdd: seenPriceCents } = line;
+        const undo = edited({ op: 'add', variantId, qty, seenPriceCents }, [line]);
+        dispatch(edited({ op: 'remove', variantId }));
+        dispatch(toastShown({ text: 'Removed from your cart', undo }));
+      },
       /** @param {Partial<Pick<DeviceCart, 'offer' | 'notes' | 'payingOrderId'>>} values */
       keep: (values) => dispatch(cartChanged({ type: 'set', values })),
       reload: () => void dispatch(cartWentStale()),

@@ -1,15 +1,15 @@
 /** @import { WishlistItem } from '../../../server/rules/shapes/lists.js' */
 import { useState } from 'react';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
+import { DiscButton } from '../../components/DiscButton';
 import { Price } from '../../components/Price';
-import { Tag } from '../../components/Tag';
 import { useIsOffline } from '../../state/connection';
 import { useSetWish } from '../../state/wishlist';
 import { NotifyMeButton } from '../product/NotifyMeButton';
-import { SavedRow } from '../product/SavedRow';
+import { SavedCard } from '../product/SavedCard';
 
 /** @param {{ item: WishlistItem, onMove: () => Promise<void> }} props */
-export function WishlistRow({ item, onMove }) {
+export function WishlistCard({ item, onMove }) {
   const setWish = useSetWish();
   const isOffline = useIsOffline();
   const [isMoving, setIsMoving] = useState(false);
@@ -21,32 +21,31 @@ export function WishlistRow({ item, onMove }) {
     onMove().finally(() => setIsMoving(false));
   }
 
-  const actions = (
-    <>
-      {isSoldOut && variantId && <NotifyMeButton small variantId={variantId} />}
-      {inStock && (
-        <Button
-          small
-          kind="secondary"
-          icon="bag-add-outline"
-          label="Move to cart"
-          disabled={isOffline}
-          busy={isMoving}
-          onPress={move}
-        />
-      )}
-      <IconButton
-        icon="trash-outline"
-        color="muted"
-        label={`Remove ${title}`}
+  const action =
+    isSoldOut && variantId ? (
+      <NotifyMeButton small variantId={variantId} />
+    ) : (
+      // Without a saved variant, either label leads to choosing one.
+      <Button
+        small
+        kind="secondary"
+        icon={isSoldOut ? 'notifications-outline' : 'bag-add-outline'}
+        label={isSoldOut ? 'Notify me' : 'Move to cart'}
         disabled={isOffline}
-        onPress={() => setWish({ productId, isWished: false }, 'Removed from your wishlist')}
-        style={{ marginLeft: 'auto' }}
+        busy={isMoving}
+        onPress={move}
       />
-    </>
+    );
+  const remove = (
+    <DiscButton
+      icon="close"
+      label={`Remove ${title}`}
+      disabled={isOffline}
+      onPress={() => setWish({ productId, isWished: false }, 'Removed from your wishlist')}
+    />
   );
   return (
-    <SavedRow item={item} actions={actions}>
+    <SavedCard item={item} isSoldOut={isSoldOut} corner={remove} action={action}>
       {priceCents !== null && (
         <Price
           cents={priceCents}
@@ -54,7 +53,6 @@ export function WishlistRow({ item, onMove }) {
           prefix={item.hasPriceRange ? 'From ' : ''}
         />
       )}
-      {isSoldOut && <Tag tone="bad" label="Sold out" />}
-    </SavedRow>
+    </SavedCard>
   );
 }
