@@ -4,6 +4,7 @@
  *
  *   node scripts/makeStoreFixture.js
  */
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { PASSWORD } from '../server/testing/apiClient.js';
 import { furnish } from '../server/testing/furnishedStore.js';
@@ -12,6 +13,7 @@ import { emptyStore } from '../server/testing/testShop.js';
 import { VERSION } from '../server/version.js';
 
 const file = resolve(`server/tests/fixtures/store-v${parseInt(VERSION)}.backup`);
+if (existsSync(file)) throw new Error(`${file} exists. Remove it only if it was never released.`);
 const { env, remove } = await emptyStore({ postgres: false });
 
 async function run(args, input) {
