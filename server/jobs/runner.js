@@ -5,10 +5,9 @@ import { sql } from 'kysely';
 import { prepared } from '../adapters/database/prepared.js';
 import { timestamp } from '../shop.js';
 import { dequeue } from './queue.js';
+import { repeat } from './repeat.js';
 
 const POLL_MS = 500;
-/** Jobs queued within this long of each other are claimed together. */
-const GATHER_MS = 10;
 /** A job whose process died runs again after this long. A running job's lease is renewed. */
 const LEASE_SECONDS = 30;
 const MAX_RETRY_SECONDS = 3600;
@@ -93,40 +92,6 @@ export function createRunner(shop) {
         for (const timer of [polling, ...timers]) timer.stop();
         while (underWay.size > 0) await Promise.all(underWay);
       });
-    },
-  };
-}
-
-/**
- * Runs `work` soon and then every `ms`, never twice at once.
- * @param {() => Promise<unknown>} work
- * @param {number} ms
- */
-function repeat(work, ms) {
-  let isRunning = false;
-  let isHurried = false;
-  let isStopped = false;
-  let timer = setTimeout(run, Math.min(ms, 2000));
-
-  async function run() {
-    isRunning = true;
-    isHurried = false;
-    await work();
-    isRunning = false;
-    if (!isStopped) timer = setTimeout(run, isHurried ? GATHER_MS : ms);
-  }
-
-  return {
-    hurry() {
-      if (isHurried || isStopped) return;
-      isHurried = true;
-      if (isRunning) return;
-      clearTimeout(timer);
-      timer = setTimeout(run, GATHER_MS);
-    },
-    stop() {
-      isStopped = true;
-      clearTimeout(timer);
     },
   };
 }

@@ -10,12 +10,12 @@ import { DEFAULT_PAGE_SIZE } from '../../rules/limits.js';
  * @template {keyof Tables} Table
  * @param {SelectQueryBuilder<Tables, Table, Row & { id: string }>} query Filtered, but not ordered.
  * @param {{ limit?: number, cursor?: string }} page
- * @param {{ idColumn?: string, oldestFirst?: boolean, total?: number }} [options]
- *   Pass a `total` that is already known, to spare the count.
+ * @param {{ idColumn?: string, oldestFirst?: boolean, total?: number, hasNamedIds?: boolean }} [options]
+ *   Pass a `total` that is already known, to spare the count. With `hasNamedIds`, any text can be a cursor.
  */
 export async function pageOf(query, { limit = DEFAULT_PAGE_SIZE, cursor }, options = {}) {
   const { idColumn = 'id', oldestFirst = false } = options;
-  if (cursor && !isId(cursor)) throw foreignCursor();
+  if (cursor && !options.hasNamedIds && !isId(cursor)) throw foreignCursor();
   const id = sql.ref(idColumn);
   const rest = cursor ? query.where(id, oldestFirst ? '>' : '<', cursor) : query;
   const rows = await rest

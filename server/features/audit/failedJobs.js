@@ -1,7 +1,6 @@
 /** @import { Shop } from '../../shop.js' */
-import { countOf } from '../../adapters/database/paging.js';
+import { countOf, pageOf } from '../../adapters/database/paging.js';
 import { notFound } from '../../refusals.js';
-import { DEFAULT_PAGE_SIZE } from '../../rules/limits.js';
 import { timestamp, transact } from '../../shop.js';
 import { logStaffAction } from './staffActions.js';
 
@@ -16,22 +15,10 @@ const failedJobs = (shop) =>
 export const countFailedJobs = (shop) => countOf(failedJobs(shop));
 
 /**
- * A job's id can be a name of its own making, which `pageOf` would refuse as a cursor.
  * @param {Shop} shop
  * @param {{ limit?: number, cursor?: string }} page
  */
-export async function listFailedJobs(shop, { limit = DEFAULT_PAGE_SIZE, cursor }) {
-  const rest = cursor ? failedJobs(shop).where('id', '<', cursor) : failedJobs(shop);
-  const rows = await rest
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return {
-    items: rows.slice(0, limit),
-    total: await countFailedJobs(shop),
-    nextCursor: rows.length > limit ? rows[limit - 1].id : null,
-  };
-}
+export const listFailedJobs = (shop, page) => pageOf(failedJobs(shop), page, { hasNamedIds: true });
 
 /**
  * Gives one failed job, or all of them, a fresh set of attempts.

@@ -14,18 +14,12 @@ import {
   ReviewPhoto,
 } from '../../rules/shapes/reviews.js';
 import { readPrivateImage } from '../images/storeImage.js';
+import { dropTestReviews, forgetAuthor } from './eraseReviews.js';
 import { hideReview, listForStaff, showReview } from './moderation.js';
 import { blockAuthorOf, listBlocked, reportReview, unblock } from './muting.js';
 import { imageKeyFor, uploadPhoto } from './photos.js';
 import { listReviews } from './readReviews.js';
-import {
-  deleteReview,
-  dropTestReviews,
-  editReview,
-  forgetAuthor,
-  ownReview,
-  postReview,
-} from './writeReviews.js';
+import { deleteReview, editReview, ownReview, postReview } from './writeReviews.js';
 
 const rateLimit = { max: 30, seconds: 3600 };
 

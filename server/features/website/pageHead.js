@@ -1,9 +1,8 @@
 /** @import { Shop } from '../../shop.js' */
 import escapeHtml from 'escape-html';
-import { isPublished } from '../../rules/catalog.js';
 import { imageAtWidth } from '../../rules/images.js';
 import { plainDollars } from '../../rules/money.js';
-import { timestamp } from '../../shop.js';
+import { readProduct } from '../catalog/readProduct.js';
 import { readStoreSettings } from '../store/storeSettings.js';
 
 const SUMMARY_LENGTH = 200;
@@ -25,23 +24,14 @@ const absolute = (origin, url) =>
 
 /** @type {(shop: Shop, origin: string, key: string) => Promise<Preview | undefined>} */
 async function productPreview(shop, origin, key) {
-  const product = await shop.db
-    .selectFrom('products')
-    .selectAll()
-    .where((row) => row.or([row('id', '=', key), row('handle', '=', key)]))
-    .executeTakeFirst();
-  if (!product || !isPublished(product, timestamp(shop))) return;
-  const variants = await shop.db
-    .selectFrom('variants')
-    .select(['priceCents', 'stock', 'held'])
-    .where('productId', '=', product.id)
-    .where('archived', '=', false)
-    .execute();
-  if (variants.length === 0) return;
+  const product = await readProduct(shop, key).catch((error) => {
+    if (error.code !== 'not_found') throw error;
+  });
+  if (!product) return;
 
+  const { variants, title, ratingAvg, ratingCount } = product;
   const prices = variants.map((variant) => variant.priceCents);
-  const isInStock = variants.some(({ stock, held }) => stock > held);
-  const { title, ratingAvg, ratingCount } = product;
+  const isInStock = variants.some(({ stock }) => stock > 0);
   const description = [...product.description.replace(/\s+/g, ' ')]
     .slice(0, SUMMARY_LENGTH)
     .join('');
