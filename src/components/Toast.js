@@ -3,21 +3,23 @@ import { Animated, Platform } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { radius, space, themedStyles, TOUCH_SIZE } from './theme';
+import { radius, space, themedStyles, TOUCH_SIZE, useIsWide } from './theme';
 import { Touchable } from './Touchable';
 
 const ARRIVAL = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
 
 /**
- * Floats near the top, where it covers neither the main action nor the tabs.
+ * Floats near the top, where it covers neither the main action nor the tabs. On a phone it
+ * keeps to the right, clear of Back and the title.
  * @param {{ text: string, isError?: boolean, top: number, action?: { label: string, onPress: () => void } }} props
  */
 export function Toast({ text, isError, top, action }) {
   const styles = useStyles();
+  const alignItems = useIsWide() ? 'center' : 'flex-end';
   const [translateY] = useState(() => new Animated.Value(-space.l));
   useEffect(() => Animated.timing(translateY, ARRIVAL).start(), [translateY]);
   return (
-    <Animated.View style={[styles.layer, { top, transform: [{ translateY }] }]}>
+    <Animated.View style={[styles.layer, { top, alignItems, transform: [{ translateY }] }]}>
       <Row role="alert" aria-live="polite" style={styles.toast}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={20} color="ground" />
         <Text variant="small" color="ground" style={styles.text}>
@@ -40,7 +42,6 @@ const useStyles = themedStyles(({ colors }) => ({
     position: 'absolute',
     left: space.l,
     right: space.l,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {

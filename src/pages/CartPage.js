@@ -7,6 +7,7 @@ import { Callout } from '../components/Callout';
 import { Column, Row, Stitch } from '../components/Layout';
 import { OrderTotals } from '../components/OrderTotals';
 import { Page } from '../components/Page';
+import { SummaryPage } from '../components/SummaryPage';
 import { Text } from '../components/Text';
 import { useIsWide } from '../components/theme';
 import { useCart, useCartActions, useIsCartLoading } from '../state/cart/useCart';
@@ -17,7 +18,6 @@ import { CartLoading } from './cart/CartLoading';
 import { EmptyCart } from './cart/EmptyCart';
 import { FreeShipping } from './cart/FreeShipping';
 import { PromoCode } from './cart/PromoCode';
-import { SummaryPage } from './cart/SummaryPage';
 import { useHomeContent } from './home/useHomeContent';
 
 /** @param {import('./navigation').PageProps} props */

@@ -1,6 +1,6 @@
 import { Loadable } from '../components/Loadable';
+import { SummaryPage } from '../components/SummaryPage';
 import { useOrder } from '../state/orders';
-import { SummaryPage } from './cart/SummaryPage';
 import { usePageTitle } from './navigation';
 import { MainAction, OrderHelp } from './orders/orderActions';
 import { OrderItems } from './orders/OrderItems';

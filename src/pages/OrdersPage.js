@@ -1,16 +1,14 @@
 import { View } from 'react-native';
-import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { PagedList } from '../components/PagedList';
 import { space } from '../components/theme';
 import { useOrdersInfiniteQuery } from '../state/orders';
-import { useOpenPath } from './navigation';
 import { OrderCard } from './orders/OrderCard';
+import { StartShoppingButton } from './StartShoppingButton';
 
 const Gap = () => <View style={{ height: space.m }} />;
 
 export function OrdersPage() {
-  const openPath = useOpenPath();
   return (
     <PagedList
       query={useOrdersInfiniteQuery(undefined, { refetchOnMountOrArgChange: true })}
@@ -22,7 +20,7 @@ export function OrdersPage() {
           title="No orders yet"
           text="Once you order, you can follow it here."
         >
-          <Button label="Start shopping" onPress={() => openPath('/')} />
+          <StartShoppingButton />
         </EmptyState>
       }
     />

@@ -1,15 +1,13 @@
 import { counted } from '../../server/rules/wording.js';
-import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { PagedList } from '../components/PagedList';
 import { Text } from '../components/Text';
 import { useStashInfiniteQuery } from '../state/stash';
-import { useOpenPath } from './navigation';
+import { StartShoppingButton } from './StartShoppingButton';
 import { StashCard } from './stash/StashCard';
 
 export function StashPage() {
   const query = useStashInfiniteQuery();
-  const openPath = useOpenPath();
   const total = query.data?.pages[0].total ?? 0;
   return (
     <PagedList
@@ -33,7 +31,7 @@ export function StashPage() {
             'What you buy here lands in it. Tap “I already own this” on a product to add the rest.'
           }
         >
-          <Button label="Start shopping" onPress={() => openPath('/')} />
+          <StartShoppingButton />
         </EmptyState>
       }
     />

@@ -4,7 +4,8 @@ import { Page } from '../components/Page';
 import { PagedList } from '../components/PagedList';
 import { useUser } from '../state/session';
 import { useWishlistInfiniteQuery } from '../state/wishlist';
-import { useOpenPath, useRefetchOnReturn } from './navigation';
+import { useRefetchOnReturn } from './navigation';
+import { StartShoppingButton } from './StartShoppingButton';
 import { useMoveToCart } from './wishlist/useMoveToCart';
 import { WishlistCard } from './wishlist/WishlistCard';
 
@@ -31,7 +32,6 @@ export function WishlistPage({ navigation }) {
 
 function SavedItems() {
   const query = useWishlistInfiniteQuery();
-  const openPath = useOpenPath();
   const { moveToCart, sheet } = useMoveToCart();
   useRefetchOnReturn(query.refetch);
   return (
@@ -47,7 +47,7 @@ function SavedItems() {
             title="Nothing saved yet"
             text="Tap the heart on anything you'd like to come back to."
           >
-            <Button label="Start shopping" onPress={() => openPath('/')} />
+            <StartShoppingButton />
           </EmptyState>
         }
       />

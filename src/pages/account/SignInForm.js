@@ -1,5 +1,6 @@
 /** @import { ModeName } from './signInModes' */
 import { useState } from 'react';
+import { Dimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -17,6 +18,7 @@ import { useForm } from '../useForm';
 import { CodeField, EmailField, NameField, PasswordField } from './fields';
 import { MODES } from './signInModes';
 
+const TALL_SCREEN = 720;
 const BLANK = { displayName: '', email: '', code: '', password: '' };
 
 /**
@@ -68,7 +70,8 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
   const Frame = isWide ? Card : Column;
 
   return (
-    <Page width="form">
+    // Each mode starts at the top, where its instructions are.
+    <Page key={modeName} width="form">
       <Frame gap="xl" style={isWide && { padding: space.xxl }}>
         <Column gap="s">
           <ShopWindow />
@@ -110,7 +113,10 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
 
 /** Always three frames, so that the form does not move when the pictures arrive. */
 function ShopWindow() {
+  // The screen's height, because a keyboard can shrink the window under a focused field.
+  const isTall = Dimensions.get('screen').height >= TALL_SCREEN;
   const pictured = useCollectionsQuery().data?.items.filter(({ imageUrl }) => imageUrl) ?? [];
+  if (!isTall) return null;
   return <PhotoFan urls={[0, 1, 2].map((place) => pictured[place]?.imageUrl)} width={64} />;
 }
 

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { counted } from '../../../server/rules/wording.js';
 import { Button } from '../../components/Button';
 import { Chip, Toggle } from '../../components/Choice';
-import { Column, Row, Section } from '../../components/Layout';
+import { Column, Row, Section, Stitch } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Swatch } from '../../components/Swatch';
+import { space } from '../../components/theme';
 import { useUser } from '../../state/session';
 import { PriceRange } from './PriceRange';
 
@@ -21,19 +22,22 @@ export function FilterSheet({ isOpen, onClose, filters, options, total }) {
   const isSignedIn = Boolean(useUser());
   const headings = [...new Set(options.map(({ heading }) => heading))];
   const footer = (
-    <Row gap="m">
-      <Button
-        kind="secondary"
-        label="Clear all"
-        disabled={!filters.isFiltered}
-        onPress={filters.clear}
-      />
-      <Button
-        label={total === undefined ? 'Show products' : `Show ${counted(total, 'product')}`}
-        onPress={onClose}
-        style={{ flex: 1, paddingHorizontal: 0 }}
-      />
-    </Row>
+    <Column style={{ marginTop: -space.s }}>
+      <Stitch />
+      <Row gap="m">
+        <Button
+          kind="secondary"
+          label="Clear all"
+          disabled={!filters.isFiltered}
+          onPress={filters.clear}
+        />
+        <Button
+          label={total === undefined ? 'Show products' : `Show ${counted(total, 'product')}`}
+          onPress={onClose}
+          style={{ flex: 1, paddingHorizontal: 0 }}
+        />
+      </Row>
+    </Column>
   );
   return (
     <Sheet title="Filters" isOpen={isOpen} onClose={onClose} footer={footer}>

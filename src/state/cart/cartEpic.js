@@ -111,6 +111,7 @@ const sendChange = ({ uuid, edits }, token) => ({
       ? [
           toastShown({
             text: 'Not everything fit in your cart.',
+            isError: true,
             link: { label: 'See why', path: '/cart' },
           }),
         ]

@@ -90,7 +90,7 @@ const add = (product, variant, qty) => (dispatch, getState) => {
   if (cut) edit.qty = qty - (cut.asked - cut.qty);
   if (edit.qty) dispatch(cartChanged({ type: 'edited', change }));
   const text = cut ? describeAdjustment(cut, itemName(item)) : 'Added to cart';
-  dispatch(toastShown({ text, link: VIEW_CART }));
+  dispatch(toastShown({ text, isError: Boolean(cut), link: VIEW_CART }));
 };
 
 /** Adds at once, online or not, and tells the shopper how it went. */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Card, Column, Row } from '../../components/Layout';
-import { Page } from '../../components/Page';
-import { useIsWide } from '../../components/theme';
+import { Card, Column, Row } from './Layout';
+import { Page } from './Page';
+import { useIsWide } from './theme';
 
 /**
  * A page with a summary: beside it in a wide window, and below it on a phone, where the
