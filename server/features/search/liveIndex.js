@@ -1,5 +1,5 @@
 /** @import { Shop } from '../../shop.js' */
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { isPublished } from '../../rules/catalog.js';
 import { perShop, timestamp } from '../../shop.js';
@@ -10,6 +10,8 @@ import { Thesaurus } from './text/thesaurus.js';
 
 /** Products read at once. Requests are served between batches. */
 const BATCH_SIZE = 200;
+/** A request takes a few turns of the event loop, and should not meet a batch in each. */
+const REST_MS = 1;
 const MIN_RETIRED_FOR_REBUILD = 1000;
 
 /** What must be read again. */
@@ -117,7 +119,7 @@ class LiveIndex {
       if (hasNames) for (const id of await this.#readNames()) productIds.add(id);
       const ids = [...productIds];
       for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-        if (start > 0) await setImmediate();
+        if (start > 0) await setTimeout(REST_MS);
         await this.#read(ids.slice(start, start + BATCH_SIZE), oneOf, () => this.#indexes());
       }
     } catch (error) {
