@@ -1,4 +1,4 @@
-import { lazyPage } from './lazyPage';
+import { lazyComponent } from '../src/pages/lazyComponent';
 import { SHOPPER_PAGES } from './shopperPages';
 
 /** @type {import('./PageStack').Screen} */
@@ -10,7 +10,7 @@ export const AccountScreen = {
     Account: {
       path: '',
       title: 'Account',
-      ...lazyPage('AccountPage', () => import('../src/pages/AccountPage')),
+      Page: lazyComponent('AccountPage', () => import('../src/pages/AccountPage')),
     },
     ...SHOPPER_PAGES,
   },

@@ -1,4 +1,4 @@
-import { lazyPage } from './lazyPage';
+import { lazyComponent } from '../src/pages/lazyComponent';
 import { SHOPPER_PAGES } from './shopperPages';
 
 /** @type {import('./PageStack').Screen} */
@@ -10,7 +10,7 @@ export const CartScreen = {
     Cart: {
       path: '',
       title: 'Cart',
-      ...lazyPage('CartPage', () => import('../src/pages/CartPage')),
+      Page: lazyComponent('CartPage', () => import('../src/pages/CartPage')),
     },
     ...SHOPPER_PAGES,
   },

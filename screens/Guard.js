@@ -4,8 +4,9 @@ import { lazyComponent } from '../src/pages/lazyComponent';
 import { reportCrash } from '../src/platform/crashReports';
 import { useUser } from '../src/state/session';
 
-export const SignInForm = lazyComponent(() =>
-  import('../src/pages/account/SignInForm').then((module) => module.SignInForm),
+export const SignInForm = lazyComponent(
+  'SignInForm',
+  () => import('../src/pages/account/SignInForm'),
 );
 
 /**

@@ -11,7 +11,7 @@ export const HomeScreen = {
   path: '',
   icons: ['home-outline', 'home'],
   pages: {
-    Home: { path: '', Page: HomePage, title: 'Home' },
+    Home: { path: '', Page: HomePage, title: '', hasOwnHeader: true },
     ...SHOPPER_PAGES,
     NotFound: { path: '*', Page: NotFoundPage, title: 'Not found' },
   },

@@ -5,10 +5,10 @@ import { backAcrossTabs } from './backAcrossTabs';
 import { FreshMarks } from './FreshMarks';
 import { Guard } from './Guard';
 
-/** @typedef {React.ComponentType<PageProps>} PageComponent */
+/** @typedef {React.ComponentType<PageProps> & { preload?: () => Promise<void> }} PageComponent */
 /**
  * @typedef {{
- *   path: string, title: string, Page: PageComponent, access?: 'shopper' | 'staff', preload?: () => Promise<void>,
+ *   path: string, title: string, Page: PageComponent, access?: 'shopper' | 'staff',
  *   width?: import('../src/components/Page').PageWidth, hasOwnHeader?: boolean,
  * }} PageEntry
  */

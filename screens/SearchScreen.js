@@ -1,4 +1,4 @@
-import { lazyPage } from './lazyPage';
+import { lazyComponent } from '../src/pages/lazyComponent';
 import { SHOPPER_PAGES } from './shopperPages';
 
 /** @type {import('./PageStack').Screen} */
@@ -10,7 +10,7 @@ export const SearchScreen = {
     Search: {
       path: '',
       title: 'Search',
-      ...lazyPage('SearchPage', () => import('../src/pages/SearchPage')),
+      Page: lazyComponent('SearchPage', () => import('../src/pages/SearchPage')),
     },
     ...SHOPPER_PAGES,
   },

@@ -1,4 +1,4 @@
-import { lazyPage } from './lazyPage';
+import { lazyComponent } from '../src/pages/lazyComponent';
 import { SHOPPER_PAGES } from './shopperPages';
 
 /** @type {import('./PageStack').Screen} */
@@ -10,7 +10,7 @@ export const WishlistScreen = {
     Wishlist: {
       path: '',
       title: 'Wishlist',
-      ...lazyPage('WishlistPage', () => import('../src/pages/WishlistPage')),
+      Page: lazyComponent('WishlistPage', () => import('../src/pages/WishlistPage')),
     },
     ...SHOPPER_PAGES,
   },

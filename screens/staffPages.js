@@ -1,5 +1,5 @@
 /** @import { PageComponent, PageEntry } from './PageStack' */
-import { lazyPage } from './lazyPage';
+import { lazyComponent } from '../src/pages/lazyComponent';
 
 /**
  * Shoppers on the web never download these.
@@ -14,7 +14,7 @@ const page = (path, title, name, load) => ({
   path,
   title,
   access: 'staff',
-  ...lazyPage(name, load),
+  Page: lazyComponent(name, load),
 });
 
 // prettier-ignore

@@ -11,9 +11,10 @@ export function usePreloadedPages() {
   const isStaff = useUser()?.isStaff;
   useEffect(() => {
     const screens = SCREENS.filter(({ isForStaff }) => isStaff || !isForStaff);
-    const pages = [...screens.flatMap((screen) => Object.values(screen.pages)), SignInForm];
+    const pages = screens.flatMap((screen) => Object.values(screen.pages).map(({ Page }) => Page));
     // A page that fails here tries again when it is opened.
-    const preloadAll = () => pages.forEach(({ preload }) => preload?.().catch(() => {}));
+    const preloadAll = () =>
+      [...pages, SignInForm].forEach(({ preload }) => preload?.().catch(() => {}));
     const timer = setTimeout(preloadAll, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isStaff]);

@@ -1,6 +1,4 @@
-/** @import { Offer } from './shapes/promotion.js' */
 import { check, text } from './fields.js';
-import { formatCents } from './money.js';
 
 export const MAX_CODE_LENGTH = 40;
 const DAY_OR_TIME = /^\d{4}-\d\d-\d\d(T[\d:.]+(Z|[+-][\d:]+)?)?$/;
@@ -57,20 +55,6 @@ export const promotionRules = {
   maxUses: limitRule,
   maxUsesPerShopper: limitRule,
 };
-
-/** "10% off", or "$5.00 off orders of $25.00 or more". @param {Omit<Offer, 'code'>} offer */
-export function describeOffer({ kind, value, minSubtotalCents }) {
-  const saving = `${kind === 'percent' ? `${value}%` : formatCents(value)} off`;
-  return minSubtotalCents > 0
-    ? `${saving} orders of ${formatCents(minSubtotalCents)} or more`
-    : saving;
-}
-
-/** Why a valid code gives nothing yet, or null. @type {(offer: Offer, subtotalCents: number) => string | null} */
-export const minimumFault = ({ code, minSubtotalCents }, subtotalCents) =>
-  subtotalCents < minSubtotalCents
-    ? `Add ${formatCents(minSubtotalCents - subtotalCents)} more to use ${code}.`
-    : null;
 
 /**
  * The start is inclusive and the end exclusive.

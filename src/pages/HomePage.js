@@ -1,10 +1,11 @@
 /** @import { Card } from '../../server/rules/shapes/search.js' */
 /** @import { Block } from '../components/Skeleton' */
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { withCommas } from '../../server/rules/wording.js';
 import { BelowTheFold } from '../components/BelowTheFold';
 import { Button } from '../components/Button';
 import { Grid, gridBlocks, useGrid } from '../components/Grid';
+import { Header } from '../components/Header';
 import { Section } from '../components/Layout';
 import { Loadable } from '../components/Loadable';
 import { Page } from '../components/Page';
@@ -20,26 +21,34 @@ import { ColorInvitation } from './home/ColorInvitation';
 import { PromotionBanner } from './home/PromotionBanner';
 import { StoreFooter } from './home/StoreFooter';
 import { useHomeContent } from './home/useHomeContent';
-import { usePageTitle } from './navigation';
 
 /** @type {(card: Card, width: number) => React.ReactElement} */
 const renderTile = (card, width) => <ProductTile card={card} width={width} />;
 
 /** @param {import('./navigation').PageProps} props */
 export function HomePage({ navigation }) {
+  const { data: store } = useStoreDetailsQuery();
+  // A wide window's top bar already carries the name.
+  const hasHeader = !useIsWide();
+  return (
+    <>
+      {hasHeader && <Header title={store?.name ?? 'Home'} />}
+      <Storefront seeAll={() => navigation.navigate('AllProducts')} />
+    </>
+  );
+}
+
+/** @param {{ seeAll: () => void }} props */
+function Storefront({ seeAll }) {
   const { newest, collections, banner } = useHomeContent();
   const { columns } = useGrid();
   const isWide = useIsWide();
-  usePageTitle(useStoreDetailsQuery().data?.name);
-  // A wide window's top bar already carries the name.
-  useLayoutEffect(() => navigation.setOptions({ headerShown: !isWide }), [navigation, isWide]);
 
   const refetch = () => Promise.all([newest, collections, banner].map((part) => part.refetch()));
   const skeleton = <Skeleton width="wide" blocks={(width) => outline(width, columns)} />;
   // The three parts arrive together, so that none pushes another down the page.
   if (collections.isLoading || banner.isLoading) return skeleton;
 
-  const seeAll = () => navigation.navigate('AllProducts');
   const promotion = banner.data?.promotion;
   const firstRows = columns === 2 ? 4 : columns;
   return (

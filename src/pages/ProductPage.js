@@ -28,9 +28,7 @@ import { ShareButton } from './product/ShareButton';
 import { VariantPicker } from './product/VariantPicker';
 import { HeartButton } from './wishlist/HeartButton';
 
-const NewestReviews = lazyComponent(() =>
-  import('./reviews/NewestReviews').then((module) => module.NewestReviews),
-);
+const NewestReviews = lazyComponent('NewestReviews', () => import('./reviews/NewestReviews'));
 
 const MAX_PHOTO_WIDTH = 560;
 const SPLIT_FROM_WIDTH = 700;

@@ -6,11 +6,13 @@ import { loadSharedCode } from '../platform/sharedCode';
  * A component whose code the website fetches apart from the rest. `React.lazy` would show its
  * fallback even for code that has been preloaded, and would remember a failure for good.
  * A failure is thrown to the nearest `CrashBoundary`, whose retry fetches again.
+ * @template {string} Name
  * @template {object} Props
- * @param {() => Promise<React.ComponentType<Props>>} load
+ * @param {Name} name
+ * @param {() => Promise<Record<Name, React.ComponentType<Props>>>} importModule
  * @returns {React.ComponentType<Props> & { preload: () => Promise<void> }}
  */
-export function lazyComponent(load) {
+export function lazyComponent(name, importModule) {
   /** @type {React.ComponentType<Props> | undefined} */
   let Loaded;
   /** @type {Promise<void> | undefined} */
@@ -18,8 +20,8 @@ export function lazyComponent(load) {
   // What another lazy script imports is part of the shared code, and has no script of its own.
   const preload = () =>
     (loading ??= loadSharedCode()
-      .then(load)
-      .then((component) => void (Loaded = component))
+      .then(importModule)
+      .then((module) => void (Loaded = module[name]))
       .finally(() => (loading = undefined)));
 
   /** @param {Props} props */

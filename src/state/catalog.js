@@ -1,4 +1,4 @@
-/** @import { Collection, Product } from '../../server/rules/shapes/catalog.js' */
+/** @import { ListedCollection, Product } from '../../server/rules/shapes/catalog.js' */
 /** @import { List } from '../../server/rules/shapes/common.js' */
 /** @import { Query } from './api' */
 import { useCallback } from 'react';
@@ -14,10 +14,10 @@ const catalogApi = api.injectEndpoints({
         extraOptions: { offline: true },
       })
     ),
-    collections: /** @type {Query<void, List<Collection>>} */ (
+    collections: /** @type {Query<void, List<ListedCollection>>} */ (
       build.query({
         query: () => '/collections',
-        providesTags: ['Collections'],
+        providesTags: ['Collections', 'Catalog'],
         extraOptions: { offline: true },
       })
     ),

@@ -7,7 +7,7 @@ import { brokenRule } from '../../refusals.js';
 import { UNKNOWN_STATE } from '../../rules/address.js';
 import { amountOf, capOf, flagsOf } from '../../rules/cart.js';
 import { lineShares, NO_TAX, sum, totalsOf } from '../../rules/pricing.js';
-import { minimumFault } from '../../rules/promotions.js';
+import { minimumFault } from '../../rules/offers.js';
 import { stateCodeOf } from '../../rules/states.js';
 import { lookUpCode } from '../promotions/codes.js';
 import { taxRuleFor } from '../tax/taxTable.js';

@@ -1,7 +1,8 @@
 /** @import { Promotion } from '../../rules/shapes/promotion.js' */
 /** @import { Shop } from '../../shop.js' */
 import { brokenRule, conflict } from '../../refusals.js';
-import { describeOffer, phaseOf } from '../../rules/promotions.js';
+import { describeOffer } from '../../rules/offers.js';
+import { phaseOf } from '../../rules/promotions.js';
 import { timestamp, transact } from '../../shop.js';
 import { logStaffAction } from '../audit/staffActions.js';
 import { broadcast } from '../notices/broadcast.js';

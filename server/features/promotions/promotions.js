@@ -5,7 +5,8 @@
 import { isDuplicate, newId } from '../../adapters/database/database.js';
 import { pageOf } from '../../adapters/database/paging.js';
 import { brokenRule, enforce, notFound, Refusal } from '../../refusals.js';
-import { describeOffer, foldCode, promotionRules } from '../../rules/promotions.js';
+import { describeOffer } from '../../rules/offers.js';
+import { foldCode, promotionRules } from '../../rules/promotions.js';
 import { transact } from '../../shop.js';
 import { logStaffAction } from '../audit/staffActions.js';
 import { storeCalendar } from './calendar.js';

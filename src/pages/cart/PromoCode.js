@@ -2,7 +2,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { text } from '../../../server/rules/fields.js';
-import { describeOffer, MAX_CODE_LENGTH, minimumFault } from '../../../server/rules/promotions.js';
+import { describeOffer, minimumFault } from '../../../server/rules/offers.js';
+import { MAX_CODE_LENGTH } from '../../../server/rules/promotions.js';
 import { Button, IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Column, Row } from '../../components/Layout';

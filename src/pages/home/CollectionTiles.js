@@ -1,6 +1,7 @@
-/** @import { Collection } from '../../../server/rules/shapes/catalog.js' */
+/** @import { ListedCollection } from '../../../server/rules/shapes/catalog.js' */
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Layout';
 import { Photo } from '../../components/Photo';
@@ -8,14 +9,14 @@ import { Shelf } from '../../components/Shelf';
 import { Text } from '../../components/Text';
 import { pageWidths, radius, space, useIsWide } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { useFirstProductsQuery, useProductGridPrefetch } from '../../state/search';
+import { useProductGridPrefetch } from '../../state/search';
 import { usePageNavigation } from '../navigation';
 
 const IN_A_WIDE_ROW = 8;
 const SHOWN_ON_A_SHELF = 12;
 const SCROLLBAR_WIDTH = 16;
 
-/** @param {{ collections: Collection[] }} props */
+/** @param {{ collections: ListedCollection[] }} props */
 export function CollectionTiles({ collections }) {
   const isWide = useIsWide();
   const [showsAll, setShowsAll] = useState(false);
@@ -29,6 +30,10 @@ export function CollectionTiles({ collections }) {
   const perRow = isWide ? Math.min(IN_A_WIDE_ROW, Math.max(6, collections.length)) : narrowCount;
   const width = Math.floor((room + space.m) / perRow - space.m);
   const shown = collections.slice(0, isWide ? IN_A_WIDE_ROW : SHOWN_ON_A_SHELF);
+  const tiles = (showsAll ? collections : shown).map((collection) => (
+    <Tile key={collection.id} collection={collection} width={width} />
+  ));
+  const inView = Math.ceil(perRow);
 
   const toggle = collections.length > perRow && (
     <Button
@@ -41,22 +46,17 @@ export function CollectionTiles({ collections }) {
   return (
     <Section title="Collections" action={toggle}>
       <Shelf wrap={showsAll}>
-        {(showsAll ? collections : shown).map((collection) => (
-          <Tile key={collection.id} collection={collection} width={width} />
-        ))}
+        {tiles.slice(0, inView)}
+        <BelowTheFold>{tiles.slice(inView)}</BelowTheFold>
       </Shelf>
     </Section>
   );
 }
 
-/** One without a picture borrows its newest product's. @param {{ collection: Collection, width: number }} props */
-function Tile({ collection: { slug, title, imageUrl }, width }) {
+/** @param {{ collection: ListedCollection, width: number }} props */
+function Tile({ collection: { slug, title, coverUrl }, width }) {
   const navigation = usePageNavigation();
   const prefetch = useProductGridPrefetch();
-  const { data } = useFirstProductsQuery(
-    { collection: slug, limit: 4 },
-    { skip: Boolean(imageUrl) },
-  );
   const arch = {
     borderTopLeftRadius: width / 2,
     borderTopRightRadius: width / 2,
@@ -71,12 +71,7 @@ function Tile({ collection: { slug, title, imageUrl }, width }) {
       onHoverIn={() => prefetch({ collection: slug })}
       style={{ width, gap: space.s }}
     >
-      <Photo
-        url={imageUrl ?? data?.items.find((card) => card.imageUrl)?.imageUrl}
-        width={width}
-        height={Math.round(width * 1.15)}
-        style={arch}
-      />
+      <Photo url={coverUrl} width={width} height={Math.round(width * 1.15)} style={arch} />
       <Text variant="label" align="center" numberOfLines={2}>
         {title}
       </Text>

@@ -1,4 +1,4 @@
-import { describeOffer } from '../../../server/rules/promotions.js';
+import { describeOffer } from '../../../server/rules/offers.js';
 import { Column, Row } from '../../components/Layout';
 import { MONTHS } from '../../components/months';
 import { Patch } from '../../components/Patch';

@@ -1,5 +1,5 @@
 /** @import { Promotion } from '../../../server/rules/shapes/promotion.js' */
-import { describeOffer } from '../../../server/rules/promotions.js';
+import { describeOffer } from '../../../server/rules/offers.js';
 import { formatDate } from '../../components/dates';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
