@@ -42,5 +42,5 @@ const useStyles = themedStyles(({ colors, tint }) => ({
     borderColor: colors.accent,
   },
   ways: { alignSelf: 'stretch', paddingTop: space.s },
-  text: { maxWidth: 360 },
+  text: { maxWidth: 300 },
 }));

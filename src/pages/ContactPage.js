@@ -27,7 +27,7 @@ export function ContactPage({ navigation, route: { params } }) {
     <EmptyState
       icon="chatbubbles-outline"
       title="We're glad to help"
-      text="Sign in to write to us, so that our reply can find you."
+      text="Sign in, so that our reply can find you."
     >
       <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
       {contactDetails}

@@ -1,7 +1,6 @@
 /** @import { Product, Variant } from '../../server/rules/shapes/catalog.js' */
 /** @import { Block } from '../components/Skeleton' */
 /** @import { ApiError } from '../state/http' */
-import { Fragment } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { openingVariant } from '../../server/rules/variantChoice.js';
 import { BelowTheFold } from '../components/BelowTheFold';
@@ -12,7 +11,7 @@ import { Column, Row } from '../components/Layout';
 import { Loadable } from '../components/Loadable';
 import { Page } from '../components/Page';
 import { Skeleton } from '../components/Skeleton';
-import { pageWidths, space } from '../components/theme';
+import { pageWidths, space, useIsWide } from '../components/theme';
 import { reportCrash } from '../platform/crashReports';
 import { useProductQuery } from '../state/catalog';
 import { ColorMatches } from './browse/ColorMatches';
@@ -90,8 +89,14 @@ function ProductDetails({ product, variant, onRefresh }) {
   const isSplit = useIsSplit();
   const photoWidth = usePhotoWidth();
   const Columns = isSplit ? Row : Column;
-  const Lower = isSplit ? Fragment : BelowTheFold;
+  const isWide = useIsWide();
   const buyBar = <BuyBar key={variant.id} product={product} variant={variant} />;
+  const about = (
+    <>
+      <Description text={product.description} />
+      <CraftFacts product={product} variant={variant} />
+    </>
+  );
 
   return (
     <Page width="wide" footer={!isSplit && buyBar} onRefresh={onRefresh}>
@@ -118,13 +123,11 @@ function ProductDetails({ product, variant, onRefresh }) {
             {isSplit && buyBar}
             <BuyingNotes product={product} variant={variant} />
           </Column>
-          <Lower>
-            <Description text={product.description} />
-            <CraftFacts product={product} variant={variant} />
-          </Lower>
+          {isWide && about}
         </Column>
       </Columns>
       <BelowTheFold>
+        {!isWide && about}
         <ColorMatches product={product} variant={variant} />
         <CrashBoundary onCrash={reportCrash}>
           <NewestReviews productId={product.id} />

@@ -17,8 +17,8 @@ export function StashPage() {
       header={
         total > 0 && (
           <Text color="muted">
-            {counted(total, 'supply', 'supplies')} on your shelves. We mark what you own as you
-            browse, so you won't buy it twice.
+            {counted(total, 'supply', 'supplies')} on your shelves. We mark them as you browse, so
+            you won't buy one twice.
           </Text>
         )
       }

@@ -115,9 +115,9 @@ export function SignInForm({ firstMode = 'sign-in', onSignedIn, children }) {
 function ShopWindow() {
   // The screen's height, because a keyboard can shrink the window under a focused field.
   const isTall = Dimensions.get('screen').height >= TALL_SCREEN;
-  const pictured = useCollectionsQuery().data?.items.filter(({ imageUrl }) => imageUrl) ?? [];
+  const covers = useCollectionsQuery().data?.items.flatMap(({ coverUrl }) => coverUrl ?? []) ?? [];
   if (!isTall) return null;
-  return <PhotoFan urls={[0, 1, 2].map((place) => pictured[place]?.imageUrl)} width={64} />;
+  return <PhotoFan urls={[0, 1, 2].map((place) => covers[place])} width={64} />;
 }
 
 function Agreement() {

@@ -23,7 +23,7 @@ import {
 export const MODES = {
   'sign-in': {
     title: 'Welcome back',
-    text: 'Sign in to check out, and to have your cart, wishlist and orders on every device.',
+    text: 'Sign in to check out and see your orders.',
     action: 'Sign in',
     call: 'signin',
     rules: signInRules,

@@ -7,6 +7,8 @@ import { radius, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useCartActions, useOfferCode } from '../../state/cart/useCart';
 
+const NO_BREAK = '\u00a0';
+
 /** @param {{ promotion: import('../../../server/rules/shapes/promotion.js').Banner }} props */
 export function PromotionBanner({ promotion }) {
   const styles = useStyles();
@@ -15,7 +17,8 @@ export function PromotionBanner({ promotion }) {
   // The end is exclusive, so the last day is the one just before it.
   const end = new Date(Date.parse(endsAt) - 1);
   const lastDay = `${MONTHS[end.getMonth()]} ${end.getDate()}`;
-  const terms = [headline && offer, code && `Through ${lastDay}`].filter(Boolean).join(' · ');
+  const until = `Through ${lastDay}`.replaceAll(' ', NO_BREAK);
+  const terms = [headline && offer, code && until].filter(Boolean).join(' · ');
   return (
     <Patch role="region" aria-label="Promotion">
       <Row gap="m" wrap>
