@@ -63,12 +63,12 @@ export function scan(index, candidates, filter, { order, size, after }) {
 
     if (price < 0) continue;
     total += 1;
-    const relevance = penaltyOf(hit) * TITLE_LENGTHS + index.titleLengths[slot];
-    const key =
-      perCent * price +
-      perDistance * distance +
-      perMs * index.publishTimes[slot] +
-      perRelevance * relevance;
+    // Each array that is read costs a miss in the processor's cache, so only the order's own is.
+    let key = perCent * price + perDistance * distance;
+    if (perMs !== 0) key += perMs * index.publishTimes[slot];
+    if (perRelevance !== 0) {
+      key += perRelevance * (penaltyOf(hit) * TITLE_LENGTHS + index.titleLengths[slot]);
+    }
     if (key <= ranking.worstKey) ranking.offer(slot, key);
   }
   return { ranking, total, counts: tally.finish() };
