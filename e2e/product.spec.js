@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { addProduct, buy } from '../server/testing/shopping.js';
-import { expect, openAs, seen, test } from './support/test.js';
+import { DESKTOP, expect, goOffline, openAs, seen, test } from './support/test.js';
 
 async function uploadPhoto(staff, background) {
   const picture = sharp({ create: { width: 400, height: 400, channels: 3, background } });
@@ -42,6 +42,19 @@ test('choosing a variant changes the price, stock, photo and address', async ({ 
   for (const text of ['$7.50', '25% off', '$3.75 per oz', 'Only 3 left']) {
     await expect(seen(page, text)).toBeVisible();
   }
+});
+
+test('a photo that could not load offline arrives with the connection', async ({ page, staff }) => {
+  const { id, title } = await addProduct(staff, { imageUrls: [await uploadPhoto(staff, 'teal')] });
+  await page.goto(`/products/${id}`);
+  const photo = page.getByRole('img', { name: title });
+  await expect(photo).toBeVisible();
+  await goOffline(page);
+  // A wider window needs a larger copy.
+  await page.setViewportSize(DESKTOP);
+  await expect(photo).toBeHidden();
+  await page.context().setOffline(false);
+  await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
 
 test('many shades open in a sheet that can be searched', async ({ page, staff }) => {

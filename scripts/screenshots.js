@@ -61,10 +61,7 @@ async function photograph(state, stops, accounts) {
     if (accounts[visitor]) await openAs(page, accounts[visitor], '/api/health');
     for (const { name, path } of wanted) {
       await page.goto(path);
-      await settle(page);
-      await context.setOffline(state === 'offline');
-      await shoot(page, state === 'full' ? name : `${name}.${state}`);
-      await context.setOffline(false);
+      await shoot(page, state === 'full' ? name : `${name}.${state}`, state === 'offline');
     }
     await context.close();
   }
@@ -82,9 +79,15 @@ async function openDevice(state) {
   return context;
 }
 
-async function shoot(page, name) {
+async function shoot(page, name, isOffline) {
   for (const size of sizes) {
     await page.setViewportSize(size);
+    if (isOffline) {
+      // Each width has pictures of its own size, which must arrive first.
+      await page.waitForTimeout(FADE_MS);
+      await settle(page);
+    }
+    await page.context().setOffline(isOffline);
     for (const colorScheme of schemes) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(FADE_MS);
@@ -93,5 +96,6 @@ async function shoot(page, name) {
       await page.screenshot({ path });
       console.log(path);
     }
+    await page.context().setOffline(false);
   }
 }

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { imageAtWidth, placeholderColor } from '../../server/rules/images.js';
+import { watchNetwork } from '../platform/network';
 import { SERVER_URL } from '../platform/server';
 import { Icon } from './Icon';
 import { radius, useTheme } from './theme';
@@ -28,7 +29,7 @@ export function photoUri(url, width) {
  */
 export function Photo({ url, width, height = width, label = '', fit = 'cover', token, style }) {
   const { colors } = useTheme();
-  const [failedUrl, setFailedUrl] = useState('');
+  const [failedUrl, setFailedUrl] = useFailureUntilReconnected();
   const isShown = url && url !== failedUrl;
   const uri = url ? photoUri(url, width) : '';
   // Only our own server is ever sent the token.
@@ -62,6 +63,20 @@ export function Photo({ url, width, height = width, label = '', fit = 'cover', t
       )}
     </View>
   );
+}
+
+/** A page can stay open for days, so a picture that failed offline is tried again. */
+function useFailureUntilReconnected() {
+  const [failedUrl, setFailedUrl] = useState('');
+  useEffect(() => {
+    if (!failedUrl) return;
+    let wasCut = false;
+    return watchNetwork((isConnected) => {
+      if (isConnected && wasCut) setFailedUrl('');
+      wasCut = !isConnected;
+    });
+  }, [failedUrl]);
+  return /** @type {const} */ ([failedUrl, setFailedUrl]);
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ export function NoMatches({ filters: { asked, isFiltered, set, clear } }) {
     <EmptyState
       icon="search-outline"
       title="No matches"
-      text={`We found nothing for “${asked.query}”. Try fewer words, or start from one of these.`}
+      text={`We found nothing for “${asked.query}”. Try fewer or other words.`}
     >
       <Row wrap justify="center" style={{ maxWidth: '100%' }}>
         {words.length > 1 &&
