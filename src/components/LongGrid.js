@@ -52,6 +52,8 @@ function Scroller({ onScroll, ...props }) {
   return (
     <ScrollView
       {...props}
+      // Without it, a browser reports only the start and the end of a scroll.
+      scrollEventThrottle={16}
       onScroll={(event) => event.nativeEvent.layoutMeasurement.height !== 0 && onScroll?.(event)}
     />
   );
