@@ -1,9 +1,15 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /**
- * Draws its children just after the rest of the page has been shown.
+ * Draws its children just after the rest of the page has been shown. `useDeferredValue` would
+ * often draw them before the first frame.
  * @param {{ children: React.ReactNode }} props
  */
 export function BelowTheFold({ children }) {
-  return useDeferredValue(true, false) ? children : null;
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setIsDue(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isDue ? children : null;
 }

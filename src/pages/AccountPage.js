@@ -1,5 +1,6 @@
 /** @import { User } from '../../server/rules/shapes/account.js' */
 import { useDispatch } from 'react-redux';
+import { BelowTheFold } from '../components/BelowTheFold';
 import { Column, Section } from '../components/Layout';
 import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
@@ -25,7 +26,9 @@ export function AccountPage() {
   if (user) return <Overview user={user} />;
   return (
     <SignInForm>
-      <HelpSection />
+      <BelowTheFold>
+        <HelpSection />
+      </BelowTheFold>
     </SignInForm>
   );
 }
@@ -61,7 +64,7 @@ function Overview({ user }) {
           </>
         }
         aside={
-          <>
+          <BelowTheFold>
             <Section title="You">
               <Column gap="none">
                 <ListRow title="Addresses" icon="location-outline" onPress={open('Addresses')} />
@@ -75,7 +78,7 @@ function Overview({ user }) {
             </Section>
             <HelpSection />
             <SignOutButton />
-          </>
+          </BelowTheFold>
         }
       />
     </Page>

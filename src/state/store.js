@@ -27,6 +27,8 @@ export async function openStore() {
     // Immer already freezes the state, and uploads pass through actions as blobs.
     middleware: (defaults) =>
       defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware, epics),
+    // By default a reply would wait for the next frame before its page began to draw.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
   const session = await readSavedSession();
   if (session) store.dispatch(sessionRestored(session));
