@@ -88,6 +88,7 @@ test('on a phone, orders are packed, scanned and found again', async ({ page, st
   await button(page, 'Close').click();
 
   await page.getByRole('textbox', { name: 'Search orders' }).fill('986578788855');
+  await expect(page.getByRole('radio', { name: 'All (3)', checked: true })).toBeInViewport();
   await page.getByRole('link', { name: /Bo Cedar/ }).click();
   await expect(seen(page, 'FedEx 986578788855')).toBeVisible();
 });

@@ -179,7 +179,11 @@ test('the sidebar counts the work that waits, as it gets done', async ({
   await expect(section('Order board')).toBeVisible();
 
   await section('Inbox 1').click();
-  await page.getByRole('link', { name: /gift cards/ }).click();
+  const message = page.getByRole('link', { name: /gift cards/ });
+  await expect(message).toBeVisible();
+  await expect(button(page, 'Back')).toBeHidden();
+  await message.click();
+  await expect(button(page, 'Back')).toBeVisible();
   await button(page, 'Close thread').click();
   await expect(section('Inbox')).toBeVisible();
 });

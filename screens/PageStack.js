@@ -1,6 +1,7 @@
 /** @import { PageProps } from '../src/pages/navigation' */
 import { createStackNavigator } from '@react-navigation/stack';
 import { Header } from '../src/components/Header';
+import { useIsWide } from '../src/components/theme';
 import { backAcrossTabs } from './backAcrossTabs';
 import { FreshMarks } from './FreshMarks';
 import { Guard } from './Guard';
@@ -28,6 +29,7 @@ import { Guard } from './Guard';
  * @property {[idle: string, current: string]} icons
  * @property {PageTable} pages The first is the bottom of the stack.
  * @property {boolean} [isForStaff]
+ * @property {string[]} [sidebarPages] A wide window opens these from a sidebar, so they have no Back.
  * @property {React.ComponentType<LayoutProps>} [Layout] Goes around the stack.
  * @property {React.ComponentType} [HeaderAction] Stands in every page's header.
  */
@@ -36,7 +38,11 @@ const Stack = createStackNavigator();
 
 /** @param {{ screen: Screen }} props */
 export function PageStack({ screen }) {
-  const { pages, Layout, HeaderAction } = screen;
+  const { pages, sidebarPages = [], Layout, HeaderAction } = screen;
+  const isWide = useIsWide();
+  /** @type {(route: { name: string, key: string }, stack: LayoutProps['state']) => boolean} */
+  const isFromSidebar = ({ name, key }, stack) =>
+    isWide && sidebarPages.includes(name) && stack.routes[1]?.key === key;
   return (
     <Stack.Navigator
       UNSTABLE_router={backAcrossTabs(screen)}
@@ -51,7 +57,9 @@ export function PageStack({ screen }) {
               typeof options.headerTitle === 'string' ? options.headerTitle : (options.title ?? '')
             }
             width={pages[route.name].width}
-            onBack={back && navigation.goBack}
+            onBack={
+              back && !isFromSidebar(route, navigation.getState()) ? navigation.goBack : undefined
+            }
             actions={
               <>
                 {options.headerRight?.({})}

@@ -1,5 +1,5 @@
 import { StaffMenuButton, StaffSidebarLayout } from './StaffMenu';
-import { STAFF_PAGES } from './staffPages';
+import { STAFF_PAGES, STAFF_SECTIONS } from './staffPages';
 
 /** @type {import('./PageStack').Screen} */
 export const StaffScreen = {
@@ -8,6 +8,7 @@ export const StaffScreen = {
   icons: ['storefront-outline', 'storefront'],
   pages: STAFF_PAGES,
   isForStaff: true,
+  sidebarPages: Object.keys(STAFF_SECTIONS),
   Layout: StaffSidebarLayout,
   HeaderAction: StaffMenuButton,
 };
