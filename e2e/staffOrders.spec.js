@@ -1,3 +1,4 @@
+import { ODD_CARDS } from '../server/testing/selling.js';
 import { addProduct, ADDRESS, buy, ship } from '../server/testing/shopping.js';
 import { button } from './support/cart.js';
 import { expect, openAs, seen, test } from './support/test.js';
@@ -101,4 +102,13 @@ test("a return is refunded whole, and leads to the shopper's other orders", asyn
 
   await button(page, 'Their orders').click();
   await expect(page.getByRole('link', { name: /Test Shopper/ })).toHaveCount(2);
+});
+
+test('a disputed order is packed only on purpose', async ({ page, staff, shopper }) => {
+  const [{ id: variantId }] = (await addProduct(staff)).variants;
+  const { id } = await buy(shopper, variantId, { card: ODD_CARDS.disputed });
+  await expect.poll(async () => (await staff.get('/staff/dashboard')).onHold).toBe(1);
+  await openAs(page, staff, `/staff/orders/${id}`);
+  await button(page, 'Start packing anyway').click();
+  await expect(button(page, 'Mark shipped anyway')).toBeVisible();
 });

@@ -79,7 +79,7 @@ export function CollectionsPage({ navigation }) {
     return (
       <Column gap="none">
         <Text variant="small" color="muted">
-          Home shows them in this order. Open one to change it.
+          Home shows them in this order.
         </Text>
         {items.map((collection, at) => (
           <Fragment key={collection.id}>

@@ -10,7 +10,7 @@ import { Page } from '../../components/Page';
 import { SideBySide } from '../../components/SideBySide';
 import { useIsWide } from '../../components/theme';
 import { useStaffProductQuery } from '../../state/staffCatalog';
-import { useStoreSettingsQuery } from '../../state/storeDetails';
+import { useStoreDetailsQuery } from '../../state/storeDetails';
 import { useDiscardQuestion, useOpenPath, usePageNavigation, usePageTitle } from '../navigation';
 import { CollectionPicker } from './catalog/CollectionPicker';
 import { useUploadPhotos } from './catalog/useUploadPhotos';
@@ -33,7 +33,7 @@ export function ProductEditorPage({ route }) {
   });
   usePageTitle(isNew ? 'New product' : query.data?.title);
   return (
-    <Loadable query={useStoreSettingsQuery()}>
+    <Loadable query={useStoreDetailsQuery()}>
       {({ timeZone }) =>
         storedId ? (
           <Loadable query={query}>

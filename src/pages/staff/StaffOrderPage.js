@@ -93,7 +93,7 @@ function Items({ order }) {
         onOpen={({ productId }) => navigation.navigate('ProductEditor', { id: productId })}
         renderExtra={({ groundOnly }) =>
           groundOnly && (
-            <Row style={UNDER_LINE_TITLE}>
+            <Row style={{ marginLeft: UNDER_LINE_TITLE.marginLeft }}>
               <Tag tone="warn" label="Ground only" />
             </Row>
           )

@@ -24,7 +24,7 @@ export function StaffThreadPage({ navigation, route: { params } }) {
           action={
             thread.status !== 'closed' && (
               <Button
-                kind="secondary"
+                kind="quiet"
                 small
                 label="Close thread"
                 busy={isLoading}

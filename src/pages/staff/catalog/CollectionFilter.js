@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { Chip } from '../../../components/Choice';
 import { RadioList } from '../../../components/Select';
@@ -11,7 +12,10 @@ export function CollectionFilter({ value, onChange }) {
   const chosen = collections.find(({ id }) => id === value);
   const options = [
     { value: undefined, label: 'Any collection' },
-    ...collections.map(({ id, title }) => ({ value: id, label: title })),
+    ...sortBy(collections, ({ title }) => title.toLowerCase()).map(({ id, title }) => ({
+      value: id,
+      label: title,
+    })),
   ];
   if (collections.length === 0) return null;
 

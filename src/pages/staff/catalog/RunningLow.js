@@ -1,4 +1,5 @@
 /** @import { StockItem } from '../../../../server/rules/shapes/catalog.js' */
+import { EmptyState } from '../../../components/EmptyState';
 import { Column, Section } from '../../../components/Layout';
 import { useDashboardQuery } from '../../../state/reports';
 import { useStockItemQuery } from '../../../state/staffCatalog';
@@ -6,8 +7,17 @@ import { StockChoice } from './StockFinder';
 
 /** What a delivery most likely holds. @param {{ onPick: (item: StockItem) => void }} props */
 export function RunningLow({ onPick }) {
-  const variants = useDashboardQuery().data?.lowStock ?? [];
-  if (variants.length === 0) return null;
+  const variants = useDashboardQuery().data?.lowStock;
+  if (!variants) return null;
+  if (variants.length === 0) {
+    return (
+      <EmptyState
+        icon="barcode-outline"
+        title="Nothing is running low"
+        text="Low-stock items are listed here, ready to add to a delivery."
+      />
+    );
+  }
   return (
     <Section title="Running low">
       <Column gap="none">

@@ -1,4 +1,5 @@
 /** @import { StaffOrder } from '../../../../server/rules/shapes/fulfilment.js' */
+import { tabOf } from '../../../../server/rules/fulfilment.js';
 import { nextStatus, whyNotAdvance } from '../../../../server/rules/orderFlow.js';
 import { ActionBar } from '../../../components/ActionBar';
 import { Column } from '../../../components/Layout';
@@ -16,6 +17,7 @@ export function canMoveOn(order) {
 /** The one step that the order-flow table allows from here. @param {{ order: StaffOrder }} props */
 export function NextStep({ order }) {
   const status = nextStatus(order.status) ?? order.status;
+  const isOnHold = tabOf(order) === 'on_hold';
   const [advance] = useAdvanceOrderMutation();
   const form = useForm({
     initial: { tracking: '' },
@@ -23,7 +25,8 @@ export function NextStep({ order }) {
   });
   return (
     <ActionBar
-      label={STEP_LABELS[status]}
+      kind={isOnHold ? 'secondary' : 'primary'}
+      label={isOnHold ? `${STEP_LABELS[status]} anyway` : STEP_LABELS[status]}
       problem={form.error}
       busy={form.isBusy}
       onPress={form.submit}

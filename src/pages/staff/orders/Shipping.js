@@ -32,25 +32,23 @@ export function Shipping({ order }) {
   const { email, tracking, trackingUrl, carrier } = order;
   return (
     <>
-      <Section
-        title="Ship to"
-        action={
-          email ? (
+      <Section title="Ship to">
+        <Row align="flex-start">
+          <Column gap="xs" fill>
+            <AddressText address={order.addressSnapshot} />
+            <Text variant="small" color="muted" selectable>
+              {email ?? 'This account has been deleted.'}
+            </Text>
+          </Column>
+          {email ? (
             <Button
               kind="quiet"
               small
               label="Their orders"
               onPress={() => navigation.push('OrderBoard', { query: email })}
             />
-          ) : null
-        }
-      >
-        <Column gap="xs">
-          <AddressText address={order.addressSnapshot} />
-          <Text variant="small" color="muted" selectable>
-            {email ?? 'This account has been deleted.'}
-          </Text>
-        </Column>
+          ) : null}
+        </Row>
         {canCorrectAddress(order) && (
           <Row wrap>
             {isPackable(order) && <Button kind="secondary" small label="Packing slip" {...slips} />}

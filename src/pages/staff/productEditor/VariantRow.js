@@ -12,7 +12,7 @@ import { ColorDot } from './ColorField';
 import { labelOf } from './productDraft';
 
 /** Shares of a table's width. */
-const SHARES = { name: 1.5, sku: 1.25, price: 1, stock: 0.85 };
+const SHARES = { name: 1.5, sku: 1.25, price: 1.15, stock: 0.85 };
 const DETAILS_WIDTH = 60;
 
 /** Whether the editor's main column has room for a variant on one line. */
