@@ -1,23 +1,9 @@
 /** @import { Shop } from '../../shop.js' */
-import { RATING_VALUES, summarizeRatings } from '../../rules/reviews.js';
+import { summarizeRatings } from '../../rules/reviews.js';
 import { transact } from '../../shop.js';
 import { noteCatalogChange } from '../search/changes.js';
 import { withdrawAlertsOfEmptyQueues } from './alerts.js';
-
-/**
- * How many shown reviews gave each rating. It reads an index alone.
- * @type {(shop: Shop, productId: string) => Promise<number[]>}
- */
-export async function histogramOf(shop, productId) {
-  const rows = await shop.db
-    .selectFrom('reviews')
-    .select(({ fn }) => ['rating', fn.countAll().as('count')])
-    .where('productId', '=', productId)
-    .where('hidden', '=', false)
-    .groupBy('rating')
-    .execute();
-  return RATING_VALUES.map((stars) => Number(rows.find((row) => row.rating === stars)?.count ?? 0));
-}
+import { histogramOf } from './readReviews.js';
 
 /**
  * Every change to a product's reviews goes through here. The product's row is locked first, so

@@ -4,9 +4,13 @@
 import { pageOf } from '../../adapters/database/paging.js';
 import { notFound } from '../../refusals.js';
 import { isPublished } from '../../rules/catalog.js';
-import { authorNameOf, reviewPhotoUrl, summarizeRatings } from '../../rules/reviews.js';
+import {
+  authorNameOf,
+  RATING_VALUES,
+  reviewPhotoUrl,
+  summarizeRatings,
+} from '../../rules/reviews.js';
 import { timestamp } from '../../shop.js';
-import { histogramOf } from './ratings.js';
 
 /** The name is looked up for each row sent, so that a count needs no join. @param {Shop} shop */
 export const selectReviews = (shop) =>
@@ -78,6 +82,21 @@ export async function publishedProductId(shop, idOrHandle) {
     .executeTakeFirst();
   if (!product || !isPublished(product, timestamp(shop))) throw notFound('product');
   return product.id;
+}
+
+/**
+ * How many shown reviews gave each rating. It reads an index alone.
+ * @type {(shop: Shop, productId: string) => Promise<number[]>}
+ */
+export async function histogramOf(shop, productId) {
+  const rows = await shop.db
+    .selectFrom('reviews')
+    .select(({ fn }) => ['rating', fn.countAll().as('count')])
+    .where('productId', '=', productId)
+    .where('hidden', '=', false)
+    .groupBy('rating')
+    .execute();
+  return RATING_VALUES.map((stars) => Number(rows.find((row) => row.rating === stars)?.count ?? 0));
 }
 
 /**
