@@ -1,5 +1,6 @@
 /** @import { Tables } from './tables/tables.js' */
 import { sql } from 'kysely';
+import { batchesOf } from '../../batches.js';
 
 /** Each row is compared with every id in its statement. */
 const ROWS_AT_ONCE = 100;
@@ -12,10 +13,7 @@ const ROWS_AT_ONCE = 100;
  * @param {(import('kysely').Updateable<Tables[Table]> & { id: string })[]} rows Plain values, for the same columns.
  */
 export async function updateRows(db, table, rows) {
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    const batch = /** @type {Record<string, unknown>[]} */ (
-      rows.slice(start, start + ROWS_AT_ONCE)
-    );
+  for (const batch of batchesOf(/** @type {Record<string, unknown>[]} */ (rows), ROWS_AT_ONCE)) {
     const columns = Object.keys(batch[0]).filter((column) => column !== 'id');
     const assignments = columns.map((name) => {
       const cases = batch.map((row) => sql`when ${row.id} then ${row[name]}`);

@@ -4,6 +4,7 @@
 /** @import { Shop } from '../../shop.js' */
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { updateRows } from '../../adapters/database/updateRows.js';
+import { batchesOf } from '../../batches.js';
 import { enforce, malformed, notFound } from '../../refusals.js';
 import { productRules, repricingRules, REPRICINGS, tidyTags } from '../../rules/catalog.js';
 import { formatCents } from '../../rules/money.js';
@@ -119,8 +120,8 @@ async function reprice(tx, staff, products, { mode, value = 0 }) {
     changedCounts.set(productId, (changedCounts.get(productId) ?? 0) + 1);
   }
 
-  for (let start = 0; start < repriced.length; start += ROWS_AT_ONCE) {
-    await updateRows(tx.db, 'variants', repriced.slice(start, start + ROWS_AT_ONCE));
+  for (const batch of batchesOf(repriced, ROWS_AT_ONCE)) {
+    await updateRows(tx.db, 'variants', batch);
     await yieldToRequests();
   }
   const entries = products.flatMap(({ id, title }) => {

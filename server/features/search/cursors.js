@@ -1,6 +1,6 @@
 /** @import { Place } from './index/ranking.js' */
 import { crc32 } from 'node:zlib';
-import { malformed } from '../../refusals.js';
+import { foreignCursor } from '../../refusals.js';
 
 /**
  * A cursor is the last product's place in the order, so it stays good while the catalog changes
@@ -21,7 +21,6 @@ export function cursorAt(order, { key, id }) {
 export function placeOf(order, cursor) {
   const [key, id] = Buffer.from(cursor, 'base64url').toString().split(' ');
   const place = { key: Number(key), id };
-  if (cursorAt(order, place) !== cursor)
-    throw malformed('That cursor did not come from this list.');
+  if (cursorAt(order, place) !== cursor) throw foreignCursor();
   return place;
 }

@@ -1,13 +1,13 @@
 /** @import { MissedSearch } from '../../rules/shapes/search.js' */
 /** @import { Shop } from '../../shop.js' */
-import { perShop, timestamp } from '../../shop.js';
+import { DAY_SECONDS, perShop, timestamp } from '../../shop.js';
 import { liveIndexOf } from './liveIndex.js';
 import { matchText } from './text/matchText.js';
 import { wordsOf } from './text/words.js';
 
 const MAX_UNSAVED = 200;
 const MAX_ROWS = 5000;
-const KEEP_SECONDS = 90 * 24 * 3600;
+const KEEP_SECONDS = 90 * DAY_SECONDS;
 /** Read beyond those asked for, since some may find something by now. */
 const SPARE_ROWS = 20;
 
