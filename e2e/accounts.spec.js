@@ -220,7 +220,7 @@ test('staff invite someone, who joins by the code in the outbox', async ({
   await press(page, `Remove ${email}`);
   await press(page, 'Remove from staff');
   await expect(seen(page, 'Removed from staff')).toBeVisible();
-  await packer.reload();
-  await expect(packer.getByRole('tab', { name: 'Account' })).toBeVisible();
+  await packer.getByRole('tab', { name: 'Staff' }).click();
+  await expect(packer.getByRole('heading', { name: 'Staff only' })).toBeVisible();
   await expect(packer.getByRole('tab', { name: 'Staff' })).toBeHidden();
 });

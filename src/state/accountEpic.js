@@ -1,6 +1,6 @@
 /** @import { Account } from '../../server/rules/shapes/account.js' */
 /** @import { Epic } from './store' */
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, isRejectedWithValue } from '@reduxjs/toolkit';
 import { combineEpics } from 'redux-observable';
 import {
   distinctUntilChanged,
@@ -27,10 +27,15 @@ import { storeDetailsApi } from './storeDetails';
 const ENDED_KEY = 'endedSessions';
 const { account, changeProfile, changeEmail } = accountApi.endpoints;
 
+/** @param {import('./store').Action} action */
+const isStaffRefusal = (action) =>
+  isRejectedWithValue(action) &&
+  /** @type {import('./http').ApiError} */ (action.payload).code === 'staff_only';
+
 /** The saved user can be stale: the name, consent or staff flag may have changed elsewhere. @type {Epic} */
 const refreshUser = (action$, state$) =>
   action$.pipe(
-    filter(isComeback),
+    filter((action) => isComeback(action) || isStaffRefusal(action)),
     startWith(null),
     map(() => state$.value.session.token),
     filter(Boolean),
