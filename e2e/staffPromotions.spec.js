@@ -23,8 +23,10 @@ test('a promotion must be made public or private, shows on Home, and is sent onc
 
   await page.getByRole('radio', { name: /^Public/ }).click();
   await expect(page.getByRole('region', { name: 'Promotion' })).toHaveText(
-    /10% off.*Through January 31.*SPARKLE10/,
+    /10% off.*Through\sJanuary\s31.*SPARKLE10/,
   );
+  await button(page, 'Tap to use SPARKLE10').click();
+  await expect(seen(page, 'In your cart')).toBeHidden();
   await button(page, 'Save promotion').click();
   await button(page, 'Send notification').click();
   await button(page, 'Send now').click();

@@ -9,8 +9,11 @@ import { useCartActions, useOfferCode } from '../../state/cart/useCart';
 
 const NO_BREAK = '\u00a0';
 
-/** @param {{ promotion: import('../../../server/rules/shapes/promotion.js').Banner }} props */
-export function PromotionBanner({ promotion }) {
+/**
+ * @param {{ promotion: import('../../../server/rules/shapes/promotion.js').Banner, isPreview?: boolean }} props
+ *   A preview's code may not exist yet, so a tap on it does nothing.
+ */
+export function PromotionBanner({ promotion, isPreview }) {
   const styles = useStyles();
   const { code, headline, endsAt } = promotion;
   const offer = code ? describeOffer(promotion) : '';
@@ -32,18 +35,22 @@ export function PromotionBanner({ promotion }) {
             </Text>
           )}
         </Column>
-        {code && <CodeButton offer={{ ...promotion, code }} />}
+        {code && <CodeButton offer={{ ...promotion, code }} isPreview={isPreview} />}
       </Row>
     </Patch>
   );
 }
 
-/** @param {{ offer: import('../../../server/rules/shapes/promotion.js').Offer }} props */
-function CodeButton({ offer }) {
+/** @param {{ offer: import('../../../server/rules/shapes/promotion.js').Offer, isPreview?: boolean }} props */
+function CodeButton({ offer, isPreview }) {
   const { keep } = useCartActions();
   const isApplied = useOfferCode() === offer.code;
   return (
-    <Touchable onPress={() => keep({ offer })} aria-live="polite" style={useStyles().code}>
+    <Touchable
+      onPress={() => isPreview || keep({ offer })}
+      aria-live="polite"
+      style={useStyles().code}
+    >
       <Text variant="caption" color={isApplied ? 'good' : 'muted'}>
         {isApplied ? 'In your cart' : 'Tap to use'}
       </Text>

@@ -21,7 +21,10 @@ export function BannerPreview({ draft }) {
   const offer = { code: code && foldCode(code), kind, value, minSubtotalCents };
   return (
     <Section title="On Home">
-      <PromotionBanner promotion={{ ...offer, id: '', headline, endsAt: dayAfter.toISOString() }} />
+      <PromotionBanner
+        isPreview
+        promotion={{ ...offer, id: '', headline, endsAt: dayAfter.toISOString() }}
+      />
     </Section>
   );
 }
