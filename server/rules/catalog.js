@@ -2,6 +2,7 @@ import { check, text } from './fields.js';
 import { isStoredImage } from './images.js';
 import { MAX_CENTS, MAX_STOCK } from './limits.js';
 import { formatCents } from './money.js';
+import { withCommas } from './wording.js';
 
 export const MAX_OPTION_AXES = 3;
 export const MAX_PHOTOS = 250;
@@ -65,7 +66,7 @@ export const labelOfOptions = (options) => options.map((value) => value.trim()).
 /** @type {(name: string, min: number, max: number) => (value: number | null) => string | false} */
 const outsideRange = (name, min, max) => (value) =>
   !(Number.isInteger(value) && Number(value) >= min && Number(value) <= max) &&
-  `${name} must be a whole number from ${min} to ${max.toLocaleString('en-US')}.`;
+  `${name} must be a whole number from ${min} to ${withCommas(max)}.`;
 
 const priceFault = (/** @type {number | null} */ cents) =>
   !(Number(cents) >= 1 && Number(cents) <= MAX_CENTS) &&

@@ -1,6 +1,7 @@
 /** How a cell's text becomes a value. A reader throws `BadValue` with what is wrong. */
 import { MAX_CENTS, MAX_STOCK } from '../../rules/limits.js';
 import { formatCents, parseDollars } from '../../rules/money.js';
+import { withCommas } from '../../rules/wording.js';
 
 export class BadValue extends Error {}
 
@@ -58,7 +59,7 @@ export function count(cell) {
     /^([+-]?(?:\d+|\d{1,3}(?:,\d{3})+|\d{1,3}(?:\.\d{3})+))(?:[.,]00?)?$/.exec(plain) ?? [];
   if (!whole) throw new BadValue('is not a whole number.');
   const number = Number(whole.replace(/[.,]/g, ''));
-  if (number > MAX_STOCK) throw new BadValue(`is more than ${MAX_STOCK.toLocaleString('en-US')}.`);
+  if (number > MAX_STOCK) throw new BadValue(`is more than ${withCommas(MAX_STOCK)}.`);
   return number || 0;
 }
 

@@ -1,4 +1,5 @@
 import { MAX_VARIANTS } from '../../../rules/limits.js';
+import { withCommas } from '../../../rules/wording.js';
 
 /**
  * Every way to take one value from each list, or null when a product cannot hold so many.
@@ -12,4 +13,4 @@ export function combinations(lists) {
   );
 }
 
-export const TOO_MANY_VARIANTS = `A product can have at most ${MAX_VARIANTS.toLocaleString('en-US')} variants.`;
+export const TOO_MANY_VARIANTS = `A product can have at most ${withCommas(MAX_VARIANTS)} variants.`;

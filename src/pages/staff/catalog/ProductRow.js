@@ -1,7 +1,7 @@
 /** @import { ProductSummary, Standing } from '../../../../server/rules/shapes/catalog.js' */
 import { memo } from 'react';
 import { formatCents } from '../../../../server/rules/money.js';
-import { counted } from '../../../../server/rules/wording.js';
+import { counted, withCommas } from '../../../../server/rules/wording.js';
 import { Column, Row } from '../../../components/Layout';
 import { Photo } from '../../../components/Photo';
 import { TableItem } from '../../../components/Table';
@@ -30,7 +30,7 @@ function priceRange({ minPriceCents, maxPriceCents, isOnSale }) {
 function StockText({ product: { stock } }) {
   return (
     <Text variant="small" color={stock === 0 ? 'bad' : 'text'}>
-      {stock === 0 ? 'Sold out' : `${stock.toLocaleString('en-US')} in stock`}
+      {stock === 0 ? 'Sold out' : `${withCommas(stock)} in stock`}
     </Text>
   );
 }

@@ -1,4 +1,5 @@
 /** @import { Dashboard } from '../../../../server/rules/shapes/fulfilment.js' */
+import { withCommas } from '../../../../server/rules/wording.js';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -45,7 +46,7 @@ export function Tasks({ today }) {
           >
             <Row justify="space-between">
               <Text variant="title" role="none" color={color}>
-                {count.toLocaleString('en-US')}
+                {withCommas(count)}
               </Text>
               <Icon name={icon} color={color} />
             </Row>

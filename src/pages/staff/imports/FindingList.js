@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { findingLines } from '../../../../server/rules/imports.js';
+import { withCommas } from '../../../../server/rules/wording.js';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
@@ -18,7 +19,7 @@ export function FindingList({ title, count, lines }) {
         <Text variant="strong" style={{ flexShrink: 1 }}>
           {title}
         </Text>
-        <Tag label={count.toLocaleString('en-US')} />
+        <Tag label={withCommas(count)} />
       </Row>
       {shown.map((line, place) => (
         <Text key={place} variant="small" color="muted" selectable style={{ maxWidth: '100%' }}>

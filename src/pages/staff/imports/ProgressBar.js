@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { withCommas } from '../../../../server/rules/wording.js';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { radius, themedStyles } from '../../../components/theme';
@@ -20,7 +21,7 @@ export function ProgressBar({ things, done, total }) {
         <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
       <Text variant="small" color="muted">
-        {`${done.toLocaleString('en-US')} of ${total.toLocaleString('en-US')} ${things}`}
+        {`${withCommas(done)} of ${withCommas(total)} ${things}`}
       </Text>
     </Column>
   );

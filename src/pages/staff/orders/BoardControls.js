@@ -1,6 +1,7 @@
 /** @import { BoardCounts } from '../../../../server/rules/shapes/fulfilment.js' */
 import { useState } from 'react';
 import { BOARD_TABS } from '../../../../server/rules/fulfilment.js';
+import { withCommas } from '../../../../server/rules/wording.js';
 import { IconButton } from '../../../components/Button';
 import { ChipTabs } from '../../../components/ChipTabs';
 import { Chip } from '../../../components/Choice';
@@ -25,7 +26,7 @@ export function BoardControls({ filters, counts, onChange, actions }) {
   const searchBox = useSearchBox(filters.query, (query) => onChange({ query, tab: undefined }));
   const tabs = BOARD_TABS.map((tab) => ({
     value: tab,
-    label: counts ? `${TABS[tab].label} (${counts[tab].toLocaleString('en-US')})` : TABS[tab].label,
+    label: counts ? `${TABS[tab].label} (${withCommas(counts[tab])})` : TABS[tab].label,
   }));
 
   return (
