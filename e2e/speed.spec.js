@@ -1,7 +1,7 @@
 import { ENTRY_BUDGET_KB, entryKilobytes } from '../scripts/web/entry.js';
-import { addProduct } from '../server/testing/shopping.js';
+import { addProduct, addToCart, checkOut } from '../server/testing/shopping.js';
 import { cards } from './support/browsing.js';
-import { expect, test } from './support/test.js';
+import { expect, openAs, test } from './support/test.js';
 
 const tab = (page, name) => page.getByRole('tab', { name });
 const emptyCart = (page) => page.getByRole('heading', { name: /cart is empty/ });
@@ -46,6 +46,31 @@ test.describe('with no service worker', () => {
     await page.unrouteAll();
     await retry.click();
     await expect(emptyCart(page)).toBeVisible();
+  });
+
+  test("the page asks ahead for just what Home's first draw needs", async ({ page, staff }) => {
+    await addProduct(staff);
+    const asked = [];
+    page.on('request', (request) => asked.push(request.url().split('/api')[1]));
+    await page.goto('/');
+    await expect(cards(page)).toBeVisible();
+    const ahead = await page
+      .locator('link[as=fetch]')
+      .evaluateAll((links) => links.map((link) => link.href.split('/api')[1]));
+    expect(ahead).toHaveLength(4);
+    const others = asked.filter((path) => path && !path.includes('limit=48'));
+    expect(others.sort()).toEqual(ahead.sort());
+  });
+
+  test("Home shows a shopper's own held unit as in stock", async ({ page, staff, shopper }) => {
+    const { variants } = await addProduct(staff, { stock: 1 });
+    await addToCart(shopper, variants[0].id);
+    await checkOut(shopper);
+    await page.goto('/');
+    await expect(cards(page)).toContainText('Sold out');
+    await openAs(page, shopper, '/');
+    await expect(cards(page)).toBeVisible();
+    await expect(cards(page)).not.toContainText('Sold out');
   });
 
   test('Home and a product need only the first download', async ({ page, staff }) => {

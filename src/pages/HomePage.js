@@ -13,6 +13,7 @@ import { Skeleton } from '../components/Skeleton';
 import { Text } from '../components/Text';
 import { space, useIsWide } from '../components/theme';
 import { useProductGridPrefetch } from '../state/search';
+import { useUser } from '../state/session';
 import { useStoreDetailsQuery } from '../state/storeDetails';
 import { NoProductsYet } from './browse/NoProductsYet';
 import { ProductTile } from './browse/ProductTile';
@@ -75,6 +76,7 @@ function Storefront({ seeAll }) {
               <BelowTheFold>
                 <ColorInvitation />
                 <PrefetchAllProducts />
+                {items.some((card) => !card.inStock) && <RecheckStock reload={newest.refetch} />}
                 <Grid items={items.slice(firstRows)} renderItem={renderTile} />
                 {total > items.length && (
                   <Button
@@ -92,6 +94,17 @@ function Storefront({ seeAll }) {
       )}
     </Loadable>
   );
+}
+
+/**
+ * The website first asks for Home as a guest, to whom a shopper's own held unit looks sold out.
+ * @param {{ reload: () => unknown }} props
+ */
+function RecheckStock({ reload }) {
+  const isSignedIn = Boolean(useUser());
+  const recheck = useEffectEvent(() => void (isSignedIn && reload()));
+  useEffect(() => recheck(), []);
+  return null;
 }
 
 /** "See all" and the Search tab both open on this grid. */
