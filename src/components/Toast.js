@@ -10,7 +10,7 @@ const ARRIVAL = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'w
 
 /**
  * Floats near the top, where it covers neither the main action nor the tabs. On a phone it
- * keeps to the right, clear of Back and the title.
+ * keeps to the right, so a short one leaves Back and the title clear.
  * @param {{ text: string, isError?: boolean, top: number, action?: { label: string, onPress: () => void } }} props
  */
 export function Toast({ text, isError, top, action }) {
