@@ -223,6 +223,31 @@ test('signing out empties the cart on this device only', async ({ page, staff, s
   await expectOnServer(shopper, [1]);
 });
 
+test('a sign-out that is cut short is finished at the next visit', async ({
+  page,
+  staff,
+  shopper,
+}) => {
+  await openCartWith(page, { staff, shopper });
+  await page.getByRole('tab', { name: /^Account/ }).click();
+  await button(page, 'Sign out').waitFor();
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain(`cache.1.${shopper.user.id}`);
+  // These writes wait their turn behind the locks, which last until the page is left.
+  await page.evaluate(() => {
+    for (const name of ['cart', 'cache', 'endedSessions']) {
+      navigator.locks.request(name, () => new Promise(() => {}));
+    }
+  });
+  await button(page, 'Sign out').click();
+  await expect(cartTab(page)).toHaveAccessibleName('Cart');
+
+  await page.goto('/cart');
+  await expect(seen(page, 'Your cart is empty')).toBeVisible();
+  await expect.poll(stored).not.toMatch(new RegExp(`${shopper.user.id}|${shopper.token}`));
+  expect((await shopper.call('GET', '/me')).status).toBe(401);
+});
+
 test("changes to a guest's lines are flagged until accepted", async ({ page, staff }) => {
   const product = await addProduct(staff, { stock: 5 });
   const [{ id }] = product.variants;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { deletionRules } from '../../server/rules/account.js';
 import { Button } from '../components/Button';
 import { Callout } from '../components/Callout';
@@ -10,7 +9,8 @@ import { Page } from '../components/Page';
 import { Text } from '../components/Text';
 import { useDeleteAccountMutation } from '../state/account';
 import { useIsOffline } from '../state/connection';
-import { signedOut, useUser } from '../state/session';
+import { useUser } from '../state/session';
+import { useSignOut } from '../state/signOut';
 import { useStoreDetailsQuery } from '../state/storeDetails';
 import { PasswordField } from './account/fields';
 import { useForm } from './useForm';
@@ -29,7 +29,7 @@ const LAST_QUESTION = {
  */
 export function DeleteAccountPage({ navigation }) {
   const user = useUser();
-  const dispatch = useDispatch();
+  const signOut = useSignOut();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
   const storeName = useStoreDetailsQuery().data?.name ?? 'store';
@@ -43,7 +43,7 @@ export function DeleteAccountPage({ navigation }) {
       await deleteAccount(values).unwrap();
       form.reset();
       setIsDeleted(true);
-      dispatch(signedOut());
+      await signOut();
     },
   });
 

@@ -2,29 +2,15 @@
 /** @import { Epic } from './store' */
 import { isAnyOf, isRejectedWithValue } from '@reduxjs/toolkit';
 import { combineEpics } from 'redux-observable';
-import {
-  distinctUntilChanged,
-  filter,
-  ignoreElements,
-  map,
-  merge,
-  mergeMap,
-  pairwise,
-  startWith,
-  switchMap,
-  tap,
-} from 'rxjs';
+import { filter, ignoreElements, map, mergeMap, startWith, switchMap, tap } from 'rxjs';
 import { startCrashReports } from '../platform/crashReports';
-import { inTurn } from '../platform/inTurn';
-import { secureStorage } from '../platform/secureStorage';
 import { accountApi, userOf } from './account';
-import { post } from './api';
 import { send } from './http';
 import { isComeback, pushEpic } from './pushEpics';
 import { sessionExpired, userChanged } from './session';
+import { endSessionsOnServer } from './signOut';
 import { storeDetailsApi } from './storeDetails';
 
-const ENDED_KEY = 'endedSessions';
 const { account, changeProfile, changeEmail } = accountApi.endpoints;
 
 /** @param {import('./store').Action} action */
@@ -61,48 +47,6 @@ const followAccount = (action$) =>
       ]),
     ]),
   );
-
-/** @param {(tokens: string[]) => string[]} change */
-const changeEndedSessions = (change) =>
-  inTurn(ENDED_KEY, async () => {
-    const saved = await secureStorage.read(ENDED_KEY);
-    const tokens = change(JSON.parse(saved ?? '[]'));
-    const text = tokens.length > 0 ? JSON.stringify(tokens) : null;
-    if (text !== saved) await secureStorage.write(ENDED_KEY, text);
-    return tokens;
-  });
-
-/** @param {string[]} justEnded */
-async function reportEndedSessions(justEnded) {
-  const tokens = await changeEndedSessions((saved) => [...saved, ...justEnded]).catch(
-    () => justEnded,
-  );
-  for (const token of tokens) {
-    const { error } = await send(post('/auth/signout'), token);
-    if (error && error.status !== 401) return;
-    await changeEndedSessions((saved) => saved.filter((other) => other !== token)).catch(() => {});
-  }
-}
-
-/**
- * Signing out works offline. The token is kept until the server has ended its session, which is
- * what stops that account's notifications from reaching this phone.
- * @type {Epic}
- */
-const endSessionsOnServer = (action$, state$) =>
-  merge(
-    state$.pipe(
-      map(({ session }) => session.token),
-      distinctUntilChanged(),
-      pairwise(),
-      map(([ended]) => (ended && !state$.value.session.hasExpired ? [ended] : [])),
-    ),
-    action$.pipe(
-      filter(isComeback),
-      startWith(null),
-      map(() => []),
-    ),
-  ).pipe(mergeMap(reportEndedSessions), ignoreElements());
 
 /** @type {Epic} */
 const reportCrashes = (action$) =>

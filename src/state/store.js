@@ -9,6 +9,7 @@ import { connectionSlice } from './connection';
 import { connectionEpic } from './connectionEpics';
 import { sessionRestored, sessionSlice } from './session';
 import { readSavedSession, sessionEpic } from './sessionEpics';
+import { finishInterruptedSignOut } from './signOut';
 import { toastSlice } from './toast';
 
 const reducer = combineSlices(api, sessionSlice, connectionSlice, cartSlice, toastSlice);
@@ -30,7 +31,11 @@ export async function openStore() {
     // By default a reply would wait for the next frame before its page began to draw.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
-  const session = await readSavedSession();
+  const [session] = await Promise.all([
+    readSavedSession(),
+    // Storage that cannot be read must not keep the app from opening.
+    finishInterruptedSignOut().catch(() => {}),
+  ]);
   if (session) store.dispatch(sessionRestored(session));
 
   const closed$ = new Subject();

@@ -1,8 +1,7 @@
-import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Confirm';
 import { useHasUnsentEdits } from '../../state/cart/useCart';
-import { signedOut } from '../../state/session';
+import { useSignOut } from '../../state/signOut';
 
 const UNSENT_EDITS = {
   title: 'Sign out and lose cart changes?',
@@ -13,12 +12,12 @@ const UNSENT_EDITS = {
 };
 
 export function SignOutButton() {
-  const dispatch = useDispatch();
+  const signOut = useSignOut();
   const confirm = useConfirm();
   const hasUnsentEdits = useHasUnsentEdits();
 
-  async function signOut() {
-    if (!hasUnsentEdits || (await confirm(UNSENT_EDITS))) dispatch(signedOut());
+  async function onPress() {
+    if (!hasUnsentEdits || (await confirm(UNSENT_EDITS))) await signOut();
   }
-  return <Button kind="secondary" icon="log-out-outline" label="Sign out" onPress={signOut} />;
+  return <Button kind="secondary" icon="log-out-outline" label="Sign out" onPress={onPress} />;
 }

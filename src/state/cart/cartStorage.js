@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { v4 as uuid } from 'uuid';
 import { inTurn } from '../../platform/inTurn';
 import { announcedRevision, announceRevision } from '../../platform/otherTabs';
-import { emptyCart } from './deviceCart';
+import { applyEvent, emptyCart } from './deviceCart';
 
 export const CART_KEY = 'cart';
 const FORMAT = 1;
@@ -81,3 +81,11 @@ export const changeSavedCart = (change, inMemory) =>
     );
     return after;
   });
+
+/** Leaves alone a cart that has since passed to a guest or another account. @param {string} userId */
+export const forgetCartOf = (userId) =>
+  changeSavedCart(
+    (cart) =>
+      cart.ownerId === userId ? applyEvent(cart, { type: 'signedOut', id: uuid() }) : cart,
+    null,
+  );
