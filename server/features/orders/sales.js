@@ -6,9 +6,10 @@ import { prepared } from '../../adapters/database/prepared.js';
 
 /**
  * As the indexes of sales spell it. Money that reached a cancelled order went back, and was never
- * a sale.
+ * a sale; nor is a payment that the bank took back.
  */
-export const IS_SALE = sql`not voided and status != 'cancelled'`.$castTo();
+export const IS_SALE = sql`not voided and status != 'cancelled'
+  and "disputeStatus" is distinct from 'lost'`.$castTo();
 
 /**
  * What an order line's `soldAt` must be: its order's time of payment, for as long as that is a sale.
@@ -26,6 +27,7 @@ const copyToLines = prepared((db, /** @type {string} */ orderId) =>
  * Keeps `soldAt` true after a change to an order. A paid order's status never becomes `cancelled`.
  * @type {(tx: Shop, orderId: string, changes: Partial<OrderRow>) => Promise<void>}
  */
-export async function dateSoldLines(tx, orderId, { paidAt, voided, refundedCents }) {
-  if (paidAt || voided || refundedCents !== undefined) await copyToLines(tx.db, orderId);
+export async function dateSoldLines(tx, orderId, { paidAt, voided, disputeStatus, refundedCents }) {
+  if (paidAt || voided || disputeStatus || refundedCents !== undefined)
+    await copyToLines(tx.db, orderId);
 }

@@ -229,14 +229,22 @@ test('a dispute shows on the order, alerts staff, and stops packing until it is 
   assert.match(closed, /dispute is closed/);
 });
 
-test('an order whose dispute is lost can be cancelled, which restocks and pays nothing', async (t) => {
+test('an order whose dispute is lost is no sale, and cancelling it restocks and pays nothing', async (t) => {
   const s = await openSellingShop(t);
   const order = await buy(s.shopper, s.variantId, { card: ODD_CARDS.disputed });
+  const reported = async () => [
+    (await s.staff.get('/staff/reports/sales?from=2000-01-01&to=2999-12-31')).total.netTotalCents,
+    (await s.staff.get('/staff/reports/trend')).days.filter((day) => day.orders > 0).length,
+    (await s.staff.get('/staff/reports/best-sellers')).items.length,
+  ];
+  await s.wait(0);
+  assert.deepEqual(await reported(), [order.totalCents, 1, 1]);
   const [dispute] = (await s.stripe().disputes.list({ payment_intent: order.paymentRef })).data;
   await s
     .stripe()
     .disputes.update(dispute.id, { evidence: { uncategorized_text: 'losing_evidence' } });
   await s.wait(0);
+  assert.deepEqual(await reported(), [0, 0, 0]);
 
   assert.equal((await cancel(s, order)).status, 200);
   assert.deepEqual(await standing(s, order), ['refunded', 'disputed', 0]);
