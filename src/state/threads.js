@@ -56,7 +56,7 @@ const threadsApi = api.injectEndpoints({
     markThreadRead: /** @type {Mutation<string, Thread>} */ (
       build.mutation({
         query: (id) => post(`/threads/${id}/read`),
-        invalidatesTags: (thread) => (thread ? ['Threads'] : []),
+        invalidatesTags: (thread) => (thread ? ['Threads', 'Notices'] : []),
       })
     ),
     closeThread: /** @type {Mutation<string, Thread>} */ (

@@ -34,7 +34,8 @@ export async function listNotices(shop, userId, page) {
   const total = await countOf(shop.db.selectFrom(counted));
   const list = await pageOf(noticesOf(shop, userId).selectAll(), page, { total });
   const readTo = user?.noticesReadTo ?? '';
-  return { ...list, items: list.items.map((item) => ({ ...item, isRead: item.id <= readTo })) };
+  const items = list.items.map((item) => ({ ...item, isRead: item.isOpened || item.id <= readTo }));
+  return { ...list, items };
 }
 
 /**
@@ -45,6 +46,7 @@ export async function countUnread(shop, userId) {
   const unread = noticesOf(shop, userId)
     .select('id')
     .where('id', '>', readMark(shop, userId))
+    .where('isOpened', '=', false)
     .limit(MAX_UNREAD_COUNT);
   return { count: (await unread.execute()).length };
 }
@@ -64,6 +66,22 @@ export async function markReadUpTo(shop, userId, noticeId) {
     .where(({ exists }) => exists(noticesOf(shop, userId).select('id').where('id', '=', noticeId)))
     .execute();
   return countUnread(shop, userId);
+}
+
+/**
+ * Someone who has read a page need not also read the notices that lead to it.
+ * @param {Shop} shop
+ * @param {string} userId
+ * @param {string} link
+ */
+export async function markOpened(shop, userId, link) {
+  await shop.db
+    .updateTable('notices')
+    .set({ isOpened: true })
+    .where('userId', '=', userId)
+    .where('id', '>', readMark(shop, userId))
+    .where('link', '=', link)
+    .execute();
 }
 
 /**

@@ -46,6 +46,26 @@ test('a message opens a thread, a reply answers it, and writing again reopens it
   assert.equal((await shopper.post(`/threads/${id}/messages`, { text: 'Thanks!' })).status, 'open');
 });
 
+test('reading a reply also reads its notice, and no other', async (t) => {
+  const { staff, shopper } = await openWithPeople(t);
+  const [left, read] = [
+    await shopper.post('/threads', QUESTION),
+    await shopper.post('/threads', QUESTION),
+  ];
+  const answer = ({ id }) => staff.post(`/staff/threads/${id}/messages`, { text: 'It is.' });
+  await answer(left);
+  await answer(read);
+  await shopper.post(`/threads/${read.id}/read`);
+  assert.equal((await shopper.get('/notices/unread')).count, 1);
+
+  await answer(read);
+  const { items } = await shopper.get('/notices');
+  assert.deepEqual(
+    items.map(({ isRead }) => isRead),
+    [false, true, false],
+  );
+});
+
 test('a first message has 10 to 2,000 characters, counted after trimming', async (t) => {
   const { shopper } = await openWithPeople(t);
   const statusOf = async (text) =>

@@ -5,11 +5,14 @@ import { newId } from '../../adapters/database/database.js';
 import { enforce, notFound } from '../../refusals.js';
 import { firstMessageRules, replyRules, SUBJECTS } from '../../rules/threads.js';
 import { timestamp, transact } from '../../shop.js';
+import { markOpened } from '../notices/notices.js';
 import { notifyShopper, notifyStaff } from '../notices/notify.js';
 import { discardPhotosOfPosts, setPhotos } from '../photos/shopperPhotos.js';
 import { readThread } from './readThreads.js';
 
 /** @typedef {{ text: string, photoIds?: string[] }} Draft */
+
+const shoppersLink = (/** @type {string} */ threadId) => `/messages/${threadId}`;
 
 /**
  * A shopper's message opens a thread, even a closed one; a staff reply answers it.
@@ -47,7 +50,7 @@ async function append(tx, threadId, { sender, from }, { text, photoIds = [] }) {
       title: 'The store replied',
       text: 'The store replied to your message.',
       details: text.trim(),
-      link: `/messages/${threadId}`,
+      link: shoppersLink(threadId),
     });
   } else {
     await notifyStaff(tx, {
@@ -102,15 +105,17 @@ export async function closeThread(shop, id) {
 }
 
 /** @type {(shop: Shop, id: string, userId: string) => Promise<Thread>} */
-export async function markRead(shop, id, userId) {
-  await shop.db
-    .updateTable('threads')
-    .set({ isUnread: false })
-    .where('id', '=', id)
-    .where('userId', '=', userId)
-    .execute();
-  return readThread(shop, id, { ownerId: userId });
-}
+export const markRead = (shop, id, userId) =>
+  transact(shop, async (tx) => {
+    await tx.db
+      .updateTable('threads')
+      .set({ isUnread: false })
+      .where('id', '=', id)
+      .where('userId', '=', userId)
+      .execute();
+    await markOpened(tx, userId, shoppersLink(id));
+    return readThread(tx, id, { ownerId: userId });
+  });
 
 /** The threads go with the account by themselves, but the photos that staff sent in them would stay. @type {(tx: Shop, userId: string) => Promise<void>} */
 export const discardThreadPhotos = (tx, userId) =>

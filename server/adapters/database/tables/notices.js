@@ -7,6 +7,7 @@
  * @property {string} kind
  * @property {string} text
  * @property {string | null} link
+ * @property {Generated<boolean>} isOpened What it links to was read, perhaps not by way of it.
  * @property {string} createdAt
  */
 
