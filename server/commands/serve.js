@@ -32,6 +32,7 @@ export async function serve() {
     await shop.close();
   });
   console.log(await welcome(shop, address));
+  return shop;
 }
 
 /**

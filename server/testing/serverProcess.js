@@ -10,15 +10,15 @@ import { apiClient, PASSWORD } from './apiClient.js';
 const CLI = resolve('server/cli.js');
 
 /** The developer's own settings and `.env` stay out of it. */
-const spawnCli = (args, env) =>
-  spawn(process.execPath, [CLI, ...args], {
+const spawnNode = (args, env) =>
+  spawn(process.execPath, args, {
     cwd: env.DATA_DIR,
     env: { PATH: process.env.PATH, ...env },
   });
 
 /** Runs `craft-shop` to its end. */
 export async function runCommand(args, env, input = '') {
-  const child = spawnCli(args, env);
+  const child = spawnNode([CLI, ...args], env);
   child.stdin.end(input);
   const [stdout, stderr, [code]] = await Promise.all([
     text(child.stdout),
@@ -29,8 +29,8 @@ export async function runCommand(args, env, input = '') {
 }
 
 /** Starts `craft-shop serve` as its own process, on a free port unless `env` names one. */
-export async function startServer(env) {
-  const child = spawnCli(['serve'], env);
+export async function startServer(env, command = [CLI, 'serve']) {
+  const child = spawnNode(command, env);
   const exited = once(child, 'exit');
   let output = '';
   const url = await new Promise((resolveUrl, reject) => {
