@@ -168,3 +168,21 @@ test('a grid that was seen before shows while the store is out of reach', async 
   await page.goto('/collections/glitter?color=teal');
   await expect(page.getByRole('button', { name: "Couldn't load, tap to retry" })).toBeVisible();
 });
+
+test('a sheet does not slide for a shopper who asks for less motion', async ({ page, staff }) => {
+  await stockGlitter(staff);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/collections/glitter');
+  const places = await page.evaluateHandle(() => {
+    const tops = new Set();
+    (function watch() {
+      const title = document.querySelector('[aria-modal] [role=heading]');
+      if (title) tops.add(title.getBoundingClientRect().top);
+      requestAnimationFrame(watch);
+    })();
+    return tops;
+  });
+  await button(page, 'Filters').click();
+  await button(page, 'Close').click();
+  expect(await places.evaluate((tops) => tops.size)).toBe(1);
+});

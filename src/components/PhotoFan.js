@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
+import { Animated, Platform, StyleSheet } from 'react-native';
+import { wantsLessMotion } from '../platform/motion';
 import { Row } from './Layout';
 import { Photo } from './Photo';
 import { radius, space, useTheme } from './theme';
@@ -11,12 +12,8 @@ const OPENING = { toValue: 1, friction: 6, useNativeDriver: Platform.OS !== 'web
 /** Decoration: a few photos that fan out like snapshots. @param {{ urls: (string | null | undefined)[], width: number }} props */
 export function PhotoFan({ urls, width }) {
   const { colors } = useTheme();
-  const [spread] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
-      isReduced ? spread.setValue(1) : Animated.spring(spread, OPENING).start(),
-    );
-  }, [spread]);
+  const [spread] = useState(() => new Animated.Value(wantsLessMotion() ? 1 : 0));
+  useEffect(() => Animated.spring(spread, OPENING).start(), [spread]);
 
   const shown = urls.slice(0, MAX_PHOTOS);
   return (

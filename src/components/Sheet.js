@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { wantsLessMotion } from '../platform/motion';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -32,6 +33,7 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
   if (isOpen && !hasOpened) setHasOpened(true);
   if (!hasOpened) return null;
 
+  const fades = isWide || wantsLessMotion();
   return (
     <Modal
       isVisible={isOpen}
@@ -40,8 +42,8 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
       onBackButtonPress={onClose}
       // On iOS the library says "hidden" while the system is still dismissing it.
       {...(Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed })}
-      animationIn={isWide ? 'fadeIn' : 'slideInUp'}
-      animationOut={isWide ? 'fadeOut' : 'slideOutDown'}
+      animationIn={fades ? 'fadeIn' : 'slideInUp'}
+      animationOut={fades ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={ANIMATION_MS}
       animationOutTiming={ANIMATION_MS}
       backdropTransitionInTiming={ANIMATION_MS}

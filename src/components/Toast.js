@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform } from 'react-native';
+import { wantsLessMotion } from '../platform/motion';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -10,16 +11,16 @@ const ARRIVAL = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'w
 
 /**
  * Floats near the top, where it covers neither the main action nor the tabs. On a phone it
- * keeps to the right, so a short one leaves Back and the title clear.
+ * keeps to the right, clear of Back.
  * @param {{ text: string, isError?: boolean, top: number, action?: { label: string, onPress: () => void } }} props
  */
 export function Toast({ text, isError, top, action }) {
   const styles = useStyles();
-  const alignItems = useIsWide() ? 'center' : 'flex-end';
-  const [translateY] = useState(() => new Animated.Value(-space.l));
+  const place = useIsWide() ? styles.centered : styles.besideBack;
+  const [translateY] = useState(() => new Animated.Value(wantsLessMotion() ? 0 : -space.l));
   useEffect(() => Animated.timing(translateY, ARRIVAL).start(), [translateY]);
   return (
-    <Animated.View style={[styles.layer, { top, alignItems, transform: [{ translateY }] }]}>
+    <Animated.View style={[styles.layer, place, { top, transform: [{ translateY }] }]}>
       <Row role="alert" aria-live="polite" style={styles.toast}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={20} color="ground" />
         <Text variant="small" color="ground" style={styles.text}>
@@ -40,10 +41,11 @@ export function Toast({ text, isError, top, action }) {
 const useStyles = themedStyles(({ colors }) => ({
   layer: {
     position: 'absolute',
-    left: space.l,
     right: space.l,
     pointerEvents: 'box-none',
   },
+  centered: { left: space.l, alignItems: 'center' },
+  besideBack: { left: space.m + TOUCH_SIZE, alignItems: 'flex-end' },
   toast: {
     maxWidth: '100%',
     minHeight: 48,
