@@ -13,8 +13,8 @@ export async function openPackingShop(t) {
     groundOnly: true,
     variants: [{ label: '15 ml', sku: 'GL-9', priceCents: 333, stock: 500 }],
   });
-  const order = ({ product = glitter, by = shopper, qty, ...address } = {}) =>
-    buy(by, product.variants[0].id, { qty, address: { ...ADDRESS, ...address } });
+  const order = ({ product = glitter, by = shopper, qty, promoCode, ...address } = {}) =>
+    buy(by, product.variants[0].id, { qty, promoCode, address: { ...ADDRESS, ...address } });
 
   /** Sets what only Stripe, or going live, would otherwise. */
   const mark = ({ id }, changes) =>

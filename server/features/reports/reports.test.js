@@ -18,7 +18,9 @@ const markVoided = (shop, order) =>
 test('sales by state equal the orders to the cent, net of every kind of refund', async (t) => {
   const { store, staff, shopper, glitter, ink, order, refund } = await openPackingShop(t);
   const byLine = await order({ product: ink, qty: 7, ...TEXAS });
-  const byAmount = await order({ qty: 3, ...TEXAS });
+  const offer = { code: 'TWO', kind: 'fixed', value: 200 };
+  await staff.post('/staff/promotions', { ...offer, startsAt: '2020-01-01', endsAt: '2099-01-01' });
+  const byAmount = await order({ qty: 3, promoCode: offer.code, ...TEXAS });
   const cancelled = await order(TEXAS);
   const untaxed = await order();
   await refund(byLine, { lines: [{ variantId: ink.variants[0].id, qty: 2 }] });
@@ -42,6 +44,7 @@ test('sales by state equal the orders to the cent, net of every kind of refund',
   );
   for (const name of [
     'subtotalCents',
+    'discountCents',
     'shippingCents',
     'taxCents',
     'totalCents',
@@ -53,6 +56,7 @@ test('sales by state equal the orders to the cent, net of every kind of refund',
       name,
     );
   }
+  assert.equal(texas.discountCents, offer.value);
   assert.ok(texas.refundedTaxCents > cancelled.taxCents);
   assert.equal(texas.netTaxCents, texas.taxCents - sumOf(refunds, ({ taxCents }) => taxCents));
   assert.equal(texas.netSalesCents + texas.netTaxCents, texas.totalCents - texas.refundedCents);

@@ -14,18 +14,12 @@ import { storeDays } from './storeDays.js';
 const STATES = Object.keys(STATE_NAMES).sort();
 
 /** In the same statement as `refundedCents`, so that a refund is seen in both or in neither. */
-const REFUNDED_TAX = sql`case when "refundedCents" = 0 then 0 else (
-  select coalesce(sum(refunds."taxCents"), 0) from refunds
-  where refunds."orderId" = orders.id and refunds.status in ('pending', 'succeeded')) end`;
+const REFUNDED_TAX = sql`(select sum(refunds."taxCents") from refunds
+  where refunds."orderId" = orders.id and refunds.status in ('pending', 'succeeded'))`;
+const IF_REFUNDED = sql`filter (where "refundedCents" > 0)`;
 
-const SUMMED = /** @type {const} */ ([
-  'subtotalCents',
-  'discountCents',
-  'shippingCents',
-  'taxCents',
-  'totalCents',
-  'refundedCents',
-]);
+/** Each sum over every order costs a tenth of the report's time, so the total is worked out. */
+const PARTS_OF_TOTAL = ['subtotalCents', 'discountCents', 'shippingCents', 'taxCents'];
 
 /** One state at a time is a short query, and takes a third of the time of a `group by`. */
 const sumState = prepared(
@@ -34,8 +28,9 @@ const sumState = prepared(
       .where('shipState', '=', state)
       .select([
         sql`count(*)`.as('orders'),
-        sql`sum(${REFUNDED_TAX})`.as('refundedTaxCents'),
-        ...SUMMED.map((name) => sql`sum(${sql.ref(name)})`.as(name)),
+        ...PARTS_OF_TOTAL.map((name) => sql`sum(${sql.ref(name)})`.as(name)),
+        sql`sum("refundedCents") ${IF_REFUNDED}`.as('refundedCents'),
+        sql`sum(${REFUNDED_TAX}) ${IF_REFUNDED}`.as('refundedTaxCents'),
       ]),
 );
 
@@ -43,12 +38,18 @@ const sumState = prepared(
 function addUp(parts) {
   const sum = (/** @type {string} */ name) =>
     parts.reduce((total, part) => total + Number(part[name]), 0);
-  const netTotalCents = sum('totalCents') - sum('refundedCents');
+  const totalCents =
+    sum('subtotalCents') - sum('discountCents') + sum('shippingCents') + sum('taxCents');
+  const netTotalCents = totalCents - sum('refundedCents');
   const netTaxCents = sum('taxCents') - sum('refundedTaxCents');
   return /** @type {SalesFigures} */ ({
     ...Object.fromEntries(
-      ['orders', ...SUMMED, 'refundedTaxCents'].map((name) => [name, sum(name)]),
+      ['orders', ...PARTS_OF_TOTAL, 'refundedCents', 'refundedTaxCents'].map((name) => [
+        name,
+        sum(name),
+      ]),
     ),
+    totalCents,
     netSalesCents: netTotalCents - netTaxCents,
     netTaxCents,
     netTotalCents,

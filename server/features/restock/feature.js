@@ -39,5 +39,6 @@ export const restock = {
         wholeList(await mostWanted(shop, { ...query, limit: MAX_VARIANTS })),
     ),
   ],
-  chores: [{ everySeconds: 2, run: announceRestocks }],
+  // Each run reads every variant that is waited for: 25 ms of work for 4,000.
+  chores: [{ everySeconds: 5, run: announceRestocks }],
 };
