@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { transact } from '../../shop.js';
 import { openTestShop, POSTGRES_URL } from '../../testing/testShop.js';
+import { updateRows } from './updateRows.js';
 
 const product = (id, more) => ({
   id,
@@ -31,6 +32,20 @@ test('booleans, JSON and counts come back as they went in', async (t) => {
       .rows,
     [{ n: 1, s: 1 }],
   );
+});
+
+test('rows updated together each get their own values, of any type', async (t) => {
+  const { shop } = await openTestShop(t);
+  const untouched = { id: 'c', title: 'c', groundOnly: false, tags: [], maxPerShopper: 5 };
+  const products = ['a', 'b', 'c'].map((id) => product(id, { maxPerShopper: 5 }));
+  await shop.db.insertInto('products').values(products).execute();
+  const news = [
+    { id: 'a', title: '1/64" it\'s \\ ✨', groundOnly: true, tags: ['é "b"'], maxPerShopper: null },
+    { id: 'b', title: '007', groundOnly: false, tags: [], maxPerShopper: 2 },
+  ];
+  await updateRows(shop.db, 'products', news);
+  const stored = shop.db.selectFrom('products').select(Object.keys(untouched)).orderBy('id');
+  assert.deepEqual(await stored.execute(), [...news, untouched]);
 });
 
 test('a transaction that fails takes nothing from those that commit beside it', async (t) => {

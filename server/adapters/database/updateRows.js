@@ -1,28 +1,26 @@
 /** @import { Tables } from './tables/tables.js' */
-import { sql } from 'kysely';
-import { batchesOf } from '../../batches.js';
-
-/** Each row is compared with every id in its statement. */
-const ROWS_AT_ONCE = 100;
+import { PostgresAdapter, sql } from 'kysely';
 
 /**
- * Gives each row values of its own, without a round trip for each.
+ * Gives each row values of its own, in one statement that takes them all as JSON.
  * @template {keyof Tables} Table
  * @param {import('./database.js').Database} db
  * @param {Table} table
  * @param {(import('kysely').Updateable<Tables[Table]> & { id: string })[]} rows Plain values, for the same columns.
  */
 export async function updateRows(db, table, rows) {
-  for (const batch of batchesOf(/** @type {Record<string, unknown>[]} */ (rows), ROWS_AT_ONCE)) {
-    const columns = Object.keys(batch[0]).filter((column) => column !== 'id');
-    const assignments = columns.map((name) => {
-      const cases = batch.map((row) => sql`when ${row.id} then ${row[name]}`);
-      // No row reaches the `else`, which tells PostgreSQL the values' type.
-      return sql`${sql.ref(name)} = case id ${sql.join(cases, sql` `)} else ${sql.ref(name)} end`;
-    });
-    const ids = sql.join(batch.map(({ id }) => id));
-    await sql`update ${sql.table(table)} set ${sql.join(assignments)} where id in (${ids})`.execute(
-      db,
-    );
-  }
+  if (rows.length === 0) return;
+  const target = sql.table(table);
+  const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
+  const news = isPostgres
+    ? sql`json_populate_recordset(null::${target}, ${rows})`
+    : sql`json_each(${rows})`;
+  const newValue = (/** @type {string} */ column) =>
+    isPostgres ? sql`news.${sql.ref(column)}` : sql`news.value ->> ${sql.lit(column)}`;
+
+  const assignments = Object.keys(rows[0])
+    .filter((column) => column !== 'id')
+    .map((column) => sql`${sql.ref(column)} = ${newValue(column)}`);
+  await sql`update ${target} set ${sql.join(assignments)} from ${news} as news
+    where ${target}.id = ${newValue('id')}`.execute(db);
 }
