@@ -15,7 +15,10 @@ program.name('craft-shop').description('Runs a craft supply store.').version(VER
 program
   .command('serve')
   .description('serve the API, and the website if it is built')
-  .action(async () => (await import('./commands/serve.js')).serve());
+  .action(async () => {
+    const { serve } = await import('./commands/serve.js');
+    await serve();
+  });
 
 program
   .command('staff')
