@@ -57,6 +57,19 @@ test('a photo that could not load offline arrives with the connection', async ({
   await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
 
+test.describe('with no service worker', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a photo that fails while connected is tried once more', async ({ page, staff }) => {
+    const imageUrls = [await uploadPhoto(staff, 'teal')];
+    const { id, title } = await addProduct(staff, { imageUrls });
+    await page.route('**/images/**', (route) => route.abort(), { times: 1 });
+    await page.goto(`/products/${id}`);
+    const photo = page.getByRole('img', { name: title });
+    await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  });
+});
+
 test('many shades open in a sheet that can be searched', async ({ page, staff }) => {
   const variants = Array.from({ length: 30 }, (_, shade) => ({
     options: [`Shade ${shade}`],

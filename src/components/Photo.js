@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { imageAtWidth, placeholderColor } from '../../server/rules/images.js';
 import { watchNetwork } from '../platform/network';
@@ -65,14 +65,21 @@ export function Photo({ url, width, height = width, label = '', fit = 'cover', t
   );
 }
 
-/** A page can stay open for days, so a picture that failed offline is tried again. */
+/**
+ * A page can stay open for days, so a picture that failed offline is tried again. One that fails
+ * while connected gets one more try, as a short cut can be over before its failure is heard of.
+ */
 function useFailureUntilReconnected() {
   const [failedUrl, setFailedUrl] = useState('');
+  const retriedUrl = useRef('');
   useEffect(() => {
     if (!failedUrl) return;
     let wasCut = false;
     return watchNetwork((isConnected) => {
-      if (isConnected && wasCut) setFailedUrl('');
+      if (isConnected && (wasCut || retriedUrl.current !== failedUrl)) {
+        retriedUrl.current = wasCut ? '' : failedUrl;
+        setFailedUrl('');
+      }
       wasCut = !isConnected;
     });
   }, [failedUrl]);
