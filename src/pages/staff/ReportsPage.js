@@ -87,7 +87,8 @@ function Report({ range, periods, onChange }) {
                 <StateTable report={sales} />
                 <Text variant="small" color="muted">
                   Orders count on the day they were paid, in the store's time zone. A refund counts
-                  against its order, whenever it was made. Net sales include shipping.
+                  against its order, whenever it was made. An order whose dispute was lost is left
+                  out. Net sales include shipping.
                 </Text>
               </Section>
             </>
